@@ -13,3 +13,4 @@ export * from "./scan/schema";
 export * from "./api/account";
 export * from "./api/codes";
 export * from "./api/errors";
+export * from "./island/findIsland";

@@ -1,0 +1,139 @@
+import { CENTRE_TILE, distance, TILES, type Point } from "../board/geometry";
+import { compose, fitHomography, invert, project, type Homography } from "../scan/homography";
+import type { Spot } from "./spots";
+
+/** Spots that lie as tiles do. It says nothing yet of which tile is the centre. */
+interface Lattice {
+  map: Homography;
+  /** The tile centres that hold a spot, in board space. */
+  cells: Point[];
+  spots: Spot[];
+}
+
+const TILE_GAP = Math.sqrt(3);
+const ROW_GAP = 1.5;
+const FIRST_RING = TILES[CENTRE_TILE].neighbours.map((tile) => TILES[tile]);
+const SEED_CELLS = [
+  { x: 0, y: 0 },
+  { x: TILE_GAP, y: 0 },
+  { x: TILE_GAP / 2, y: ROW_GAP },
+];
+
+const SEEDS = 30;
+const SEED_NEIGHBOURS = 6;
+/** Neighbouring tokens lie about six token radii apart; a slanted view and a rough radius widen that. */
+const SPACING = { min: 3, max: 12 };
+const MAX_SIZE_RATIO = 2.1;
+/** How far a token may lie from its tile's centre, in tile radii. */
+const MAX_OFFSET = 0.45;
+/** How far from the seed each round of growth looks, in tile radii. */
+const GROWTH = [2.2, 3.2, 4, 5.6, 7.4];
+const MIN_SPOTS = 7;
+const LATTICES = 5;
+const PLACES_PER_LATTICE = 5;
+
+function alike(a: Spot, b: Spot): boolean {
+  return a.radius < MAX_SIZE_RATIO * b.radius && b.radius < MAX_SIZE_RATIO * a.radius;
+}
+
+/** The map that puts `SEED_CELLS` on three spots, or null when no view of a board would. */
+function seedMap(seed: Spot, first: Spot, second: Spot): Homography | null {
+  const a = (first.x - seed.x) / TILE_GAP;
+  const c = (first.y - seed.y) / TILE_GAP;
+  const b = (second.x - (seed.x + first.x) / 2) / ROW_GAP;
+  const d = (second.y - (seed.y + first.y) / 2) / ROW_GAP;
+  // 1 from straight above, 0.65 when foreshortened to 37%, and negative for a mirror image.
+  const roundness = (2 * (a * d - b * c)) / (a * a + b * b + c * c + d * d);
+  return roundness > 0.65 ? [a, b, seed.x, c, d, seed.y, 0, 0, 1] : null;
+}
+
+/** Gives each tile centre within `reach` of the origin the clearest spot that lies on it. */
+function snap(map: Homography, candidates: readonly Spot[], reach: number): Lattice {
+  const [a, b, c, d, e, f, g, h, i] = invert(map);
+  const lattice: Lattice = { map, cells: [], spots: [] };
+  const taken: number[] = [];
+  for (const spot of candidates) {
+    const depth = g * spot.x + h * spot.y + i;
+    const x = (a * spot.x + b * spot.y + c) / depth;
+    const y = (d * spot.x + e * spot.y + f) / depth;
+    if (x * x + y * y > reach * reach) continue;
+    const row = Math.round(y / ROW_GAP);
+    const column = Math.round(x / TILE_GAP - row / 2);
+    const cell = { x: TILE_GAP * (column + row / 2), y: ROW_GAP * row };
+    const key = 32 * row + column;
+    if ((x - cell.x) ** 2 + (y - cell.y) ** 2 > MAX_OFFSET ** 2 || taken.includes(key)) continue;
+    taken.push(key);
+    lattice.cells.push(cell);
+    lattice.spots.push(spot);
+  }
+  return lattice;
+}
+
+/** Refits the map to its spots. A faint pull toward the old map keeps a few spots from bending it wildly. */
+function refit({ map, cells, spots }: Lattice): Homography {
+  const anchors = FIRST_RING.map(({ x, y }) => ({ x: 2 * x, y: 2 * y }));
+  const weights = cells.map(() => 1).concat(anchors.map(() => 0.03));
+  const images: Point[] = [...spots, ...anchors.map((anchor) => project(map, anchor))];
+  return fitHomography(cells.concat(anchors), images, weights) ?? map;
+}
+
+function grow(map: Homography, candidates: readonly Spot[]): Lattice | null {
+  let lattice = snap(map, candidates, GROWTH[0]);
+  for (let round = 1; round < GROWTH.length; round++) {
+    if (lattice.spots.length < SEED_CELLS.length + round) return null;
+    lattice = snap(refit(lattice), candidates, GROWTH[round]);
+  }
+  return lattice.spots.length >= MIN_SPOTS ? lattice : null;
+}
+
+function weight(spots: readonly Spot[]): number {
+  return spots.reduce((sum, spot) => sum + Math.sqrt(spot.contrast), 0);
+}
+
+function findLattices(spots: readonly Spot[]): Lattice[] {
+  const lattices: Lattice[] = [];
+  for (const seed of spots.slice(0, SEEDS)) {
+    const candidates = spots.filter((spot) => alike(spot, seed));
+    const neighbours = candidates
+      .map((spot) => ({ spot, gap: distance(spot, seed) / seed.radius }))
+      .filter(({ spot, gap }) => gap > SPACING.min && gap < SPACING.max && spot.contrast > seed.contrast / 3)
+      .sort((a, b) => a.gap - b.gap)
+      .slice(0, SEED_NEIGHBOURS)
+      .map(({ spot }) => spot);
+    for (const first of neighbours) {
+      for (const second of neighbours) {
+        const map = seedMap(seed, first, second);
+        if (!map) continue;
+        const known = lattices.some(({ cells, spots }) => {
+          const [a, b, c] = [seed, first, second].map((spot) => cells[spots.indexOf(spot)]);
+          return a && b && c && distance(a, b) + distance(b, c) + distance(c, a) < 3.1 * TILE_GAP;
+        });
+        const lattice = known ? null : grow(map, candidates);
+        if (lattice) lattices.push(lattice);
+      }
+    }
+  }
+  return lattices.sort((a, b) => weight(b.spots) - weight(a.spots)).slice(0, LATTICES);
+}
+
+/** The places for the island on a lattice that cover most of its spots. */
+function placeIsland({ map, cells, spots }: Lattice): Homography[] {
+  return TILES.map((centre) => {
+    const covered = cells.flatMap((cell, index) => (distance(cell, centre) < 2.1 * TILE_GAP ? [index] : []));
+    return { centre, covered };
+  })
+    .sort((a, b) => b.covered.length - a.covered.length)
+    .slice(0, PLACES_PER_LATTICE)
+    .map(({ centre, covered }) =>
+      refit({
+        map: compose(map, [1, 0, centre.x, 0, 1, centre.y, 0, 0, 1]),
+        cells: covered.map((index) => ({ x: cells[index].x - centre.x, y: cells[index].y - centre.y })),
+        spots: covered.map((index) => spots[index]),
+      }),
+    );
+}
+
+/** Maps from board space to pixels under which many spots are the tokens of an island. */
+export function guessFromTokens(spots: readonly Spot[]): Homography[] {
+  return findLattices(spots).flatMap(placeIsland);
+}
