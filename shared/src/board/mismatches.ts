@@ -3,7 +3,7 @@ import { coastOf, coastsTouch, harborName } from "./harbors";
 import { BOX_HARBORS, BOX_TERRAINS, BOX_TOKENS, countOf, type HarborType } from "./pieces";
 import type { Harbor, Layout, TileFace } from "./schema";
 
-function counted(count: number, noun: string): string {
+export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
