@@ -76,8 +76,8 @@ export function seatAdviceText({ held, takenBefore, moves, owedRoad }: Outlook):
   } else if (moves.length === 1) {
     sentences.push(
       `Complete your ${siteNumbers(held[0])} with ${siteName(next.site)}, which ${additions(held[0], next.site)}.`,
-      ...gone,
       `Point its road ${roadAdvice(next.site, next.road)}.`,
+      ...gone,
     );
   } else {
     sentences.push("Both of your settlements are placed.", openingNote(held));
