@@ -1,0 +1,103 @@
+// What each net is shown. Training cuts its examples with these same functions.
+import { boardToHandles, compose, type Homography, type Point } from "@island/shared";
+import type { Photo } from "./photo";
+import { resample } from "./resample";
+
+/** A photo with the map from board space to its pixels. */
+export interface View {
+  photo: Photo;
+  map: Homography;
+}
+
+/** A square of `size` pixels that reaches `reach` tile radii from its centre. */
+export interface Window {
+  size: number;
+  reach: number;
+}
+
+export const ISLAND_WINDOW: Window = { size: 184, reach: 5.75 };
+export const TILE_WINDOW: Window = { size: 40, reach: 1 };
+export const TOKEN_WINDOW: Window = { size: 40, reach: 0.36 };
+
+export const ORIGIN: Point = { x: 0, y: 0 };
+
+/** Keeps the logarithm of a dark pixel from magnifying its noise. */
+const BLACK_LEVEL = 10;
+const MAX_INPUT = 5;
+
+/** Null when the handles, in fractions of the photo, settle no map. */
+export function viewThrough(photo: Photo, corners: readonly Point[]): View | null {
+  const map = boardToHandles(corners);
+  return map && { photo, map: compose([photo.width, 0, 0, 0, photo.height, 0, 0, 0, 1], map) };
+}
+
+/** Where a pixel's middle lies relative to the window's centre, in tile radii. */
+export function pixelPlace({ size, reach }: Window, pixel: number): Point {
+  const step = (2 * reach) / size;
+  return { x: ((pixel % size) + 0.5) * step - reach, y: (Math.floor(pixel / size) + 0.5) * step - reach };
+}
+
+export function pixelsWhere(window: Window, holds: (place: Point) => boolean): number[] {
+  return Array.from({ length: window.size ** 2 }, (_, pixel) => pixel).filter((pixel) =>
+    holds(pixelPlace(window, pixel)),
+  );
+}
+
+const ISLAND_LAND = pixelsWhere(ISLAND_WINDOW, ({ x, y }) => Math.hypot(x, y) < 3.7);
+const TOKEN_FACE = pixelsWhere(TOKEN_WINDOW, ({ x, y }) => Math.hypot(x, y) < 0.23);
+
+/** The window's three colour planes around `centre`, turned by `turn` radians. */
+export function cut({ photo, map }: View, { size, reach }: Window, centre: Point, turn = 0): Float32Array {
+  const step = (2 * reach) / size;
+  const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
+  const placed = [cos, -sin, centre.x, sin, cos, centre.y, 0, 0, 1];
+  const scaled = [step, 0, -reach, 0, step, -reach, 0, 0, 1];
+  return resample(photo, compose(map, compose(placed, scaled)), size, size);
+}
+
+/** Each plane's mean over those of `pixels` that the photo shows. */
+function meanColour(planes: Float32Array, pixels: readonly number[]): number[] {
+  return [0, 1, 2].map((channel) => {
+    const start = (channel * planes.length) / 3;
+    let sum = 0;
+    let count = 0;
+    for (const pixel of pixels) {
+      if (Number.isNaN(planes[start + pixel])) continue;
+      sum += planes[start + pixel];
+      count++;
+    }
+    return sum / Math.max(count, 1);
+  });
+}
+
+/** The mean colour of an island window's land. Every box holds the same tiles, so this measures the light. */
+export function landColour(island: Float32Array): number[] {
+  return meanColour(island, ISLAND_LAND);
+}
+
+/** Log colour relative to `light`, which cancels exposure and colour casts. Unseen pixels become 0. */
+export function relativeTo(light: readonly number[], planes: Float32Array): Float32Array {
+  const area = planes.length / 3;
+  const relative = new Float32Array(planes.length);
+  light.forEach((level, channel) => {
+    for (let at = channel * area; at < (channel + 1) * area; at++)
+      relative[at] = 2 * Math.log((planes[at] + BLACK_LEVEL) / (level + BLACK_LEVEL)) || 0;
+  });
+  return relative;
+}
+
+/** A token, balanced and stretched by its own face so that print under glare regains its contrast. */
+export function tokenPatch(view: View, centre: Point, turn = 0): Float32Array {
+  const planes = cut(view, TOKEN_WINDOW, centre, turn);
+  const area = planes.length / 3;
+  let energy = 0;
+  meanColour(planes, TOKEN_FACE).forEach((level, channel) => {
+    const plane = planes.subarray(channel * area, (channel + 1) * area);
+    for (let at = 0; at < area; at++) plane[at] = (plane[at] - level) / (level + BLACK_LEVEL) || 0;
+    for (const pixel of TOKEN_FACE) energy += plane[pixel] ** 2;
+  });
+  const spread = Math.sqrt(energy / (3 * TOKEN_FACE.length)) + 0.02;
+  for (let at = 0; at < planes.length; at++)
+    planes[at] = Math.max(-MAX_INPUT, Math.min(MAX_INPUT, planes[at] / spread));
+  return planes;
+}

@@ -1,0 +1,69 @@
+import type { Point } from "@island/shared";
+import type { SKRSContext2D } from "@napi-rs/canvas";
+import type { Dice } from "./dice";
+
+export type Brush = SKRSContext2D;
+
+/** Hue in degrees; saturation and lightness in percent. */
+export type Colour = readonly [number, number, number];
+
+export function css([hue, saturation, lightness]: Colour, alpha = 1): string {
+  const percent = (value: number): number => Math.round(Math.max(0, Math.min(100, value)));
+  return `hsla(${Math.round(hue + 360) % 360}, ${percent(saturation)}%, ${percent(lightness)}%, ${alpha.toFixed(2)})`;
+}
+
+export function lighter([hue, saturation, lightness]: Colour, by: number): Colour {
+  return [hue, saturation, lightness + by];
+}
+
+export function colourBetween(low: Colour, high: Colour, dice: Dice): Colour {
+  return [dice.between(low[0], high[0]), dice.between(low[1], high[1]), dice.between(low[2], high[2])];
+}
+
+export function anyColour(dice: Dice): Colour {
+  return colourBetween([0, 0, 8], [360, 70, 92], dice);
+}
+
+export function oval(
+  brush: Brush,
+  fill: string,
+  { x, y }: Point,
+  long: number,
+  short = long,
+  turn = 0,
+): void {
+  brush.fillStyle = fill;
+  brush.beginPath();
+  brush.ellipse(x, y, long, short, turn, 0, 2 * Math.PI);
+  brush.fill();
+}
+
+export function trace(brush: Brush, points: readonly Point[], scale = 1): void {
+  brush.beginPath();
+  for (const { x, y } of points) brush.lineTo(x * scale, y * scale);
+  brush.closePath();
+}
+
+export function polygon(brush: Brush, fill: string, points: readonly Point[], scale = 1): void {
+  brush.fillStyle = fill;
+  trace(brush, points, scale);
+  brush.fill();
+}
+
+export function line(brush: Brush, stroke: string, from: Point, to: Point, width: number): void {
+  brush.strokeStyle = stroke;
+  brush.lineWidth = width;
+  brush.beginPath();
+  brush.moveTo(from.x, from.y);
+  brush.lineTo(to.x, to.y);
+  brush.stroke();
+}
+
+/** Runs `draw` with the origin moved to `at` and the axes turned. */
+export function placed(brush: Brush, at: Point, turn: number, draw: () => void): void {
+  brush.save();
+  brush.translate(at.x, at.y);
+  brush.rotate(turn);
+  draw();
+  brush.restore();
+}

@@ -1,0 +1,112 @@
+import {
+  compose,
+  HANDLE_POINTS,
+  invert,
+  project,
+  type Homography,
+  type Layout,
+  type Point,
+} from "@island/shared";
+import type { Sharp } from "sharp";
+import type { Photo } from "../src/recognition/photo";
+import { resample } from "../src/recognition/resample";
+import { Dice } from "./dice";
+import { drawScene, SCENE_REACH, type Scene, type Spot } from "./drawScene";
+import { encoder, harshLighting, mildLighting, relight } from "./lighting";
+
+export interface BoardPhoto {
+  jpeg: Buffer;
+  /** The six handles, in fractions of the picture. */
+  corners: Point[];
+  layout: Layout;
+  spots: Spot[];
+}
+
+interface Camera {
+  /** From board space to the picture's pixels. */
+  map: Homography;
+  width: number;
+  height: number;
+}
+
+/** `tilt` is in radians from straight above; `reach` is how many tile radii the picture shows each way. */
+function aimCamera(pixelsPerRadius: number, tilt: number, roll: number, reach: Point): Camera {
+  const [width, height] = [reach.x, reach.y * Math.cos(tilt)].map((half) =>
+    Math.round(2 * half * pixelsPerRadius),
+  );
+  const rolled = [Math.cos(roll), -Math.sin(roll), 0, Math.sin(roll), Math.cos(roll), 0, 0, 0, 1];
+  const tilted = [1, 0, 0, 0, Math.cos(tilt), -0.9 * Math.sin(tilt), 0, -Math.sin(tilt) / 22, 1];
+  const framed = [pixelsPerRadius, 0, width / 2, 0, pixelsPerRadius, height / 2, 0, 0, 1];
+  return { map: compose(framed, compose(tilted, rolled)), width, height };
+}
+
+function expose({ canvas }: Scene, { map, width, height }: Camera): Photo {
+  const rgba = canvas.data();
+  const flat = new Uint8Array((rgba.length / 4) * 3);
+  for (let pixel = 0; pixel < rgba.length / 4; pixel++)
+    for (let channel = 0; channel < 3; channel++) flat[3 * pixel + channel] = rgba[4 * pixel + channel];
+  const [scale, middle] = [canvas.width / (2 * SCENE_REACH), canvas.width / 2];
+  const toCanvas = compose([scale, 0, middle, 0, scale, middle, 0, 0, 1], invert(map));
+  const planes = resample(
+    { pixels: flat, width: canvas.width, height: canvas.height },
+    toCanvas,
+    width,
+    height,
+  );
+  const area = width * height;
+  const pixels = new Uint8Array(planes.length);
+  for (let pixel = 0; pixel < area; pixel++)
+    for (let channel = 0; channel < 3; channel++) {
+      // Beyond the canvas the table goes on, in the colour of its corner.
+      const level = planes[channel * area + pixel];
+      pixels[3 * pixel + channel] = Number.isNaN(level) ? flat[channel] : level;
+    }
+  return { pixels, width, height };
+}
+
+async function develop(picture: Sharp, quality: number, scene: Scene, camera: Camera): Promise<BoardPhoto> {
+  const corners = HANDLE_POINTS.map((handle) => {
+    const { x, y } = project(camera.map, handle);
+    return { x: x / camera.width, y: y / camera.height };
+  });
+  const jpeg = await picture.jpeg({ quality, optimiseCoding: false }).toBuffer();
+  return { jpeg, corners, layout: scene.layout, spots: scene.spots };
+}
+
+/** A fair photo of a freshly set board with a standard frame. The same seed gives the same picture. */
+export function drawBoardPhoto(seed: number): Promise<BoardPhoto> {
+  const dice = new Dice(seed);
+  const scene = drawScene(100, false, dice);
+  const camera = aimCamera(95, dice.between(0.1, 0.4), dice.normal(0.05), { x: 6.6, y: 5.9 });
+  return develop(encoder(relight(expose(scene, camera), mildLighting(dice), dice)), 85, scene, camera);
+}
+
+function shaken(picture: Sharp, dice: Dice): Sharp {
+  const [across, down] = dice.pick([
+    [1, 0],
+    [0, 1],
+    [1, 1],
+    [1, -1],
+  ]);
+  const kernel = Array<number>(25).fill(0);
+  for (const step of [-2, -1, 0, 1, 2]) kernel[12 + step * (across + 5 * down)] = 3 - Math.abs(step);
+  return picture.convolve({ width: 5, height: 5, kernel });
+}
+
+/** A careless photo of an untidy board: small, steep, clipped, badly lit, blurred. The nets train on these. */
+export function drawHardPhoto(seed: number): Promise<BoardPhoto> {
+  const dice = new Dice(seed);
+  const pixelsPerRadius = dice.between(28, 72);
+  const scene = drawScene(Math.max(48, pixelsPerRadius), true, dice);
+  const tilt = dice.between(0, pixelsPerRadius > 45 ? 1 : 0.5);
+  const camera = aimCamera(pixelsPerRadius, tilt, dice.angle(), {
+    x: dice.between(4.6, 6),
+    y: dice.between(4.2, 6),
+  });
+  let picture = encoder(relight(expose(scene, camera), harshLighting(dice), dice));
+  if (pixelsPerRadius > 48 && dice.chance(0.15)) picture = shaken(picture, dice);
+  else if (dice.chance(0.5))
+    picture = picture.blur({ sigma: dice.between(0.45, 0.3 + pixelsPerRadius / 55), minAmplitude: 0.05 });
+  if (dice.chance(0.35)) picture = picture.sharpen();
+  return develop(picture, Math.round(dice.between(40, 95)), scene, camera);
+}

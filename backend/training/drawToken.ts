@@ -1,0 +1,134 @@
+import { createRequire } from "node:module";
+import { isRed, pipsOf, type Point } from "@island/shared";
+import { GlobalFonts } from "@napi-rs/canvas";
+import { ORIGIN } from "../src/recognition/patches";
+import { colourBetween, css, lighter, line, oval, placed, type Brush, type Colour } from "./brush";
+import type { Dice } from "./dice";
+
+/** Weights by family. All are under the SIL Open Font License. */
+const FAMILIES = {
+  tinos: [400, 700],
+  "crimson-text": [400, 600, 700],
+  "eb-garamond": [500, 600, 800],
+  "libre-baskerville": [400, 700],
+  "pt-serif": [400, 700],
+  gelasio: [600],
+  "old-standard-tt": [700],
+  "source-serif-4": [500, 600, 700, 900],
+  "zilla-slab": [600],
+  alegreya: [700],
+  lato: [700, 900],
+  barlow: [500, 700],
+};
+
+const FONTS = Object.entries(FAMILIES).flatMap(([family, weights]) =>
+  weights.map((weight) => {
+    const file = `@fontsource/${family}/files/${family}-latin-${weight}-normal.woff2`;
+    GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(file), `${family}-${weight}`);
+    return `${family}-${weight}`;
+  }),
+);
+
+const FONT_SIZE = 100;
+
+/** Lengths other than `radius` are in token radii. */
+export interface TokenStyle {
+  font: string;
+  radius: number;
+  face: Colour;
+  black: Colour;
+  red: Colour;
+  marks: "pips" | "dot" | "underline";
+  lettered: boolean;
+  height: number;
+  /** How much smaller the rarest numbers are printed. */
+  taper: number;
+  narrowing: number;
+  pipRadius: number;
+  ringed: boolean;
+}
+
+export function inventTokenStyle(dice: Dice): TokenStyle {
+  const marks = dice.pick(["pips", "pips", "pips", "pips", "dot", "dot", "dot", "underline"] as const);
+  const lettered = dice.chance(marks === "pips" ? 0.35 : 0.12);
+  const tallest = lettered ? 0.88 : marks === "pips" ? 1.12 : 1.35;
+  return {
+    font: dice.pick(FONTS),
+    radius: dice.between(0.24, 0.33),
+    face: colourBetween([30, 20, 74], [56, 72, 93], dice),
+    black: colourBetween([0, 0, 4], [120, 20, 22], dice),
+    red: colourBetween([-14, 55, 33], [12, 90, 54], dice),
+    marks,
+    lettered,
+    height: tallest * dice.between(0.76, 1),
+    taper: dice.chance(0.35) ? 0 : dice.between(0.15, 0.5),
+    narrowing: dice.between(0.8, 1.1),
+    pipRadius: dice.between(0.045, 0.08),
+    ringed: dice.chance(0.12),
+  };
+}
+
+/** Prints `text` with its ink centred on (0, y), and gives the ink's width. */
+function print(brush: Brush, text: string, y: number, height: number, narrowing: number): number {
+  const ink = brush.measureText(text);
+  const scale = height / (ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent);
+  const width = ink.actualBoundingBoxLeft + ink.actualBoundingBoxRight;
+  const across = Math.min(scale * narrowing, 1.4 / width);
+  placed(brush, { x: 0, y }, 0, () => {
+    brush.scale(across, scale);
+    brush.fillText(
+      text,
+      (ink.actualBoundingBoxLeft - ink.actualBoundingBoxRight) / 2,
+      (ink.actualBoundingBoxAscent - ink.actualBoundingBoxDescent) / 2,
+    );
+  });
+  return width * across;
+}
+
+function printFace(brush: Brush, number: number, style: TokenStyle, dice: Dice): void {
+  const ink = css(isRed(number) ? style.red : style.black);
+  const pips = pipsOf(number);
+  const height = style.height * (1 - (style.taper * (5 - pips)) / 4);
+  const middle = (style.marks === "pips" ? -0.12 : 0) + (style.lettered ? 0.12 : 0) + dice.normal(0.03);
+  const foot = middle + height / 2;
+  brush.font = `${FONT_SIZE}px "${style.font}"`;
+  brush.fillStyle = ink;
+  const width = print(brush, String(number), middle, height, style.narrowing);
+  if (style.lettered) {
+    brush.fillStyle = dice.chance(0.5) ? ink : css(style.black);
+    print(brush, dice.pick([..."ABCDEFGHIJKLMNOPQR"]), middle - height / 2 - 0.24, 0.25, 1);
+  }
+  if (style.marks === "pips") {
+    const y = foot + dice.between(0.14, 0.24);
+    for (let pip = 0; pip < pips; pip++)
+      oval(brush, ink, { x: (pip - (pips - 1) / 2) * 2.7 * style.pipRadius, y }, style.pipRadius);
+  } else if (number === 6 || number === 9) {
+    if (style.marks === "dot")
+      oval(brush, ink, { x: width / 2 + 0.1, y: foot - 0.08 }, dice.between(0.08, 0.12));
+    else line(brush, ink, { x: -width / 2, y: foot + 0.13 }, { x: width / 2, y: foot + 0.13 }, 0.08);
+  }
+}
+
+/** `lean` is where the token's edge and shadow fall. */
+export function drawToken(
+  brush: Brush,
+  at: Point,
+  number: number,
+  style: TokenStyle,
+  lean: Point,
+  dice: Dice,
+): void {
+  const { radius, face } = style;
+  const below = (depth: number): Point => ({ x: at.x + lean.x * depth, y: at.y + lean.y * depth });
+  oval(brush, css([0, 0, 0], dice.between(0.1, 0.5)), below(1.7), radius * 1.03);
+  oval(brush, css(lighter(face, -dice.between(5, 45))), below(1), radius);
+  oval(brush, css(face), at, radius);
+  placed(brush, at, dice.angle(), () => {
+    brush.scale(radius, radius);
+    if (style.ringed) {
+      oval(brush, css(lighter(face, -35)), ORIGIN, 0.97);
+      oval(brush, css(face), ORIGIN, 0.9);
+    }
+    printFace(brush, number, style, dice);
+  });
+}
