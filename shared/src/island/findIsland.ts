@@ -2,10 +2,9 @@ import { nearestIndex, type Point } from "../board/geometry";
 import { HANDLE_POINTS, handleFault } from "../scan/handles";
 import { project } from "../scan/homography";
 import { guessFromTokens } from "./lattice";
-import { likeness } from "./likeness";
+import { guessFromCoast } from "./coast";
 import { blurred, splitPlanes } from "./planes";
-import { refine } from "./refine";
-import { findSpots } from "./spots";
+import { search } from "./refine";
 
 const MIN_LIKENESS = 0.25;
 
@@ -24,12 +23,7 @@ export function findIsland(
     brightness: blurred(sharp.brightness),
     blueness: blurred(sharp.blueness),
   };
-  const [best] = guessFromTokens(findSpots(sharp.paleness))
-    .map((map) => ({ map, likeness: likeness(planes, map) }))
-    .sort((a, b) => b.likeness - a.likeness)
-    .slice(0, 3)
-    .map((fit) => refine(planes, fit, [0.2, 0.1, 0.05]))
-    .sort((a, b) => b.likeness - a.likeness);
+  const best = search(planes, [...guessFromTokens(planes), ...guessFromCoast(planes.blueness)]);
   if (!best || best.likeness < MIN_LIKENESS) return null;
   const pixels = HANDLE_POINTS.map((point) => project(best.map, point));
   const first = nearestIndex(pixels, { x: 0, y: 0 });

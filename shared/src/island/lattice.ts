@@ -1,6 +1,9 @@
 import { CENTRE_TILE, distance, TILES, type Point } from "../board/geometry";
 import { compose, fitHomography, invert, project, type Homography } from "../scan/homography";
-import type { Spot } from "./spots";
+import { trioLikeness } from "./likeness";
+import { shift } from "./moves";
+import type { Planes } from "./planes";
+import { findSpots, type Spot, type SpotLayer } from "./spots";
 
 /** Spots that lie as tiles do. It says nothing yet of which tile is the centre. */
 interface Lattice {
@@ -19,22 +22,17 @@ const SEED_CELLS = [
   { x: TILE_GAP / 2, y: ROW_GAP },
 ];
 
-const SEEDS = 30;
-const SEED_NEIGHBOURS = 6;
+const SEEDS = 20;
+const SEED_NEIGHBOURS = 8;
 /** Neighbouring tokens lie about six token radii apart; a slanted view and a rough radius widen that. */
-const SPACING = { min: 3, max: 12 };
-const MAX_SIZE_RATIO = 2.1;
+const SPACING = { min: 2.7, max: 10 };
 /** How far a token may lie from its tile's centre, in tile radii. */
-const MAX_OFFSET = 0.45;
+const MAX_OFFSET = 0.5;
 /** How far from the seed each round of growth looks, in tile radii. */
 const GROWTH = [2.2, 3.2, 4, 5.6, 7.4];
-const MIN_SPOTS = 7;
-const LATTICES = 5;
-const PLACES_PER_LATTICE = 5;
-
-function alike(a: Spot, b: Spot): boolean {
-  return a.radius < MAX_SIZE_RATIO * b.radius && b.radius < MAX_SIZE_RATIO * a.radius;
-}
+const MIN_SPOTS = 6;
+const LATTICES = 8;
+const PLACES_PER_LATTICE = 7;
 
 /** The map that puts `SEED_CELLS` on three spots, or null when no view of a board would. */
 function seedMap(seed: Spot, first: Spot, second: Spot): Homography | null {
@@ -72,7 +70,7 @@ function snap(map: Homography, candidates: readonly Spot[], reach: number): Latt
 /** Refits the map to its spots. A faint pull toward the old map keeps a few spots from bending it wildly. */
 function refit({ map, cells, spots }: Lattice): Homography {
   const anchors = FIRST_RING.map(({ x, y }) => ({ x: 2 * x, y: 2 * y }));
-  const weights = cells.map(() => 1).concat(anchors.map(() => 0.03));
+  const weights = cells.map(() => 1).concat(anchors.map(() => 0.01));
   const images: Point[] = [...spots, ...anchors.map((anchor) => project(map, anchor))];
   return fitHomography(cells.concat(anchors), images, weights) ?? map;
 }
@@ -86,34 +84,38 @@ function grow(map: Homography, candidates: readonly Spot[]): Lattice | null {
   return lattice.spots.length >= MIN_SPOTS ? lattice : null;
 }
 
-function weight(spots: readonly Spot[]): number {
-  return spots.reduce((sum, spot) => sum + Math.sqrt(spot.contrast), 0);
+interface Seed {
+  map: Homography;
+  triangle: Spot[];
+  layer: SpotLayer;
+  likeness: number;
 }
 
-function findLattices(spots: readonly Spot[]): Lattice[] {
-  const lattices: Lattice[] = [];
-  for (const seed of spots.slice(0, SEEDS)) {
-    const candidates = spots.filter((spot) => alike(spot, seed));
-    const neighbours = candidates
-      .map((spot) => ({ spot, gap: distance(spot, seed) / seed.radius }))
-      .filter(({ spot, gap }) => gap > SPACING.min && gap < SPACING.max && spot.contrast > seed.contrast / 3)
-      .sort((a, b) => a.gap - b.gap)
-      .slice(0, SEED_NEIGHBOURS)
-      .map(({ spot }) => spot);
+/** Triangles of spots around which the picture shows the borders of three tiles. */
+function findSeeds(planes: Planes, layer: SpotLayer): Seed[] {
+  const seeds: Seed[] = [];
+  layer.spots.slice(0, SEEDS).forEach((seed, rank) => {
+    const neighbours = layer.spots
+      .slice(rank + 1)
+      .filter((spot) => {
+        const gap = distance(spot, seed) / layer.radius;
+        return gap > SPACING.min && gap < SPACING.max;
+      })
+      .slice(0, SEED_NEIGHBOURS);
     for (const first of neighbours) {
       for (const second of neighbours) {
         const map = seedMap(seed, first, second);
-        if (!map) continue;
-        const known = lattices.some(({ cells, spots }) => {
-          const [a, b, c] = [seed, first, second].map((spot) => cells[spots.indexOf(spot)]);
-          return a && b && c && distance(a, b) + distance(b, c) + distance(c, a) < 3.1 * TILE_GAP;
-        });
-        const lattice = known ? null : grow(map, candidates);
-        if (lattice) lattices.push(lattice);
+        if (map)
+          seeds.push({ map, triangle: [seed, first, second], layer, likeness: trioLikeness(planes, map) });
       }
     }
-  }
-  return lattices.sort((a, b) => weight(b.spots) - weight(a.spots)).slice(0, LATTICES);
+  });
+  return seeds;
+}
+
+function holds({ cells, spots }: Lattice, triangle: readonly Spot[]): boolean {
+  const [a, b, c] = triangle.map((spot) => cells[spots.indexOf(spot)]);
+  return a && b && c && distance(a, b) + distance(b, c) + distance(c, a) < 3.1 * TILE_GAP;
 }
 
 /** The places for the island on a lattice that cover most of its spots. */
@@ -126,14 +128,24 @@ function placeIsland({ map, cells, spots }: Lattice): Homography[] {
     .slice(0, PLACES_PER_LATTICE)
     .map(({ centre, covered }) =>
       refit({
-        map: compose(map, [1, 0, centre.x, 0, 1, centre.y, 0, 0, 1]),
+        map: compose(map, shift(centre)),
         cells: covered.map((index) => ({ x: cells[index].x - centre.x, y: cells[index].y - centre.y })),
         spots: covered.map((index) => spots[index]),
       }),
     );
 }
 
-/** Maps from board space to pixels under which many spots are the tokens of an island. */
-export function guessFromTokens(spots: readonly Spot[]): Homography[] {
-  return findLattices(spots).flatMap(placeIsland);
+/** For each lattice of tokens, the maps from board space that would put the island on it. */
+export function guessFromTokens(planes: Planes): Homography[][] {
+  const seeds = findSpots(planes.paleness)
+    .flatMap((layer) => findSeeds(planes, layer))
+    .sort((a, b) => b.likeness - a.likeness)
+    .slice(0, 60);
+  const lattices: Lattice[] = [];
+  for (const { map, triangle, layer } of seeds) {
+    if (lattices.some((lattice) => holds(lattice, triangle))) continue;
+    const lattice = grow(map, layer.spots);
+    if (lattice && lattices.push(lattice) === LATTICES) break;
+  }
+  return lattices.map(placeIsland);
 }

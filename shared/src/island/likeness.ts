@@ -2,72 +2,94 @@ import { COAST, HEX_CORNERS, offshore, TILES, type Point } from "../board/geomet
 import type { Homography } from "../scan/homography";
 import type { Plane, Planes } from "./planes";
 
-/** Pairs of points in board space, four numbers each. On a board the first has the higher value. */
-type Probes = Float64Array;
+/** Two points in board space. On a real board, the first has the higher value in some plane. */
+type Probe = [Point, Point];
 
-function probes(pairs: [Point, Point][]): Probes {
-  return Float64Array.from(pairs.flatMap(([high, low]) => [high.x, high.y, low.x, low.y]));
+function packed(probes: Probe[]): Float64Array {
+  return Float64Array.from(probes.flatMap(([high, low]) => [high.x, high.y, low.x, low.y]));
 }
 
-function toward(from: Point, direction: Point, reach: number): Point {
-  return { x: from.x + reach * direction.x, y: from.y + reach * direction.y };
-}
-
-const SIDE_DIRECTIONS = HEX_CORNERS.map(({ x, y }) => ({ x: -y, y: x }));
-
-const BORDERS = probes(
-  TILES.flatMap((tile) =>
-    SIDE_DIRECTIONS.map((side): [Point, Point] => [toward(tile, side, 0.83), toward(tile, side, 0.58)]),
-  ).concat(
-    TILES.flatMap((tile) =>
-      HEX_CORNERS.map((side): [Point, Point] => [toward(tile, side, 0.95), toward(tile, side, 0.66)]),
-    ),
-  ),
-);
-const TOKENS = probes(
-  TILES.flatMap((tile) =>
-    [0, 2, 4].map((c): [Point, Point] => [
-      toward(tile, HEX_CORNERS[c], 0.14),
-      toward(tile, HEX_CORNERS[c], 0.55),
+/** Probes along spokes from each tile's centre, with their ends at these distances. */
+function spokes(tiles: readonly Point[], directions: readonly Point[], high: number, low: number): Probe[] {
+  return tiles.flatMap((tile) =>
+    directions.map(({ x, y }): Probe => [
+      { x: tile.x + high * x, y: tile.y + high * y },
+      { x: tile.x + low * x, y: tile.y + low * y },
     ]),
+  );
+}
+
+const HEX_SIDES = HEX_CORNERS.map(({ x, y }) => ({ x: -y, y: x }));
+
+function borders(tiles: readonly Point[]): Float64Array {
+  return packed([...spokes(tiles, HEX_SIDES, 0.83, 0.58), ...spokes(tiles, HEX_CORNERS, 0.95, 0.66)]);
+}
+
+/** The centre tile and two that touch it and each other. */
+export const TRIO: readonly Point[] = [TILES[9], TILES[10], TILES[14]];
+
+const TRIO_BORDERS = borders(TRIO);
+const BORDERS = borders(TILES);
+const TOKENS = packed(
+  spokes(
+    TILES,
+    [0, 2, 4].map((corner) => HEX_CORNERS[corner]),
+    0.14,
+    0.55,
   ),
 );
-const SHORE = probes(
-  COAST.flatMap((_, coast): [Point, Point][] => [
+const SHORE = packed(
+  COAST.flatMap((_, coast): Probe[] => [
     [offshore(coast, 0.55), offshore(coast, -0.05)],
     [offshore(coast, 0.9), offshore(coast, -0.3)],
   ]),
 );
 
-/** From -1 to 1. Each pair's vote is capped, so that glare or a playing piece cannot outvote the rest. */
-function agreement({ values, width, height }: Plane, pairs: Probes, map: Homography, clear: number): number {
+/** The differences that earn half a vote. */
+const CLEAR_SHADE = 0.1;
+const CLEAR_HUE = 0.25;
+
+/**
+ * From -1 to 1. Each probe's vote is capped, so that glare or a playing piece cannot outvote the rest.
+ * Probes outside the picture abstain.
+ */
+function agreement(
+  { values, width, height }: Plane,
+  probes: Float64Array,
+  map: Homography,
+  clear: number,
+): number {
   const [a, b, c, d, e, f, g, h, i] = map;
   let votes = 0;
-  let high = 0;
-  for (let at = 0; at < pairs.length; at += 2) {
-    const x = pairs[at];
-    const y = pairs[at + 1];
-    const depth = g * x + h * y + i;
-    const u = (a * x + b * y + c) / depth;
-    const v = (d * x + e * y + f) / depth;
-    if (!(u >= 0 && v >= 0 && u < width && v < height)) {
-      at |= 2;
-      continue;
-    }
-    const value = values[(v | 0) * width + (u | 0)];
-    if (at & 2) {
-      const step = high - value;
-      votes += step / (clear + (step < 0 ? -step : step));
-    } else high = value;
+  for (let at = 0; at < probes.length; at += 4) {
+    const highX = probes[at];
+    const highY = probes[at + 1];
+    const lowX = probes[at + 2];
+    const lowY = probes[at + 3];
+    const highScale = 1 / (g * highX + h * highY + i);
+    const lowScale = 1 / (g * lowX + h * lowY + i);
+    const highU = (a * highX + b * highY + c) * highScale;
+    const highV = (d * highX + e * highY + f) * highScale;
+    const lowU = (a * lowX + b * lowY + c) * lowScale;
+    const lowV = (d * lowX + e * lowY + f) * lowScale;
+    if (!(highU >= 0 && highV >= 0 && highU < width && highV < height)) continue;
+    if (!(lowU >= 0 && lowV >= 0 && lowU < width && lowV < height)) continue;
+    const step = values[(highV | 0) * width + (highU | 0)] - values[(lowV | 0) * width + (lowU | 0)];
+    votes += step / (clear + (step < 0 ? -step : step));
   }
-  return votes / (pairs.length / 4);
+  return votes / (probes.length / 4);
+}
+
+/** How much the picture looks like three tiles at `TRIO` under this map. */
+export function trioLikeness(planes: Planes, map: Homography): number {
+  return agreement(planes.brightness, TRIO_BORDERS, map, CLEAR_SHADE);
 }
 
 export function parts(planes: Planes, map: Homography): number[] {
   return [
-    agreement(planes.brightness, BORDERS, map, 0.1),
-    agreement(planes.paleness, TOKENS, map, 0.1),
-    agreement(planes.blueness, SHORE, map, 0.25),
+    agreement(planes.brightness, BORDERS, map, CLEAR_SHADE),
+    agreement(planes.paleness, TOKENS, map, CLEAR_SHADE),
+    agreement(planes.blueness, SHORE, map, CLEAR_HUE),
   ];
 }
 

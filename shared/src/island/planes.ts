@@ -32,7 +32,7 @@ export function splitPlanes(rgba: Uint8Array | Uint8ClampedArray, width: number,
     const r = LOG[rgba[4 * pixel]];
     const g = LOG[rgba[4 * pixel + 1]];
     const b = LOG[rgba[4 * pixel + 2]];
-    pale[pixel] = 0.6 * b + 0.2 * (r + g);
+    pale[pixel] = b;
     bright[pixel] = 0.4 * r + 0.3 * (g + b);
     blue[pixel] = b - r;
   }

@@ -1,5 +1,6 @@
 import { compose, type Homography } from "../scan/homography";
 import { likeness } from "./likeness";
+import { nudges } from "./moves";
 import type { Planes } from "./planes";
 
 /** A map from board space to pixels, and how well the picture bears it out. */
@@ -8,30 +9,49 @@ export interface Fit {
   likeness: number;
 }
 
-const ISLAND_RADIUS = 4;
-/** For each free cell of a map, the change that moves the coast by about one tile radius. */
-const NUDGES = [1, 1, 0, 1, 1, 0, 2, 2].map((power) => ISLAND_RADIUS ** -power);
 const MAX_SWEEPS = 3;
 
-/** Climbs to the best fit nearby, with moves of each size in `steps` (in tile radii) in turn. */
-export function refine(planes: Planes, start: Fit, steps: readonly number[]): Fit {
+export function bestFirst(a: Fit, b: Fit): number {
+  return b.likeness - a.likeness;
+}
+
+export function judge(planes: Planes, map: Homography): Fit {
+  return { map, likeness: likeness(planes, map) };
+}
+
+/** Climbs to the best fit nearby, in moves of `step` tile radii. */
+export function refine(planes: Planes, start: Fit, step: number): Fit {
+  const moves = nudges(step);
   let best = start;
-  for (const step of steps) {
-    for (let sweep = 0; sweep < MAX_SWEEPS; sweep++) {
-      const before = best;
-      NUDGES.forEach((nudge, cell) => {
-        for (const sign of [1, -1]) {
-          const move = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-          move[cell] += sign * step * nudge;
-          const map = compose(best.map, move);
-          const moved = { map, likeness: likeness(planes, map) };
-          if (moved.likeness <= best.likeness) continue;
-          best = moved;
-          break;
-        }
-      });
-      if (best === before) break;
+  for (let sweep = 0; sweep < MAX_SWEEPS; sweep++) {
+    const before = best;
+    for (const opposites of moves) {
+      for (const move of opposites) {
+        const moved = judge(planes, compose(best.map, move));
+        if (moved.likeness <= best.likeness) continue;
+        best = moved;
+        break;
+      }
     }
+    if (best === before) break;
   }
   return best;
+}
+
+/** Each round refines fewer fits, in finer steps. */
+const ROUNDS = [
+  { fits: 6, step: 0.25 },
+  { fits: 3, step: 0.12 },
+  { fits: 1, step: 0.06 },
+];
+
+export function search(planes: Planes, families: Homography[][]): Fit | undefined {
+  let fits = families.map((maps) => maps.map((map) => judge(planes, map)).sort(bestFirst)[0]);
+  for (const round of ROUNDS) {
+    fits = fits
+      .sort(bestFirst)
+      .slice(0, round.fits)
+      .map((fit) => refine(planes, fit, round.step));
+  }
+  return fits[0];
 }

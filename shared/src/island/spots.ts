@@ -3,62 +3,72 @@ import { blurred, shrunk, type Plane } from "./planes";
 
 /** A pale, roundish patch that may be a number token. In pixels. */
 export interface Spot extends Point {
-  radius: number;
   contrast: number;
 }
 
-const SIZES = 6;
-const SIZE_STEP = Math.SQRT2;
-/** The radius of the spots that one size finds best, in its own pixels. */
-const SPOT_RADIUS = 2.2;
-const MIN_CONTRAST = 0.04;
-const MAX_SPOTS = 90;
-
-const REACH = 4;
-const DIAGONAL_REACH = 3;
-
-/** Peaks that are paler than their surroundings on all sides, which a sand border or an edge is not. */
-function spotsOfOneSize({ values, width, height }: Plane, scale: number): Spot[] {
-  const far = REACH * width;
-  const near = DIAGONAL_REACH * width;
-  const ring = [-REACH, REACH, -far, far].concat(
-    [-near, near].flatMap((row) => [row - DIAGONAL_REACH, row + DIAGONAL_REACH]),
-  );
-  const spots: Spot[] = [];
-  for (let y = REACH; y < height - REACH; y++) {
-    for (let x = REACH, at = y * width + x; x < width - REACH; x++, at++) {
-      const value = values[at];
-      if (value <= values[at - 1] || value < values[at + 1]) continue;
-      if (value <= values[at - width] || value < values[at + width]) continue;
-      let sum = 0;
-      let palest = -Infinity;
-      for (let side = 0; side < 8; side++) {
-        const around = values[at + ring[side]];
-        sum += around;
-        if (around > palest) palest = around;
-      }
-      const contrast = value - (sum / 8 + palest) / 2;
-      if (contrast < MIN_CONTRAST) continue;
-      spots.push({ x: (x + 0.5) * scale, y: (y + 0.5) * scale, radius: SPOT_RADIUS * scale, contrast });
-    }
-  }
-  return spots;
+/** Spots of about one size, clearest first. */
+export interface SpotLayer {
+  /** Of the tokens that it would hold, in pixels. */
+  radius: number;
+  spots: Spot[];
 }
 
-/** The clearest spots of any size, clearest first, with no two overlapping. */
-export function findSpots(paleness: Plane): Spot[] {
-  let found: Spot[] = [];
-  let level = blurred(paleness);
-  for (let size = 0; size < SIZES && Math.min(level.width, level.height) > 2 * REACH; size++) {
-    found = found.concat(spotsOfOneSize(level, SIZE_STEP ** size));
-    level = blurred(shrunk(level, SIZE_STEP));
+const SIZE_STEP = Math.SQRT2;
+/** A token's radius, and that of the ring of terrain around it, in the pixels of the layer that suits it. */
+const TOKEN_RADIUS = 1.8;
+const RING_RADIUS = 3;
+/** Layers of these lengths suit islands from a third of the picture's length to more than all of it. */
+const LAYER_LENGTH = { min: 50, max: 250 };
+const SPOTS_PER_LAYER = 40;
+
+/** Peaks within an even, darker ring. The unevenness marks down sand borders, roads and the edges of things. */
+function spotsIn({ values, width, height }: Plane, scale: number): Spot[] {
+  const ring = Array.from({ length: 8 }, (_, side) => {
+    const angle = (side * Math.PI) / 4;
+    return Math.round(RING_RADIUS * Math.sin(angle)) * width + Math.round(RING_RADIUS * Math.cos(angle));
+  });
+  const spots: Spot[] = [];
+  for (let y = RING_RADIUS; y < height - RING_RADIUS; y++) {
+    for (let x = RING_RADIUS, at = y * width + x; x < width - RING_RADIUS; x++, at++) {
+      const value = values[at];
+      const left = values[at - 1];
+      const right = values[at + 1];
+      if (value <= left || value < right) continue;
+      const above = values[at - width];
+      const below = values[at + width];
+      if (value <= above || value < below) continue;
+      let sum = 0;
+      let squares = 0;
+      for (let side = 0; side < 8; side++) {
+        const drop = value - values[at + ring[side]];
+        sum += drop;
+        squares += drop * drop;
+      }
+      const contrast = (sum - 1.5 * Math.sqrt(8 * squares - sum * sum)) / 8;
+      if (!(contrast > 0.01)) continue;
+      spots.push({
+        x: (x + 0.5 + peakOffset(left, value, right)) * scale,
+        y: (y + 0.5 + peakOffset(above, value, below)) * scale,
+        contrast,
+      });
+    }
   }
-  const kept: Spot[] = [];
-  for (const spot of found.sort((a, b) => b.contrast - a.contrast)) {
-    const overlaps = kept.some(
-      ({ x, y, radius }) => (x - spot.x) ** 2 + (y - spot.y) ** 2 < (radius + spot.radius) ** 2,
-    );
-    if (!overlaps && kept.push(spot) === MAX_SPOTS) break;
+  return spots.sort((a, b) => b.contrast - a.contrast).slice(0, SPOTS_PER_LAYER);
+}
+
+/** Where the parabola through three neighbouring values peaks, from the middle one. */
+function peakOffset(before: number, peak: number, after: number): number {
+  return (after - before) / (2 * (2 * peak - before - after));
+}
+
+/** The spots of each size that a token could have, given the blurred paleness. */
+export function findSpots(paleness: Plane): SpotLayer[] {
+  const layers: SpotLayer[] = [];
+  let plane = paleness;
+  for (let scale = 1; Math.max(plane.width, plane.height) >= LAYER_LENGTH.min; scale *= SIZE_STEP) {
+    if (Math.max(plane.width, plane.height) <= LAYER_LENGTH.max)
+      layers.push({ radius: TOKEN_RADIUS * scale, spots: spotsIn(plane, scale) });
+    plane = blurred(shrunk(plane, SIZE_STEP));
   }
-  return kept;
+  return layers;
 }
