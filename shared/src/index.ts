@@ -25,3 +25,4 @@ export { farEnd } from "./advisor/roads";
 export * from "./scan/fillHarbors";
 export * from "./scan/harborPlan";
 export * from "./scan/tileEdits";
+export * from "./board/production";

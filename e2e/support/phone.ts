@@ -1,0 +1,89 @@
+import assert from "node:assert/strict";
+import axe from "axe-core";
+import { chromium, type Browser, type Page } from "playwright-core";
+import { installedChromium } from "./chromium";
+
+export const SCREENS = {
+  small: { width: 360, height: 640 },
+  regular: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+};
+
+export interface PhoneOptions {
+  screen?: keyof typeof SCREENS;
+  /** A first launch, which shows the guide. */
+  fresh?: boolean;
+  /** The server cannot be reached from the first moment. */
+  offline?: boolean;
+  pixelRatio?: number;
+}
+
+const API_CALL = /^\/(auth|quota|analysis|codes|me|scans|account)\b/;
+
+export function launchBrowser() {
+  return chromium.launch({
+    executablePath: installedChromium(),
+    args: ["--disable-quic", "--enable-unsafe-swiftshader"],
+  });
+}
+
+export async function newPhone(
+  browser: Browser,
+  { screen = "small", fresh, offline, pixelRatio = 1 }: PhoneOptions = {},
+) {
+  const context = await browser.newContext({
+    viewport: SCREENS[screen],
+    deviceScaleFactor: pixelRatio,
+    hasTouch: true,
+    isMobile: true,
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  context.setDefaultTimeout(60_000);
+  if (!fresh) {
+    await context.addInitScript(`if (location.protocol === "http:" && !localStorage.getItem("island-setup/prefs"))
+      localStorage.setItem("island-setup/prefs", '{"state":{"guideSeen":true},"version":1}')`);
+  }
+  const page = await context.newPage();
+  if (offline) await goOffline(page);
+  return page;
+}
+
+/** Drops every call to the API. The app's own files still load, as they would from a phone's storage. */
+export function goOffline(page: Page) {
+  return page.context().route(
+    (url) => API_CALL.test(url.pathname),
+    (route) =>
+      route.request().isNavigationRequest() ? route.continue() : route.abort("internetdisconnected"),
+  );
+}
+
+export function goOnline(page: Page) {
+  return page.context().unrouteAll();
+}
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export function radio(page: Page, name: string | RegExp) {
+  return page.getByRole("radio", { name, exact: true });
+}
+
+/** What a persisted store holds, such as "board" or "session". */
+export function stored(page: Page, subject: string) {
+  return page.evaluate(
+    (key) => JSON.parse(localStorage.getItem(key) ?? "{}").state,
+    `island-setup/${subject}`,
+  );
+}
+
+export async function assertAccessible(page: Page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run({ runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"] })`,
+  );
+  assert.deepEqual(
+    violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`)),
+    [],
+  );
+}

@@ -1,0 +1,89 @@
+import type { Point } from "@island/shared";
+import { Canvas, Group } from "@shopify/react-native-skia";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useDerivedValue } from "react-native-reanimated";
+import { useBoardViewport } from "@/hooks/useBoardViewport";
+import { spokenParts } from "@/lib/board/spoken";
+import { fittedUnit, type Size } from "@/lib/board/viewport";
+import { boardColor, corner, space } from "@/theme";
+import { IconButton } from "../ui/IconButton";
+import { BoardArt, type BoardArtProps } from "./BoardArt";
+import { SpokenBoard } from "./SpokenBoard";
+
+interface BoardViewProps extends BoardArtProps {
+  /** Skia nodes in board space that are drawn in place of the island, such as its photo. */
+  backdrop?: ReactNode;
+  /** Skia nodes in board space, drawn on top. */
+  children?: ReactNode;
+  /** A tap, in board space. A pan or a pinch is never one. */
+  onTap?: (point: Point) => void;
+  /** It fills its parent unless this sizes it. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function SizedBoard({
+  view,
+  tiles,
+  harbors,
+  backdrop,
+  children,
+  onTap,
+}: BoardViewProps & { view: Size }): ReactElement {
+  const { viewport, gesture, isZoomed, reset } = useBoardViewport(view, onTap);
+  const transform = useDerivedValue(() => {
+    const { x, y, zoom } = viewport.get();
+    return [
+      { translateX: view.width / 2 + x },
+      { translateY: view.height / 2 + y },
+      { scale: fittedUnit(view) * zoom },
+    ];
+  });
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Canvas style={view}>
+            <Group transform={transform}>
+              {backdrop ?? <BoardArt tiles={tiles} harbors={harbors} />}
+              {children}
+            </Group>
+          </Canvas>
+          <SpokenBoard parts={spokenParts(tiles, harbors)} view={view} viewport={viewport} onTap={onTap} />
+        </View>
+      </GestureDetector>
+      {isZoomed && (
+        <IconButton label="Reset view" icon="contract-outline" onPress={reset} style={styles.reset} />
+      )}
+    </>
+  );
+}
+
+/** The one board of every screen: the island on its sea, with pinch, pan and tap. */
+export function BoardView({ style, ...board }: BoardViewProps): ReactElement {
+  const [view, setView] = useState<Size | null>(null);
+  return (
+    <View
+      testID="board"
+      style={[styles.sea, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A covered screen measures as empty on the web, and should keep its canvas and zoom.
+        if (layout.width > 0 && layout.height > 0) setView({ width: layout.width, height: layout.height });
+      }}
+    >
+      {view && <SizedBoard {...board} view={view} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: "hidden",
+    borderRadius: corner.xl,
+    backgroundColor: boardColor.sea,
+  },
+  reset: { position: "absolute", right: space.sm, bottom: space.sm },
+});

@@ -1,0 +1,46 @@
+import type { Point } from "@island/shared";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import type { SpokenPart } from "@/lib/board/spoken";
+import { fittedUnit, type Size, type Viewport } from "@/lib/board/viewport";
+
+interface SpokenBoardProps {
+  parts: SpokenPart[];
+  view: Size;
+  viewport: SharedValue<Viewport>;
+  onTap?: (point: Point) => void;
+}
+
+/** Invisible marks over the canvas, which a screen reader can find by touch and read. */
+export function SpokenBoard({ parts, view, viewport, onTap }: SpokenBoardProps): ReactElement {
+  const unit = fittedUnit(view);
+  const following = useAnimatedStyle(() => {
+    const { x, y, zoom } = viewport.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
+  });
+  return (
+    <Animated.View style={[styles.layer, following]}>
+      {parts.map(({ id, label, x, y }) => (
+        <View
+          key={id}
+          testID={id}
+          accessible
+          role="img"
+          aria-label={label}
+          accessibilityActions={onTap && [{ name: "activate" }]}
+          onAccessibilityAction={() => onTap?.({ x, y })}
+          style={{
+            position: "absolute",
+            left: view.width / 2 + (x - 0.5) * unit,
+            top: view.height / 2 + (y - 0.5) * unit,
+            width: unit,
+            height: unit,
+          }}
+        />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { position: "absolute", inset: 0, pointerEvents: "none" } });

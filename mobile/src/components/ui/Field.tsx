@@ -1,0 +1,45 @@
+import type { ReactElement, Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { color, corner, face, space } from "@/theme";
+import { Txt } from "./Txt";
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, style, ...input }: FieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Txt kind="label">{label}</Txt>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={color.muted}
+        {...input}
+        style={[styles.input, error ? styles.wrong : null, style]}
+      />
+      {error ? (
+        <Txt kind="label" tone={color.danger} role="alert">
+          {error}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.md,
+    borderWidth: 1.5,
+    borderColor: color.line,
+    backgroundColor: color.card,
+    color: color.ink,
+    fontFamily: face.body,
+    fontSize: 16,
+  },
+  wrong: { borderColor: color.danger },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { color, corner, space } from "@/theme";
+import { Icon, type IconName } from "./Icon";
+import { Txt } from "./Txt";
+
+const MOODS = {
+  info: { tint: color.accentTint, ink: color.accent, icon: "information-circle" },
+  good: { tint: color.goodTint, ink: color.good, icon: "checkmark-circle" },
+  caution: { tint: color.cautionTint, ink: color.caution, icon: "alert-circle" },
+  danger: { tint: color.dangerTint, ink: color.danger, icon: "close-circle" },
+} as const;
+
+interface NoticeProps {
+  mood?: keyof typeof MOODS;
+  icon?: IconName;
+  title: string;
+  message?: string;
+  /** One compact button, at the right. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Notice({ mood = "info", icon, title, message, action, children }: NoticeProps): ReactElement {
+  const { tint, ink, icon: moodIcon } = MOODS[mood];
+  return (
+    <View
+      role={mood === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
+      <Icon name={icon ?? moodIcon} tone={ink} size={22} />
+      <View style={styles.words}>
+        <Txt kind="strong" tone={ink}>
+          {title}
+        </Txt>
+        {message && (
+          <Txt kind="caption" tone={color.ink}>
+            {message}
+          </Txt>
+        )}
+        {children}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corner.md,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { Point } from "@island/shared";
+import { useMemo, useState } from "react";
+import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
+import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { panned, toBoardSpace, WHOLE_BOARD, zoomed, type Size, type Viewport } from "@/lib/board/viewport";
+
+const TAP_SLOP = 10;
+
+interface BoardViewport {
+  viewport: SharedValue<Viewport>;
+  gesture: ComposedGesture;
+  isZoomed: boolean;
+  reset: () => void;
+}
+
+/** Pinch, pan and tap on the UI thread. React hears only of taps, and of leaving or regaining the whole view. */
+export function useBoardViewport(view: Size, onTap?: (point: Point) => void): BoardViewport {
+  const viewport = useSharedValue(WHOLE_BOARD);
+  const mostFingers = useSharedValue(0);
+  const [isZoomed, setZoomed] = useState(false);
+
+  useAnimatedReaction(
+    () => viewport.get().zoom > 1.01,
+    (now, before) => {
+      if (now !== (before ?? false)) scheduleOnRN(setZoomed, now);
+    },
+  );
+
+  const gesture = useMemo(() => {
+    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+      viewport.set(zoomed(viewport.get(), scaleChange, { x: focalX, y: focalY }, view));
+    });
+    const pan = Gesture.Pan()
+      .minDistance(TAP_SLOP)
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        viewport.set(panned(viewport.get(), { x: changeX, y: changeY }, view));
+      });
+    const tap = Gesture.Tap()
+      .maxDistance(TAP_SLOP)
+      .maxDuration(1500)
+      .onTouchesDown(({ numberOfTouches }) => {
+        mostFingers.set(numberOfTouches);
+      })
+      .onEnd((touch, completed) => {
+        if (completed && onTap && mostFingers.get() <= 1)
+          scheduleOnRN(onTap, toBoardSpace(viewport.get(), touch, view));
+      });
+    return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
+  }, [view, onTap, viewport, mostFingers]);
+
+  return { viewport, gesture, isZoomed, reset: () => viewport.set(withTiming({ ...WHOLE_BOARD })) };
+}

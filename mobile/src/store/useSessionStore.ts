@@ -1,0 +1,13 @@
+import { guestSessionSchema, sessionSchema } from "@island/shared";
+import { z } from "zod";
+import { createPersistedStore } from "./persistedStore";
+
+/** The guest is kept beside the account, so that signing out returns to it. */
+export const useSessionStore = createPersistedStore(
+  "session",
+  z.object({
+    guest: guestSessionSchema.nullable(),
+    account: sessionSchema.extend({ email: z.string() }).nullable(),
+  }),
+  { guest: null, account: null },
+);
