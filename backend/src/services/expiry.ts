@@ -1,0 +1,29 @@
+import type { Logger } from "pino";
+import { expireCounters } from "../repositories/rateCounters";
+import { expireScans } from "../repositories/scans";
+import { expireUsage } from "../repositories/usage";
+import type { Context } from "./context";
+
+const PHOTO_LIFETIME_MS = 24 * 3_600_000;
+const SWEEP_EVERY_MS = 5 * 60_000;
+
+/** A photo stored at or before this moment has expired. */
+export function photoCutoff(now: Date): Date {
+  return new Date(now.getTime() - PHOTO_LIFETIME_MS);
+}
+
+export async function deleteExpired({ db, now, vacuum }: Context): Promise<void> {
+  await expireScans(db, photoCutoff(now()));
+  await expireUsage(db, now());
+  await expireCounters(db, now());
+  await vacuum?.();
+}
+
+/** Sweeps now and then regularly, until the returned function is called. Any number of instances may do so. */
+export async function startExpiry(context: Context, log: Logger): Promise<() => void> {
+  const sweep = (): Promise<void> =>
+    deleteExpired(context).catch((error) => log.warn({ error }, "Could not delete expired data"));
+  await sweep();
+  const timer = setInterval(sweep, SWEEP_EVERY_MS);
+  return () => clearInterval(timer);
+}

@@ -1,0 +1,4 @@
+import { loadRecogniser } from "../recognition/recogniser";
+import { taskHandler } from "./task";
+
+export default taskHandler(await loadRecogniser());
