@@ -1,0 +1,46 @@
+import type { Size } from "@island/shared";
+import { Canvas } from "@shopify/react-native-skia";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { color, corner, space } from "@/theme";
+import { Card } from "../../ui/Card";
+
+interface PictureCardProps {
+  /** What the picture shows, for a screen reader. */
+  label: string;
+  /** Skia nodes for a canvas of this size. */
+  draw: (size: Size) => ReactNode;
+  children: ReactNode;
+}
+
+/** A card whose picture takes whatever room its caption leaves. */
+export function PictureCard({ label, draw, children }: PictureCardProps): ReactElement {
+  const [size, onLayout] = useLayoutSize();
+  return (
+    <Card style={styles.card}>
+      <View accessible role="img" aria-label={label} onLayout={onLayout} style={styles.picture}>
+        {size && <Canvas style={{ position: "absolute", ...size }}>{draw(size)}</Canvas>}
+      </View>
+      <View style={styles.caption}>{children}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, padding: space.sm, borderRadius: corner.xl },
+  picture: {
+    flexGrow: 1,
+    minHeight: 120,
+    overflow: "hidden",
+    borderRadius: corner.lg,
+    backgroundColor: color.ink,
+  },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.sm,
+    paddingTop: space.md,
+  },
+});

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { RefusalView } from "@/lib/scan/allowance";
+import { goToBoard } from "@/services/navigation";
+import { color, corner, space } from "@/theme";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
+import { Txt } from "../../ui/Txt";
+
+export function RefusalCard({ refusal, note }: { refusal: RefusalView; note?: string }): ReactElement {
+  return (
+    <Card role="status" style={styles.card}>
+      <View style={styles.dial}>
+        {refusal.remedy === "retry" ? (
+          <Icon name="hourglass-outline" size={48} tone={color.accent} />
+        ) : (
+          <>
+            <Txt kind="display" maxFontSizeMultiplier={1} style={styles.count}>
+              0
+            </Txt>
+            <Txt kind="overline" maxFontSizeMultiplier={1}>
+              remaining
+            </Txt>
+          </>
+        )}
+      </View>
+      <Txt kind="title" centred>
+        {refusal.title}
+      </Txt>
+      <Txt centred>{refusal.message}</Txt>
+      {note && (
+        <Txt kind="caption" centred>
+          {note}
+        </Txt>
+      )}
+    </Card>
+  );
+}
+
+export function RefusalActions({
+  refusal,
+  onRetry,
+}: {
+  refusal: RefusalView;
+  onRetry: () => void;
+}): ReactElement {
+  if (refusal.remedy === "retry") return <Button label="Retry" onPress={onRetry} />;
+  if (refusal.remedy === "wait") return <Button label="Back to the board" onPress={goToBoard} />;
+  return (
+    <>
+      <Button label="Create a free account" onPress={() => router.push("/sign-in?mode=signup")} />
+      <Button label="Sign in" look="secondary" onPress={() => router.push("/sign-in")} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.sm },
+  dial: {
+    width: 136,
+    height: 136,
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: space.md,
+    borderWidth: 8,
+    borderColor: color.well,
+    borderRadius: corner.round,
+  },
+  count: { fontSize: 48, lineHeight: 54 },
+});

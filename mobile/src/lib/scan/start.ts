@@ -1,0 +1,35 @@
+import type { Question } from "../question";
+import type { ScanDraft } from "./draft";
+
+export type PickerState = "idle" | "opening" | "denied" | "noCamera" | "unreadable";
+
+export const PICKER_PROBLEMS: Partial<Record<PickerState, { title: string; message: string }>> = {
+  denied: {
+    title: "The camera is off for this app",
+    message: "Choose a photo from your library, or allow the camera in Settings.",
+  },
+  noCamera: { title: "The camera didn't open", message: "Choose a photo from your library instead." },
+  unreadable: {
+    title: "That photo couldn't be opened",
+    message: "It may be damaged, or the phone may be full. Try another JPEG or PNG.",
+  },
+};
+
+/** Whether giving up the draft would lose tiles, or a scan that may have been charged. */
+export function holdsWork({ reviewedAt, unanswered }: ScanDraft): boolean {
+  return reviewedAt !== null || unanswered !== null;
+}
+
+export function lossQuestion(draft: ScanDraft | null, confirm: string): Question | null {
+  if (!draft || !holdsWork(draft)) return null;
+  const lost = draft.reviewedAt
+    ? "Its photo, tiles and ports will be lost."
+    : "Its photo may have been read already. Resuming gets that reading at no further cost.";
+  const spent = draft.job?.status === "review" ? " The scan it used is not given back." : "";
+  return { title: "Give up your unfinished scan?", message: lost + spent, confirm, destructive: true };
+}
+
+/** After a failed reading the player has come for a new photo, so resuming steps back. */
+export function resumeComesFirst(draft: ScanDraft): boolean {
+  return holdsWork(draft) || draft.job?.status !== "failed";
+}
