@@ -5,11 +5,12 @@ import { generateLayout } from "../board/generate";
 import { VERTICES } from "../board/geometry";
 import { rankedHarbors, SLOT_COASTS } from "../board/harbors";
 import { pickOne, seededRandom } from "../random";
-import { analyse } from "./analyse";
+import { advisedRoad, analyse } from "./analyse";
 import { blockedBy, placementMismatches } from "./placements";
 import { analysisResultSchema, type AnalysisRequest } from "./schema";
 import { EXAMPLE_BOARD, turnsAt } from "./testing/examples";
 import { referenceAnalysis } from "./testing/reference";
+import { adviceSteps, roadHeading } from "./wording";
 
 /** Any board, with its harbors anywhere, at any point of a setup played at random. */
 const requests = fc
@@ -115,4 +116,28 @@ test("a seat that owes a road hears about it first, and a finished seat hears wh
     /^Both of your settlements are placed\. Gives wood, sheep, wheat and brick, but no ore/,
   );
   assert.deepEqual(seatPlans[4], { picks: [], takenBefore: [] });
+});
+
+test("advice splits into steps that lose no word, and names the road that is drawn", () => {
+  const subjects = (advice) => adviceSteps(advice).map(({ about }) => about);
+  assert.deepEqual(subjects(advise().seatAdvice[2]), ["gone", "next", "road", "later"]);
+  assert.deepEqual(subjects(advise(turnsAt([12, 14, 39, 41])).seatAdvice[1]), ["next", "road", "gone"]);
+  fc.assert(
+    fc.property(requests, (request) => {
+      const { seatAdvice } = analyse(request);
+      for (const advice of Object.values(seatAdvice)) {
+        assert.equal(
+          adviceSteps(advice)
+            .map(({ text }) => text)
+            .join(" "),
+          advice,
+        );
+      }
+      const last = request.placements.at(-1);
+      const road = advisedRoad(request);
+      if (last?.edgeId !== null) return assert.equal(road, null);
+      assert.ok(seatAdvice[last.seat].startsWith(`Point your road ${roadHeading(last.vertexId, road)},`));
+    }),
+    { seed: 3, numRuns: 100 },
+  );
 });

@@ -33,3 +33,10 @@ export function analyse({ board, placements, players }: AnalysisRequest): Analys
   }
   return result;
 }
+
+/** The road that `seatAdvice` names for the newest settlement, or null when it has its road. */
+export function advisedRoad({ board, placements, players }: AnalysisRequest): number | null {
+  const owing = placements.find(({ edgeId }) => edgeId === null);
+  if (!owing) return null;
+  return outlookFor(startDraft(board, placements, players), owing.seat, true).owedRoad?.edgeId ?? null;
+}

@@ -84,3 +84,24 @@ export function seatAdviceText({ held, takenBefore, moves, owedRoad }: Outlook):
   }
   return sentences.join(" ");
 }
+
+export interface AdviceStep {
+  about: "gone" | "next" | "road" | "later" | "summary";
+  text: string;
+}
+
+const STEP_OPENINGS: Record<string, AdviceStep["about"]> = {
+  Expect: "gone",
+  Take: "next",
+  Complete: "next",
+  Point: "road",
+  Your: "later",
+};
+
+/** The sentences of `seatAdviceText`, each with its subject, so that a screen can key them to the board. */
+export function adviceSteps(advice: string): AdviceStep[] {
+  return (advice.match(/[^. ][^.]*\./g) ?? []).map((text) => ({
+    about: STEP_OPENINGS[text.split(" ")[0]] ?? "summary",
+    text,
+  }));
+}

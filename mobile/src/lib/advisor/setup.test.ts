@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { EDGES, placementMismatches, seededRandom, VERTICES, type Placement } from "@island/shared";
-import { currentTurn, placeAt, placeRoad, placeSettlement, undone } from "./setup";
+import { currentTurn, keptFor, placeAt, placeRoad, placeSettlement, undone } from "./setup";
 
 const [ROAD] = VERTICES[12].edges;
 const owing: Placement[] = [{ order: 1, seat: 1, vertexId: 12, edgeId: null }];
@@ -59,4 +59,11 @@ test("random taps always make a legal setup in snake order, which undo retraces"
     }
     assert.deepEqual(undone(placements), []);
   }
+});
+
+test("a change of players keeps the turns that both snakes share", () => {
+  const turns = (seats: number[]) => seats.map((seat, turn) => ({ ...oneTurn[0], order: turn + 1, seat }));
+  assert.deepEqual(keptFor(3, turns([1, 2, 3, 4, 4])), turns([1, 2, 3]));
+  assert.deepEqual(keptFor(4, turns([1, 2, 3, 3])), turns([1, 2, 3]));
+  assert.deepEqual(keptFor(3, turns([1, 2])), turns([1, 2]));
 });

@@ -110,3 +110,14 @@ export function undone(placements: readonly Placement[]): Placement[] {
   const earlier = placements.slice(0, -1);
   return last === undefined || last.edgeId === null ? earlier : [...earlier, { ...last, edgeId: null }];
 }
+
+/** The opening turns that still follow the snake with another number of players. */
+export function keptFor(players: Players, placements: readonly Placement[]): Placement[] {
+  const firstOutOfTurn = placements.findIndex(({ seat }, turn) => seat !== SNAKE_ORDER[players][turn]);
+  return placements.slice(0, firstOutOfTurn < 0 ? undefined : firstOutOfTurn);
+}
+
+/** The spot that a tap in board space means, among those on show. */
+export function spotAt(vertexIds: readonly number[], tap: Point): number | null {
+  return vertexIds.length === 0 ? null : nearestWithin(SETTLEMENT_REACH, vertexIds, VERTICES, tap);
+}

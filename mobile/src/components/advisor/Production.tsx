@@ -1,0 +1,73 @@
+import { productionOf, RESOURCES, SNAKE_ORDER } from "@island/shared";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Advisor } from "@/hooks/useAdvisor";
+import { pipCount } from "@/lib/advisor/captions";
+import { color, seatColor, space } from "@/theme";
+import { ResourceIcon } from "../board/ResourceIcon";
+import { Card } from "../ui/Card";
+import { Txt } from "../ui/Txt";
+import { Badge, seatPaint } from "./Badge";
+
+/** Each seat's pips of each resource. */
+export function Production({ advisor: { placements, players, sites } }: { advisor: Advisor }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View aria-hidden style={styles.line}>
+        <Txt kind="overline" style={styles.seat}>
+          Pips
+        </Txt>
+        {RESOURCES.map((resource) => (
+          <View key={resource} style={styles.cell}>
+            <ResourceIcon resource={resource} size={24} />
+          </View>
+        ))}
+        <Txt kind="overline" centred style={styles.cell}>
+          All
+        </Txt>
+      </View>
+      {SNAKE_ORDER[players].slice(0, players).map((seat) => {
+        const pips = productionOf(
+          placements.flatMap((placed) => (placed.seat === seat ? [sites[placed.vertexId]] : [])),
+        );
+        const total = RESOURCES.reduce((sum, resource) => sum + pips[resource], 0);
+        const shares = RESOURCES.map((resource) => `${resource} ${pips[resource]}`).join(", ");
+        return (
+          <View
+            key={seat}
+            testID="production-row"
+            accessible
+            role="img"
+            aria-label={`Seat ${seat}, ${seatColor[seat].name}: ${pipCount(total)}; ${shares}`}
+            style={styles.line}
+          >
+            <View style={styles.seat}>
+              <Badge paint={seatPaint(seat)} label={`${seat}`} size={24} />
+            </View>
+            {RESOURCES.map((resource) => (
+              <Txt
+                key={resource}
+                kind="strong"
+                centred
+                tone={pips[resource] ? color.ink : color.muted}
+                style={styles.cell}
+              >
+                {pips[resource] || "–"}
+              </Txt>
+            ))}
+            <Txt kind="heading" centred tone={color.accent} style={styles.cell}>
+              {total}
+            </Txt>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
+  line: { flexDirection: "row", alignItems: "center" },
+  seat: { flex: 1 },
+  cell: { flex: 1, alignItems: "center" },
+});
