@@ -6,6 +6,7 @@ const paint = {
   white: "#FFFFFF",
   fog: "#EDF1F6",
   rope: "#D5DCE5",
+  pebble: "#8894A8",
   slate: "#55627A",
   night: "#13213A",
   harborBlue: "#0B63CE",
@@ -26,6 +27,8 @@ export const color = {
   line: paint.rope,
   ink: paint.night,
   muted: paint.slate,
+  /** For marks and never for text: its contrast on `card` is 3. */
+  faint: paint.pebble,
   accent: paint.harborBlue,
   accentTint: paint.shallows,
   onAccent: paint.white,

@@ -1,0 +1,59 @@
+import { useMutation } from "@tanstack/react-query";
+import { setStringAsync } from "expo-clipboard";
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { color, space, type textStyle } from "@/theme";
+import { Button } from "../ui/Button";
+import { Txt } from "../ui/Txt";
+
+const CONFIRMATION_MS = 2000;
+
+interface CopyRowProps {
+  name: "code" | "link";
+  text: string;
+  kind: keyof typeof textStyle;
+}
+
+export function CopyRow({ name, text, kind }: CopyRowProps): ReactElement {
+  const {
+    mutate: copy,
+    reset,
+    data: copied,
+    isError,
+  } = useMutation({ mutationFn: () => setStringAsync(text) });
+  useEffect(() => {
+    if (!copied) return;
+    const timer = setTimeout(reset, CONFIRMATION_MS);
+    return () => clearTimeout(timer);
+  }, [copied, reset]);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Txt kind="overline">{name}</Txt>
+        <Txt kind={kind} tone={color.ink} selectable testID={`shared-${name}`}>
+          {text}
+        </Txt>
+        {(isError || copied === false) && (
+          <Txt kind="label" tone={color.danger} role="alert">
+            Not copied. Hold the {name} to select it.
+          </Txt>
+        )}
+      </View>
+      <Button
+        label={copied ? "Copied" : `Copy ${name}`}
+        look="secondary"
+        compact
+        aria-live="polite"
+        onPress={() => copy()}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  words: { flex: 1 },
+  button: { minWidth: 108 },
+});

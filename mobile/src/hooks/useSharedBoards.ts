@@ -1,0 +1,20 @@
+import { ApiError, CODE_NOT_FOUND, readCode, type Board } from "@island/shared";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { goToBoard } from "@/services/navigation";
+import { api } from "@/store/api";
+import { replaceBoard } from "@/store/useBoardStore";
+
+export async function showSharedBoard(board: Board): Promise<void> {
+  if (await replaceBoard({ ...board, source: "code" })) goToBoard();
+}
+
+async function fetchSharedBoard(typed: string): Promise<Board> {
+  const code = readCode(typed);
+  if (!code) throw new ApiError("not_found", CODE_NOT_FOUND);
+  return api.openCode(code);
+}
+
+/** Looks up whatever was typed or pasted. Text that cannot be a code is refused without a connection. */
+export function useCodeLookup(): UseMutationResult<Board, Error, string> {
+  return useMutation({ mutationFn: fetchSharedBoard });
+}
