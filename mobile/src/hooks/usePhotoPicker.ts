@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { lossQuestion, type PickerState } from "@/lib/scan/start";
+import { holdsWork, lossQuestion, type PickerState } from "@/lib/scan/start";
 import { type PhotoSource, pickPhoto } from "@/services/photoPicker";
 import { startDraft } from "@/store/scanPhoto";
 import { ask } from "@/store/useQuestionStore";
@@ -9,8 +9,8 @@ export function usePhotoPicker(): { state: PickerState; pick: (source: PhotoSour
   const [state, setState] = useState<PickerState>("idle");
 
   async function pick(source: PhotoSource): Promise<void> {
-    const question = lossQuestion(useScanDraftStore.getState().draft, "Use a new photo");
-    if (question && !(await ask(question))) return;
+    const { draft } = useScanDraftStore.getState();
+    if (draft && holdsWork(draft) && !(await ask(lossQuestion(draft, "Use a new photo")))) return;
     const picked = await pickPhoto(source).catch((): PickerState =>
       source === "camera" ? "noCamera" : "unreadable",
     );

@@ -10,6 +10,7 @@ import { closeDraft, goToStep } from "@/store/useScanDraftStore";
 import { color, corner, space } from "@/theme";
 import { Page } from "../ui/Page";
 import { Txt } from "../ui/Txt";
+import { StandInNotice } from "./StandInNotice";
 
 interface ScanPageProps {
   step: ScanStep;
@@ -76,6 +77,7 @@ export function ScanPage({
       footer={footer}
     >
       <StepTrack step={step} />
+      <StandInNotice />
       <View style={styles.body}>{children}</View>
     </Page>
   );

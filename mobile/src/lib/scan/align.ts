@@ -13,8 +13,14 @@ export interface AlignView {
 
 export const REREAD_QUESTION: Question = {
   title: "Read the photo again?",
-  message: "A new reading uses one scan, and replaces the tiles and ports you have now.",
+  message: "A new reading uses one scan, and replaces the tiles and harbors you have now.",
   confirm: "Use one scan",
+};
+
+export const READING_HINT: AlignView["hint"] = {
+  mood: "info",
+  title: "Reading your board",
+  message: "Only the island and its harbors are sent. A failed reading is free.",
 };
 
 const WHERE = "A handle belongs on the middle of each corner tile's outer edge.";

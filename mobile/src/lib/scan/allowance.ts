@@ -16,7 +16,7 @@ export function afterOneScan(quota: Quota): Quota {
 }
 
 /** The allowance runs by the UTC month, so the date is the first wherever the phone is. */
-function resetDate(resetsAt: string): string {
+export function resetDate(resetsAt: string): string {
   return new Date(resetsAt).toLocaleDateString("en-US", { month: "long", day: "numeric", timeZone: "UTC" });
 }
 

@@ -20,13 +20,17 @@ export function holdsWork({ reviewedAt, unanswered }: ScanDraft): boolean {
   return reviewedAt !== null || unanswered !== null;
 }
 
-export function lossQuestion(draft: ScanDraft | null, confirm: string): Question | null {
-  if (!draft || !holdsWork(draft)) return null;
-  const lost = draft.reviewedAt
-    ? "Its photo, tiles and ports will be lost."
-    : "Its photo may have been read already. Resuming gets that reading at no further cost.";
-  const spent = draft.job?.status === "review" ? " The scan it used is not given back." : "";
-  return { title: "Give up your unfinished scan?", message: lost + spent, confirm, destructive: true };
+function whatIsLost({ reviewedAt, unanswered, job }: ScanDraft): string {
+  if (job?.status === "review")
+    return "Its photo, tiles and harbors will be lost, and the scan it used is not given back.";
+  if (reviewedAt) return "Its photo, tiles and harbors will be lost.";
+  if (unanswered)
+    return "Its photo may have been read already. Resuming gets that reading at no further cost.";
+  return "Its photo will be lost. It has used none of your scans.";
+}
+
+export function lossQuestion(draft: ScanDraft, confirm: string): Question {
+  return { title: "Give up your unfinished scan?", message: whatIsLost(draft), confirm, destructive: true };
 }
 
 /** After a failed reading the player has come for a new photo, so resuming steps back. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePhotoIsLost } from "@/hooks/useDraftImage";
 import { useQuota } from "@/hooks/useQuota";
 import { useScanUpload } from "@/hooks/useScanUpload";
-import { alignView, REREAD_QUESTION } from "@/lib/scan/align";
+import { alignView, READING_HINT, REREAD_QUESTION } from "@/lib/scan/align";
 import { refusalOf } from "@/lib/scan/allowance";
 import type { ScanDraft } from "@/lib/scan/draft";
 import { ask } from "@/store/useQuestionStore";
@@ -79,15 +79,20 @@ export function AlignStep({ draft }: { draft: ScanDraft }): ReactElement {
     );
   }
 
+  const busy = upload.phase === "busy";
   const failed = upload.phase === "error" && !blocked;
   const footer = (
     <>
       <View style={styles.hint}>
-        {failed ? <FailureNotice error={upload.error} onRetry={read} /> : <Notice {...hint} />}
+        {failed ? (
+          <FailureNotice error={upload.error} onRetry={read} />
+        ) : (
+          <Notice {...(busy ? READING_HINT : hint)} />
+        )}
       </View>
       {failed ? (
         byHand
-      ) : upload.phase === "busy" ? (
+      ) : busy ? (
         <UploadProgress sent={upload.sent} onCancel={stop} />
       ) : (
         <View style={styles.actions}>
@@ -113,13 +118,8 @@ export function AlignStep({ draft }: { draft: ScanDraft }): ReactElement {
 
   return (
     <>
-      <ScanPage
-        step="align"
-        title={TITLE}
-        footer={footer}
-        onBack={upload.phase === "busy" ? stop : undefined}
-      >
-        <AlignStage draft={draft} canReset={canReset} reading={upload.phase === "busy"} />
+      <ScanPage step="align" title={TITLE} footer={footer} onBack={busy ? stop : undefined}>
+        <AlignStage draft={draft} canReset={canReset} reading={busy} />
       </ScanPage>
       {upload.phase === "unread" && <UnreadSheet job={upload.job} byHand={byHand} onClose={stop} />}
     </>

@@ -28,8 +28,7 @@ export function DraftCard({ draft }: { draft: ScanDraft }): ReactElement {
   const image = useDraftImage(draft);
 
   async function discard(): Promise<void> {
-    const question = lossQuestion(draft, "Discard");
-    if (!question || (await ask(question))) discardDraft();
+    if (await ask(lossQuestion(draft, "Discard"))) discardDraft();
   }
 
   return (

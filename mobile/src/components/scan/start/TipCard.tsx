@@ -1,14 +1,14 @@
-import { DEFAULT_OPTIONS, generateLayout, seededRandom, type Size } from "@island/shared";
+import type { Size } from "@island/shared";
 import { Fill, Group, Path } from "@shopify/react-native-skia";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { SAMPLE_BOARD } from "@/lib/board/sample";
 import { boardColor, color } from "@/theme";
 import { BoardArt } from "../../board/BoardArt";
 import { Icon } from "../../ui/Icon";
 import { Txt } from "../../ui/Txt";
 import { PictureCard } from "./PictureCard";
 
-const EXAMPLE = generateLayout(DEFAULT_OPTIONS, seededRandom(19));
 /** The viewfinder's half side and its whole picture's side, in tile radii. */
 const REACH = 5.7;
 const SPAN = 12.8;
@@ -32,7 +32,7 @@ function drawExample({ width, height }: Size): ReactElement {
     >
       <Fill color={boardColor.sea} />
       <Group transform={[{ rotate: -0.09 }]}>
-        <BoardArt tiles={EXAMPLE.tiles} harbors={EXAMPLE.harbors} />
+        <BoardArt tiles={SAMPLE_BOARD.tiles} harbors={SAMPLE_BOARD.harbors} />
       </Group>
       <Path path={VIEWFINDER} style="stroke" strokeWidth={0.2} strokeCap="round" color={color.accent} />
     </Group>
