@@ -39,6 +39,11 @@ export const useBoardStore = createPersistedStore(
   },
 );
 
+/** A store is written when it changes, but a first launch's board must outlast a restart as it is. */
+export function saveBoard(): void {
+  useBoardStore.setState({});
+}
+
 function putOnTable(next: Partial<z.output<typeof tableSchema>>): void {
   useBoardStore.setState(({ board, placements, players }) => ({
     ...next,

@@ -1,11 +1,11 @@
 import type { Harbor, TileFace } from "@island/shared";
 import { createPicture, Picture } from "@shopify/react-native-skia";
 import { useMemo, type ReactElement } from "react";
-import { BOARD_EXTENT } from "@/lib/board/viewport";
 import { useBoardFontStore } from "@/store/useBoardFontStore";
 import { paintBoard } from "./paintBoard";
 
-const BOUNDS = { ...BOARD_EXTENT, x: -BOARD_EXTENT.width / 2, y: -BOARD_EXTENT.height / 2 };
+/** Takes in the waves around the island. */
+const BOUNDS = { x: -12, y: -12, width: 24, height: 24 };
 
 export interface BoardArtProps {
   tiles: readonly TileFace[];

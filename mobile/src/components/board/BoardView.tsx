@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
 import { useBoardViewport } from "@/hooks/useBoardViewport";
-import { spokenParts } from "@/lib/board/spoken";
+import { spokenParts, type SpokenPart } from "@/lib/board/spoken";
 import { fittedUnit, type Size } from "@/lib/board/viewport";
 import { boardColor, corner, space } from "@/theme";
 import { IconButton } from "../ui/IconButton";
@@ -19,6 +19,8 @@ interface BoardViewProps extends BoardArtProps {
   children?: ReactNode;
   /** A tap, in board space. A pan or a pinch is never one. */
   onTap?: (point: Point) => void;
+  /** What a screen reader finds on the board, in place of its tiles and harbors. */
+  spoken?: SpokenPart[];
   /** It fills its parent unless this sizes it. */
   style?: StyleProp<ViewStyle>;
 }
@@ -30,6 +32,7 @@ function SizedBoard({
   backdrop,
   children,
   onTap,
+  spoken = spokenParts(tiles, harbors),
 }: BoardViewProps & { view: Size }): ReactElement {
   const { viewport, gesture, isZoomed, reset } = useBoardViewport(view, onTap);
   const transform = useDerivedValue(() => {
@@ -50,7 +53,7 @@ function SizedBoard({
               {children}
             </Group>
           </Canvas>
-          <SpokenBoard parts={spokenParts(tiles, harbors)} view={view} viewport={viewport} onTap={onTap} />
+          <SpokenBoard parts={spoken} view={view} viewport={viewport} onTap={onTap} />
         </View>
       </GestureDetector>
       {isZoomed && (

@@ -1,6 +1,6 @@
 import type { Point } from "@island/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import type { SpokenPart } from "@/lib/board/spoken";
 import { fittedUnit, type Size, type Viewport } from "@/lib/board/viewport";
@@ -21,24 +21,24 @@ export function SpokenBoard({ parts, view, viewport, onTap }: SpokenBoardProps):
   });
   return (
     <Animated.View style={[styles.layer, following]}>
-      {parts.map(({ id, label, x, y }) => (
-        <View
-          key={id}
-          testID={id}
-          accessible
-          role="img"
-          aria-label={label}
-          accessibilityActions={onTap && [{ name: "activate" }]}
-          onAccessibilityAction={() => onTap?.({ x, y })}
-          style={{
-            position: "absolute",
-            left: view.width / 2 + (x - 0.5) * unit,
-            top: view.height / 2 + (y - 0.5) * unit,
-            width: unit,
-            height: unit,
-          }}
-        />
-      ))}
+      {parts.map(({ id, label, pressable, x, y }) => {
+        const left = view.width / 2 + (x - 0.5) * unit;
+        const top = view.height / 2 + (y - 0.5) * unit;
+        const style = { position: "absolute", left, top, width: unit, height: unit } as const;
+        const mark = { testID: id, "aria-label": label, style };
+        return pressable ? (
+          <Pressable key={id} {...mark} role="button" onPress={() => onTap?.({ x, y })} />
+        ) : (
+          <View
+            key={id}
+            {...mark}
+            accessible
+            role="img"
+            accessibilityActions={onTap && [{ name: "activate" }]}
+            onAccessibilityAction={() => onTap?.({ x, y })}
+          />
+        );
+      })}
     </Animated.View>
   );
 }

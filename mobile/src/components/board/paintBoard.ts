@@ -30,6 +30,15 @@ const SHORELINE = `M${COAST.map((edge, coast) => {
   return `${x} ${y}`;
 }).join("L")}Z`;
 
+export /** Wavelets in staggered rows, clear of the island and its harbors. */
+const WAVES = Array.from({ length: 7 * 13 }, (_, index) => {
+  const row = Math.floor(index / 7) - 6;
+  return { x: ((index % 7) - 3 + (row % 2) / 2) * 2.8, y: row * 1.55 };
+})
+  .filter(({ x, y }) => Math.hypot(x, y) > 5.9)
+  .map(({ x, y }) => `M${x - 0.45} ${y}q.15 .2 .3 0q.15 .2 .3 0q.15 .2 .3 0`)
+  .join("");
+
 function paintText(
   canvas: SkCanvas,
   font: SkFont,
@@ -78,7 +87,7 @@ function paintPiers(canvas: SkCanvas, coast: number, badge: Point): void {
   }
 }
 
-function paintBadge(canvas: SkCanvas, font: SkFont, { type }: Harbor): void {
+export function paintBadge(canvas: SkCanvas, font: SkFont, { type }: Pick<Harbor, "type">): void {
   canvas.drawCircle(0, 0, HARBOR_RADIUS + 0.04, paintOf(boardColor.token));
   if (type === "generic3") return paintText(canvas, font, "3:1", 0, 0.4, color.ink);
   const terrain = TERRAIN_OF[type];
@@ -95,6 +104,7 @@ export function paintBoard(
   harbors: readonly Harbor[],
 ): void {
   if (tiles.length > 0) {
+    drawShape(canvas, WAVES, paintOf(boardColor.shallows, 0.07));
     drawShape(canvas, SHORELINE, paintOf(boardColor.shallows, 0.9));
     drawShape(canvas, SHORELINE, paintOf(boardColor.shore, 0.3));
     drawShape(canvas, SHORELINE, paintOf(boardColor.sand, 0.22));

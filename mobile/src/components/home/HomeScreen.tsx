@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { restorePreviousBoard, useBoardStore } from "@/store/useBoardStore";
+import { restorePreviousBoard, saveBoard, useBoardStore } from "@/store/useBoardStore";
 import { space } from "@/theme";
 import { BoardView } from "../board/BoardView";
 import { IconButton } from "../ui/IconButton";
@@ -18,6 +18,8 @@ export function HomeScreen(): ReactElement {
   const [sheet, setSheet] = useState<"options" | "menu" | null>(null);
   const closeSheet = (): void => setSheet(null);
 
+  useEffect(saveBoard, []);
+
   return (
     <Page
       fixed
@@ -33,8 +35,8 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.body}>
-        <BoardView tiles={board.tiles} harbors={board.harbors} />
+      <BoardView tiles={board.tiles} harbors={board.harbors} style={styles.sea} />
+      <View style={styles.panel}>
         <ResourceTotals tiles={board.tiles} />
         <Toolbar onOptions={() => setSheet("options")} onMenu={() => setSheet("menu")} />
       </View>
@@ -45,5 +47,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: space.sm, paddingHorizontal: space.sm, paddingBottom: space.md },
+  sea: { borderRadius: 0 },
+  panel: { gap: space.sm, padding: space.sm, paddingBottom: space.md },
 });

@@ -40,9 +40,9 @@ export function Toolbar({ onOptions, onMenu }: { onOptions: () => void; onMenu: 
     <View role="toolbar" style={styles.tools}>
       {/* The bar is drawn behind a taller row, since Android ignores touches outside a parent's bounds. */}
       <View style={styles.bar} />
+      <Tool label="Options" icon="options-outline" onPress={onOptions} />
       <Tool label="Scan" icon="camera-outline" onPress={() => router.navigate("/scan")} />
       <Tool label="Analyze" icon="bulb-outline" onPress={() => router.navigate("/analysis")} />
-      <Tool label="Options" icon="options-outline" onPress={onOptions} />
       <Touch label="Generate" onPress={() => void regenerate()} style={[styles.tool, styles.centre]}>
         <View style={styles.disc}>
           <Icon name="shuffle" size={27} tone={color.onAccent} />

@@ -15,6 +15,8 @@ export const HARBOR_REACH = 0.64;
 export interface SpokenPart extends Point {
   id: string;
   label: string;
+  /** A button, which taps the board here for a screen reader or a keyboard. */
+  pressable?: boolean;
 }
 
 export function describeTile({ index, terrain, number }: TileFace): string {
