@@ -44,9 +44,11 @@ export function editTiles(next: DraftTile[]): void {
   useScanEditsStore.setState(({ tiles }) => ({ tiles: edited(tiles, next) }));
 }
 
-/** Looking at a tile is no edit, so it leaves no step to undo. */
+/** Looking at a tile is no edit, so Undo does not take it back. */
 export function markTileChecked(index: number): void {
-  useScanEditsStore.setState(({ tiles }) => ({ tiles: { ...tiles, now: acceptTile(tiles.now, index) } }));
+  useScanEditsStore.setState(({ tiles: { now, past } }) => ({
+    tiles: { now: acceptTile(now, index), past: past.map((tiles) => acceptTile(tiles, index)) },
+  }));
 }
 
 export function undoTileEdit(): void {

@@ -2,14 +2,20 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { SLOT_COASTS } from "../board/harbors";
-import { harborMismatches } from "../board/mismatches";
 import { BOX_HARBORS, HARBOR_TYPES, type HarborType } from "../board/pieces";
 import { seededRandom, shuffled } from "../random";
-import { addImpliedHarbor, fillHarbors, harborsLeft, nextHarborToSet, typedHarbors } from "./fillHarbors";
+import {
+  addImpliedHarbor,
+  fillHarbors,
+  harborsLeft,
+  nextHarborToSet,
+  draftHarborMismatches,
+} from "./fillHarbors";
 import { FRAME_PIECES } from "./frame";
 import {
   chooseHarbor,
   classicPlan,
+  closestClassicPlan,
   moveHarbor,
   removeHarbor,
   suggestedPlan,
@@ -98,15 +104,18 @@ test("any valid arrangement can be entered over any suggestion, by overriding an
       let plan = truth.reduce((so, { coast, type }) => chooseHarbor(so, coast, type), placesOf(suggested));
       for (const { coast } of fillHarbors(plan)) if (!typeAt(truth, coast)) plan = removeHarbor(plan, coast);
       assert.deepEqual(shown(plan), truth);
-      assert.deepEqual(harborMismatches(typedHarbors(fillHarbors(plan))), []);
+      assert.deepEqual(draftHarborMismatches(fillHarbors(plan)), []);
     }),
     { seed: 1 },
   );
 });
 
 test("a loose token withdraws the types that the frame gave, and keeps the places", () => {
-  const plan = chooseHarbor(placesOf(CLASSIC), 3, "ore");
-  assert.equal(typeAt(shown(placesOf(CLASSIC)), 0), "generic3");
+  const suggested = suggestedPlan(
+    SLOT_COASTS.map((coast) => ({ coast, type: coast % 5 === 0 ? "generic3" : null, confidence: 1 })),
+  );
+  const plan = chooseHarbor(suggested, 3, "ore");
+  assert.equal(typeAt(shown(suggested), 0), "generic3");
   assert.deepEqual(
     shown(plan),
     SLOT_COASTS.map((coast) => ({ coast, type: coast === 3 ? "ore" : null })),
@@ -148,7 +157,7 @@ test("the classic frame is valid at every turn, and comes round after six", () =
   assert.deepEqual(classicPlan(6), classicPlan(0));
   for (let turn = 0; turn < 6; turn++) {
     assert.equal(typeAt(shown(classicPlan(turn)), 3 + 5 * turn), "wheat");
-    assert.deepEqual(harborMismatches(typedHarbors(fillHarbors(classicPlan(turn)))), []);
+    assert.deepEqual(draftHarborMismatches(fillHarbors(classicPlan(turn))), []);
   }
 });
 
@@ -157,7 +166,7 @@ test("overriding any harbor of the classic frame never leaves a type in excess",
     for (const type of HARBOR_TYPES) {
       const harbors = fillHarbors(chooseHarbor(classicPlan(0), coast, type));
       assert.equal(typeAt(harbors, coast), type);
-      assert.deepEqual(harborMismatches(typedHarbors(harbors)), []);
+      assert.deepEqual(draftHarborMismatches(harbors), []);
     }
   }
 });
@@ -166,4 +175,18 @@ test("a type read from the photo is used only when the reading is sure", () => {
   const read = (confidence: number) => suggestedPlan([{ coast: 2, type: "ore", confidence }]);
   assert.deepEqual(fillHarbors(read(0.8)), [{ coast: 2, type: "ore", chosen: false }]);
   assert.deepEqual(fillHarbors(read(0.79)), [{ coast: 2, type: null, chosen: false }]);
+});
+
+test("the classic frame starts at the turn that fits the one harbor in view", () => {
+  for (let turn = 0; turn < 6; turn++) {
+    const seen = fillHarbors(chooseHarbor(suggestedPlan([]), (7 + 5 * turn) % 30, "ore"));
+    assert.deepEqual(closestClassicPlan(seen), classicPlan(turn));
+  }
+});
+
+test("a place without a type is a mismatch, even beside nine that match the box", () => {
+  const tenth = { coast: 15, type: null, chosen: false };
+  assert.deepEqual(draftHarborMismatches([...fillHarbors(classicPlan(0)), tenth]), [
+    "1 harbor without a type",
+  ]);
 });

@@ -1,4 +1,5 @@
 import { coastsTouch, rankedHarbors } from "../board/harbors";
+import { counted, harborMismatches } from "../board/mismatches";
 import { BOX_HARBORS, countOf, HARBOR_TYPES, type HarborType } from "../board/pieces";
 import type { Harbor } from "../board/schema";
 import { FRAME_PIECES, SIDE_LENGTH, type FramePiece } from "./frame";
@@ -94,4 +95,10 @@ export function nextHarborToSet(harbors: readonly HarborPlace[], after = -1): nu
 /** The harbors that have a type, as a Board holds them. */
 export function typedHarbors(harbors: readonly HarborPlace[]): Harbor[] {
   return rankedHarbors(harbors.flatMap(({ coast, type }) => (type ? { coast, type } : [])));
+}
+
+export function draftHarborMismatches(harbors: readonly HarborPlace[]): string[] {
+  const typed = typedHarbors(harbors);
+  const unset = harbors.length - typed.length;
+  return [...(unset > 0 ? [`${counted(unset, "harbor")} without a type`] : []), ...harborMismatches(typed)];
 }

@@ -3,7 +3,7 @@ import { COAST } from "../board/geometry";
 import { coastsTouch, SLOT_COASTS } from "../board/harbors";
 import { BOX_HARBORS, HARBOR_TYPES, type HarborType } from "../board/pieces";
 import { indexSchema } from "../board/schema";
-import { SIDE_LENGTH } from "./frame";
+import { FRAME_PIECES, SIDE_LENGTH } from "./frame";
 import { SURE_CONFIDENCE, type HarborSuggestion } from "./schema";
 
 const harborPlaceSchema = z.object({
@@ -25,10 +25,11 @@ export const harborPlanSchema = z.object({
 export type HarborPlace = z.infer<typeof harborPlaceSchema>;
 export type HarborPlan = z.infer<typeof harborPlanSchema>;
 
+/** A 3:1 at the start of a side is left for the frame to give, so that it goes if the tokens prove loose. */
 export function suggestedPlan(suggestions: readonly HarborSuggestion[]): HarborPlan {
   const places = suggestions.map(({ coast, type, confidence }) => ({
     coast,
-    type: confidence < SURE_CONFIDENCE ? null : type,
+    type: confidence < SURE_CONFIDENCE || (type === "generic3" && coast % SIDE_LENGTH === 0) ? null : type,
     chosen: false,
   }));
   return { places, cleared: [], classicTurn: null };
@@ -40,7 +41,19 @@ export function classicPlan(turn: number): HarborPlan {
     type: BOX_HARBORS[slot],
     chosen: false,
   }));
-  return { places, cleared: [], classicTurn: turn % (COAST.length / SIDE_LENGTH) };
+  return { places, cleared: [], classicTurn: turn % FRAME_PIECES.length };
+}
+
+/** The classic frame, at the turn that agrees best with the types and then the places known so far. */
+export function closestClassicPlan(known: readonly HarborPlace[]): HarborPlan {
+  const agreement = ({ places }: HarborPlan): number =>
+    known.reduce((sum, { coast, type, chosen }) => {
+      const classic = places.find((place) => place.coast === coast);
+      if (!classic) return sum;
+      return sum + (chosen && classic.type === type ? BOX_HARBORS.length : 1);
+    }, 0);
+  const turns = FRAME_PIECES.map((_, turn) => classicPlan(turn));
+  return turns.reduce((best, plan) => (agreement(plan) > agreement(best) ? plan : best));
 }
 
 /** Harbors never share a corner, so this one replaces any that it would touch. */

@@ -1,0 +1,47 @@
+import {
+  boardToHandles,
+  COAST,
+  compose,
+  invert,
+  offshore,
+  project,
+  TILES,
+  type Homography,
+  type Point,
+  type Size,
+} from "@island/shared";
+
+/** A square of the straightened photo, in board space. */
+export interface Patch extends Point {
+  /** Half its side. */
+  reach: number;
+  /** How far it is turned clockwise for showing, in degrees. */
+  turn: number;
+}
+
+/** How far out to sea the middle of a printed harbor lies, in tile radii. */
+export const PRINTED_HARBOR_REACH = 0.7;
+
+/** The map from the photo's pixels to board space. */
+export function photoToBoard(corners: readonly Point[], { width, height }: Size): Homography | null {
+  const toFractions = boardToHandles(corners);
+  return toFractions && invert(compose([width, 0, 0, 0, height, 0, 0, 0, 1], toFractions));
+}
+
+export function isInPhoto(corners: readonly Point[], point: Point): boolean {
+  const toFractions = boardToHandles(corners);
+  if (!toFractions) return false;
+  const { x, y } = project(toFractions, point);
+  return Math.min(x, y) >= 0 && Math.max(x, y) <= 1;
+}
+
+export function tilePatch(index: number): Patch {
+  const { x, y } = TILES[index];
+  return { x, y, reach: 1, turn: 0 };
+}
+
+/** Turned so that the island is above, as the harbor is printed for a player on that side. */
+export function harborPatch(coast: number): Patch {
+  const { x, y } = COAST[coast].outward;
+  return { ...offshore(coast, PRINTED_HARBOR_REACH), reach: 0.68, turn: (Math.atan2(x, y) * 180) / Math.PI };
+}
