@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
   },
   refusal: {
     position: "absolute",
-    top: space.xs,
+    // Over the page's title, so that it hides no corner of the island.
+    top: -space.xxl - space.sm,
     alignSelf: "center",
     maxWidth: "92%",
     paddingHorizontal: space.md,

@@ -1,7 +1,7 @@
-import { siteName, siteNumbers, type OpeningPair, type Site } from "@island/shared";
+import { siteNumbers, type OpeningPair, type Site } from "@island/shared";
 import type { ReactElement } from "react";
 import { Badge, PIN_PAINT } from "./Badge";
-import { Row, Score, type RowProps } from "./Row";
+import { Row, type RowProps } from "./Row";
 
 interface PairRowProps extends Pick<RowProps, "onPress" | "testID"> {
   pair: OpeningPair;
@@ -19,18 +19,19 @@ export function PairRow({ pair, sites, rank, chosen, brief, ...row }: PairRowPro
   return (
     <Row
       {...row}
-      label={`${name}: ${siteName(a)}, with ${siteName(b)}. Score ${pair.score}. ${pair.note}${chosen ? " Shown on the board." : ""}`}
+      name={name}
+      aria-expanded={chosen}
       chosen={chosen}
       badge={
         <Badge
           paint={PIN_PAINT[chosen ? "lead" : "later"]}
           label={`${rank}`}
-          icon={brief ? "link" : undefined}
+          icon={rank === 1 ? "link" : undefined}
         />
       }
       title={`${siteNumbers(a)} + ${siteNumbers(b)}`}
       caption={brief && !chosen ? name : note}
-      trailing={<Score value={pair.score} />}
+      trailing={pair.score}
     />
   );
 }

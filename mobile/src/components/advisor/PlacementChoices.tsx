@@ -1,22 +1,15 @@
-import { roadHeading, siteName, VERTICES, type Site } from "@island/shared";
+import { listed, roadHeading, VERTICES, type Site } from "@island/shared";
 import { useState, type ReactElement } from "react";
 import type { Advisor } from "@/hooks/useAdvisor";
 import { cornerCaption, edgeCaption } from "@/lib/advisor/captions";
 import { SUGGESTED, suggestedSpot } from "@/lib/advisor/marks";
 import { freeVertices, placeRoad, placeSettlement } from "@/lib/advisor/setup";
-import { color } from "@/theme";
 import { Button } from "../ui/Button";
-import { Txt } from "../ui/Txt";
 import { Badge, PIN_PAINT } from "./Badge";
 import { Row, type RowProps } from "./Row";
 import { SiteRow } from "./SpotRow";
 
 // Every tap on the board has its twin in these lists, for a screen reader or an unsteady hand.
-const PLACE = (
-  <Txt kind="label" tone={color.accent}>
-    Place
-  </Txt>
-);
 
 export function SettlementChoices({ advisor }: { advisor: Advisor }): ReactElement {
   const { advice, board, placements, sites, turn, act } = advisor;
@@ -25,10 +18,10 @@ export function SettlementChoices({ advisor }: { advisor: Advisor }): ReactEleme
   const choice = (
     vertexId: number,
     name: string,
-  ): Pick<RowProps, "label" | "trailing" | "onPress"> & { site: Site } => ({
+  ): Pick<RowProps, "name" | "trailing" | "onPress"> & { site: Site } => ({
     site: sites[vertexId],
-    label: `${name}: place on ${siteName(sites[vertexId])}`,
-    trailing: PLACE,
+    name,
+    trailing: "Place",
     onPress: () => act((table) => placeSettlement(table.placements, table.players, vertexId)),
   });
   return (
@@ -64,7 +57,7 @@ export function SettlementChoices({ advisor }: { advisor: Advisor }): ReactEleme
           return (
             <SiteRow
               key={vertexId}
-              {...choice(vertexId, caption)}
+              {...choice(vertexId, `Corner on ${listed(sites[vertexId].resources) || "the desert"}`)}
               testID="corner-choice"
               caption={caption}
               badge={<Badge paint={PIN_PAINT.later} icon="home" />}
@@ -93,7 +86,7 @@ export function RoadChoices({
           <Row
             key={edgeId}
             testID="road-choice"
-            label={`${advised ? "Suggested: " : ""}${title}. ${caption}`}
+            name={advised ? "Suggested road" : "Other road"}
             title={title}
             caption={caption}
             chosen={advised}
@@ -104,7 +97,7 @@ export function RoadChoices({
                 <Badge paint={PIN_PAINT.later} icon="remove" />
               )
             }
-            trailing={PLACE}
+            trailing="Place"
             onPress={() => act((table) => placeRoad(table.placements, edgeId))}
           />
         );

@@ -5,13 +5,16 @@ import { Touch, type TouchProps } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 
 export interface RowProps
-  extends Pick<TouchProps, "label" | "onPress" | "aria-expanded">, Pick<ViewProps, "testID" | "onLayout"> {
+  extends Pick<TouchProps, "onPress" | "aria-expanded">, Pick<ViewProps, "testID" | "onLayout"> {
+  /** Says aloud what the badge shows, such as "Spot 3". */
+  name: string;
   badge: ReactNode;
   title: string;
   /** Beside the title. */
   icons?: ReactNode;
   caption: string;
-  trailing?: ReactNode;
+  /** A score, or the verb of a row that acts. */
+  trailing: number | string;
   chosen?: boolean;
   /** Under the row, inside its card. */
   children?: ReactNode;
@@ -19,6 +22,7 @@ export interface RowProps
 
 /** A line of the advisor's lists: a spot, a pair or a road. */
 export function Row({
+  name,
   badge,
   title,
   icons,
@@ -30,29 +34,32 @@ export function Row({
   onLayout,
   ...touch
 }: RowProps): ReactElement {
+  const scored = typeof trailing === "number";
+  const ending = scored ? trailing.toFixed(1) : trailing;
+  // The label repeats the visible words in order, so that voice control finds the row by them.
+  const label = `${name}: ${title}, ${ending}, ${caption}`;
   return (
     <View testID={testID} onLayout={onLayout} style={[styles.card, chosen && styles.chosen]}>
-      <Touch {...touch} style={styles.line}>
+      <Touch
+        {...touch}
+        label={label}
+        accessibilityHint={scored ? `Its score is ${ending}. Shows it on the board.` : undefined}
+        style={styles.line}
+      >
         {badge}
         <View style={styles.words}>
           <View style={styles.title}>
             <Txt kind="heading">{title}</Txt>
             {icons}
+            <Txt kind={scored ? "heading" : "label"} tone={color.accent} style={styles.ending}>
+              {ending}
+            </Txt>
           </View>
           <Txt kind="caption">{caption}</Txt>
         </View>
-        {trailing}
       </Touch>
       {children}
     </View>
-  );
-}
-
-export function Score({ value }: { value: number }): ReactElement {
-  return (
-    <Txt kind="heading" tone={color.accent}>
-      {value.toFixed(1)}
-    </Txt>
   );
 }
 
@@ -68,5 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   words: { flex: 1 },
+  ending: { marginLeft: "auto" },
   title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
 });

@@ -1,12 +1,12 @@
-import { siteName, siteNumbers, type Site } from "@island/shared";
+import { siteNumbers, type Site } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { pipCount, scoreLines, siteCaption } from "@/lib/advisor/captions";
+import { scoreLines, siteCaption } from "@/lib/advisor/captions";
 import { color, space } from "@/theme";
 import { ResourceIcon } from "../board/ResourceIcon";
 import { Txt } from "../ui/Txt";
 import { Badge, PIN_PAINT } from "./Badge";
-import { Row, Score, type RowProps } from "./Row";
+import { Row, type RowProps } from "./Row";
 
 /** A row about one corner of the island, with an icon for each of its numbers. */
 export function SiteRow({
@@ -52,11 +52,11 @@ export function SpotRow({ site, rank, score, open, ...row }: SpotRowProps): Reac
       {...row}
       testID="spot-row"
       site={site}
-      label={`Spot ${rank}: ${siteName(site)}, ${pipCount(site.pips)}, score ${score}`}
+      name={`Spot ${rank}`}
       aria-expanded={open}
       chosen={open}
       badge={<Badge paint={PIN_PAINT[open ? "lead" : "rank"]} label={`${rank}`} />}
-      trailing={<Score value={score} />}
+      trailing={score}
     >
       {open && <Breakdown site={site} />}
     </SiteRow>
