@@ -29,7 +29,7 @@ test("acceptance 1: a fresh install without a network finishes the guide and gen
   const calls = [];
   page.on("request", (request) => request.resourceType() === "xhr" && calls.push(request.url()));
   for (let step = 1; step < 5; step++) await button(page, "Next").tap();
-  await button(page, /^(Next|Done|Start.*|Get started)$/).tap();
+  await button(page, "Go to the board").tap();
 
   assert.deepEqual(boardMismatches(await generate(page)), []);
   const spoken = await spokenBoard(page);

@@ -8,19 +8,18 @@ import { Touch } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 
 const DESTINATIONS = [
-  { href: "/open", icon: "keypad-outline", label: "Open code", hint: "See a board that a friend shared" },
-  { href: "/account", icon: "person-outline", label: "Account", hint: "Scans left and saved codes" },
-  { href: "/about", icon: "information-circle-outline", label: "About", hint: "The guide and the version" },
+  { href: "/open", icon: "keypad-outline", label: "Open code" },
+  { href: "/account", icon: "person-outline", label: "Account" },
+  { href: "/about", icon: "information-circle-outline", label: "About" },
 ] as const;
 
 export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet title="Menu" onClose={onClose}>
-      {DESTINATIONS.map(({ href, icon, label, hint }) => (
+      {DESTINATIONS.map(({ href, icon, label }) => (
         <Touch
           key={href}
           label={label}
-          accessibilityHint={hint}
           style={styles.row}
           onPress={() => {
             onClose();
@@ -30,10 +29,9 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
           <View style={styles.badge}>
             <Icon name={icon} size={22} tone={color.accent} />
           </View>
-          <View style={styles.words}>
-            <Txt kind="strong">{label}</Txt>
-            <Txt kind="caption">{hint}</Txt>
-          </View>
+          <Txt kind="strong" style={styles.words}>
+            {label}
+          </Txt>
           <Icon name="chevron-forward" tone={color.muted} />
         </Touch>
       ))}
