@@ -1,9 +1,19 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import type { Point } from "@island/shared";
+import {
+  boardToHandles,
+  distance,
+  HANDLE_POINTS,
+  type HarborType,
+  invert,
+  type Point,
+  project,
+} from "@island/shared";
 import type { Page } from "playwright-core";
 import sharp from "sharp";
-import { button, stored } from "./phone";
+import { button, radio, stored } from "./phone";
 import { ROOT } from "./server";
 import { centreOf, swipe } from "./touch";
 
@@ -83,4 +93,33 @@ export function watchUploads(page: Page) {
       keys.push(request.headers()["idempotency-key"]);
   });
   return keys;
+}
+
+/** On the sign-up form. */
+export async function createAccount(page: Page) {
+  await page.getByRole("textbox", { name: "Email" }).fill(`${randomUUID()}@example.com`);
+  await page.getByLabel("Password", { exact: true }).fill("correct horse");
+  await button(page, "Create account").tap();
+}
+
+/** Answers Ports' questions as a player who looks at the table would. Resolves to the taps it took. */
+export async function answerHarbors(page: Page, truth: { coast: number; type: HarborType }[]) {
+  const crop = page.getByRole("img", { name: /^Photo of coast \d+$/ });
+  let taps = 0;
+  for (; await page.getByText("Which harbor is this?").isVisible(); taps++) {
+    const label = (await crop.getAttribute("aria-label")) ?? "";
+    const harbor = truth.find(({ coast }) => label === `Photo of coast ${coast + 1}`);
+    assert.ok(harbor, `${label} shows no harbor`);
+    await radio(page, new RegExp(`^${harbor.type === "generic3" ? "3:1" : harbor.type}`, "i")).tap();
+    await page.getByRole("img", { name: label, exact: true }).waitFor({ state: "detached" });
+  }
+  return taps;
+}
+
+/** How far the worst handle lies from its true place, in tile radii. */
+export function worstSlip(corners: Point[], truth: Point[]) {
+  const toBoard = invert(boardToHandles(truth) ?? []);
+  return Math.max(
+    ...corners.map((corner, index) => distance(project(toBoard, corner), HANDLE_POINTS[index])),
+  );
 }
