@@ -1,7 +1,7 @@
 import type { AnalysisRequest } from "@island/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { bridgingAdvice, freshAdvice, NO_ADVICE, type Advice } from "@/lib/advisor/advice";
+import { bridgingAdvice, freshAdvice, NO_ADVICE, type Advice, type Reply } from "@/lib/advisor/advice";
 import { api } from "@/store/api";
 
 interface AdviceState {
@@ -17,12 +17,15 @@ export function useAdvice(request: AnalysisRequest): AdviceState {
   const { board, placements, players } = request;
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: ["analysis", board.id, board, placements, players],
-    queryFn: ({ signal }) => api.analyse({ board, placements, players }, signal),
+    queryFn: async ({ signal }): Promise<Reply> => ({
+      asked: { placements, players },
+      result: await api.analyse({ board, placements, players }, signal),
+    }),
     placeholderData: (previous, query) => (query?.queryKey[1] === board.id ? previous : undefined),
   });
   const advice = useMemo(() => {
     if (!data) return NO_ADVICE;
-    return isPlaceholderData ? bridgingAdvice(data, placements) : freshAdvice(data);
-  }, [data, isPlaceholderData, placements]);
+    return isPlaceholderData ? bridgingAdvice(data, { placements, players }) : freshAdvice(data.result);
+  }, [data, isPlaceholderData, placements, players]);
   return { advice, waiting: isPending || isPlaceholderData, error, retry: () => void refetch() };
 }

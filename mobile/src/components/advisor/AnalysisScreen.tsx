@@ -43,7 +43,7 @@ export function AnalysisScreen(): ReactElement {
     seat: () => ({
       marks: [
         ...roadArrow(turn, placements.at(-1)?.seat === seat ? road : null),
-        ...planMarks(advice.seats[seat]),
+        ...planMarks(advice.plans[seat]),
       ],
       panel: <SeatPanel advisor={advisor} seat={seat} />,
     }),

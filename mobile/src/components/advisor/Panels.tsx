@@ -78,16 +78,16 @@ export function PairsPanel({ advisor, chosen, onChoose }: ChoosingProps<number>)
 }
 
 export function SeatPanel({ advisor, seat }: { advisor: Advisor; seat: number }): ReactElement {
-  const plan = advisor.advice.seats[seat];
+  const text = advisor.advice.words[seat];
   return (
-    <AdviceList advisor={advisor} empty={!plan}>
+    <AdviceList advisor={advisor} empty={!text}>
       <View style={styles.pickers}>
         <SeatPicker players={advisor.players} seat={seat} />
         <View style={styles.players}>
           <PlayersPicker players={advisor.players} />
         </View>
       </View>
-      {plan && <AdviceSteps text={plan.text} />}
+      {text && <AdviceSteps text={text} />}
     </AdviceList>
   );
 }

@@ -1,8 +1,8 @@
 import {
   blockedBy,
+  type AnalysisRequest,
   type AnalysisResult,
   type OpeningPair,
-  type Placement,
   type SeatPlan,
   type Spot,
 } from "@island/shared";
@@ -12,23 +12,35 @@ export interface Advice {
   spots: Spot[];
   /** The recommended pair first. */
   pairs: OpeningPair[];
-  /** By seat. Empty until the server has seen the latest placement. */
-  seats: Partial<Record<number, SeatPlan & { text: string }>>;
+  /** By seat. */
+  plans: Partial<Record<number, SeatPlan>>;
+  words: Partial<Record<number, string>>;
 }
 
-export const NO_ADVICE: Advice = { spots: [], pairs: [], seats: {} };
+type Setup = Pick<AnalysisRequest, "placements" | "players">;
+
+export interface Reply {
+  asked: Setup;
+  result: AnalysisResult;
+}
+
+export const NO_ADVICE: Advice = { spots: [], pairs: [], plans: {}, words: {} };
 
 export function freshAdvice({ spots, pairs, seatPlans, seatAdvice }: AnalysisResult): Advice {
-  const seats = Object.entries(seatPlans).map(([seat, plan]) => [seat, { ...plan, text: seatAdvice[seat] }]);
-  return { spots, pairs, seats: Object.fromEntries(seats) };
+  return { spots, pairs, plans: seatPlans, words: seatAdvice };
 }
 
-/** An older result bridges the wait for a new one, less all that has been blocked since. */
-export function bridgingAdvice({ spots, pairs }: AnalysisResult, placements: readonly Placement[]): Advice {
-  const blocked = blockedBy(placements);
+function settlementsOf({ placements, players }: Setup): string {
+  return `${players}: ${placements.map(({ vertexId }) => vertexId).join()}`;
+}
+
+/** An older reply bridges the wait for a new one, less all that has been blocked since. A road changes no plan. */
+export function bridgingAdvice({ asked, result }: Reply, now: Setup): Advice {
+  const blocked = blockedBy(now.placements);
   return {
-    spots: spots.filter(({ vertexId }) => !blocked[vertexId]),
-    pairs: pairs.filter(({ a, b }) => !blocked[a] && !blocked[b]),
-    seats: {},
+    spots: result.spots.filter(({ vertexId }) => !blocked[vertexId]),
+    pairs: result.pairs.filter(({ a, b }) => !blocked[a] && !blocked[b]),
+    plans: settlementsOf(asked) === settlementsOf(now) ? result.seatPlans : {},
+    words: {},
   };
 }

@@ -56,7 +56,7 @@ export function planMarks(plan: SeatPlan | undefined): Mark[] {
 
 /** Where the seat on turn is advised to settle. */
 export function suggestedSpot(advice: Advice, turn: Turn): number | null {
-  return turn.step === "settlement" ? (advice.seats[turn.seat]?.picks[0]?.vertexId ?? null) : null;
+  return turn.step === "settlement" ? (advice.plans[turn.seat]?.picks[0]?.vertexId ?? null) : null;
 }
 
 export function roadArrow(turn: Turn, advisedRoad: number | null): Mark[] {
