@@ -1,16 +1,16 @@
 import { CODE_NOT_FOUND, LINK_SCHEME } from "@island/shared";
 
 const STYLE = `
-  body { margin: 0; min-height: 100vh; display: grid; place-items: center; background: #f6f7f9; color: #14202b;
+  body { margin: 0; min-height: 100vh; display: grid; place-items: center; background: #f7f9fb; color: #13213a;
     font: 16px/1.5 system-ui, sans-serif; text-align: center }
   main { box-sizing: border-box; width: min(100% - 32px, 400px); padding: 32px 24px; border-radius: 28px;
-    background: #fff; box-shadow: 0 8px 24px #14202b14 }
+    background: #fff; box-shadow: 0 8px 24px #13213a14 }
   h1 { margin: 0; font-size: 22px }
-  p { margin: 12px 0; color: #4d5a67 }
+  p { margin: 12px 0; color: #55627a }
   code { display: block; margin: 20px 0; font: 700 32px ui-monospace, monospace; letter-spacing: 4px; user-select: all }
-  a { display: block; margin: 12px 0; padding: 14px; border-radius: 16px; background: #e8f0fc; color: #1456b8;
+  a { display: block; margin: 12px 0; padding: 14px; border-radius: 16px; background: #e4f0fd; color: #0b63ce;
     font-weight: 600; text-decoration: none }
-  a:first-of-type { background: #1456b8; color: #fff }
+  a:first-of-type { background: #0b63ce; color: #fff }
   a:active { opacity: 0.8 }`;
 
 function page(title: string, content: string): string {

@@ -7,7 +7,10 @@ import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 
 const MAIN = fileURLToPath(new URL("../main.ts", import.meta.url));
-export const FROM_SOURCE = [process.execPath, "--import", import.meta.resolve("tsx"), MAIN];
+
+export function fromSource(file: string): string[] {
+  return [process.execPath, "--import", import.meta.resolve("tsx"), file];
+}
 
 export interface BackendProcess {
   url: string;
@@ -32,7 +35,7 @@ export function tempFolder(): string {
  */
 export async function spawnBackend(
   settings: Record<string, string> = {},
-  [command, ...args] = FROM_SOURCE,
+  [command, ...args] = fromSource(MAIN),
 ): Promise<BackendProcess> {
   const child = spawn(command, args, {
     cwd: tmpdir(),
