@@ -13,7 +13,7 @@ export function AllowanceCard({ quota }: { quota: Quota }): ReactElement {
       <Txt kind="title">{remainingLabel(quota, false)}</Txt>
       <Txt kind="caption">
         {quota.resetsAt
-          ? `Back to ${quota.limit} on ${resetDate(quota.resetsAt)}.`
+          ? `You get ${quota.limit} a month, next on ${resetDate(quota.resetsAt)}.`
           : `Guests get ${quota.limit} trial scan.`}
       </Txt>
     </Card>

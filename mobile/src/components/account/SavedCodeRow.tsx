@@ -10,6 +10,14 @@ import { FailureNotice } from "../ui/FailureNotice";
 import { IconButton } from "../ui/IconButton";
 import { Txt } from "../ui/Txt";
 
+const SAVED_AT = {
+  year: "numeric",
+  month: "short",
+  day: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+} as const;
+
 export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved: MapCode }): ReactElement {
   const deletion = useCodeDeletion();
 
@@ -30,9 +38,7 @@ export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved:
           <Txt kind="heading" selectable>
             {code}
           </Txt>
-          <Txt kind="caption">
-            {new Date(createdAt).toLocaleString(undefined, { dateStyle: "medium", timeStyle: "short" })}
-          </Txt>
+          <Txt kind="caption">{new Date(createdAt).toLocaleString(undefined, SAVED_AT)}</Txt>
         </View>
         <Button
           label="Open"

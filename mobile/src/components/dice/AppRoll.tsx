@@ -13,7 +13,7 @@ const DIE_SIZE = 76;
 export function AppRoll({ rolls }: { rolls: readonly Roll[] }): ReactElement {
   const [throws, setThrows] = useState(0);
   const last = rolls.at(-1);
-  const [first, second] = last?.dice ?? [0, 0];
+  const [first, second] = last?.dice ?? [];
 
   function roll(): void {
     const dice = rollDice(secureRandomByte);

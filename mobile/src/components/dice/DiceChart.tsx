@@ -12,8 +12,8 @@ import { Txt } from "../ui/Txt";
 /** Room for a count above the tallest bar, and for the totals under the bars. */
 const LABEL_HEIGHT = 22;
 /** Parts of a column's width. */
-const COUNT_BAR = { left: 0.12, width: 0.48 };
-const EXPECTED_BAR = { left: 0.64, width: 0.24 };
+const COUNT_BAR = { left: 0.07, width: 0.6 };
+const EXPECTED_BAR = { left: 0.72, width: 0.18 };
 
 function Plot({ columns, view }: { columns: ChartColumn[]; view: Size }): ReactElement {
   const pitch = view.width / columns.length;
@@ -38,14 +38,17 @@ function Plot({ columns, view }: { columns: ChartColumn[]; view: Size }): ReactE
           </Fragment>
         ))}
       </Canvas>
-      {columns.map(({ total, count, countHeight, expectedHeight, spoken }) => (
+      {columns.map(({ total, count, countHeight, spoken }) => (
         <View key={total} accessible role="img" aria-label={spoken} style={styles.column}>
           <Txt
             kind="label"
             tone={count > 0 ? color.accent : color.muted}
             centred
             maxFontSizeMultiplier={1.15}
-            style={{ marginBottom: reach * Math.max(countHeight, expectedHeight) + 2 }}
+            style={{
+              marginBottom: reach * countHeight + 2,
+              marginRight: pitch * (1 - COUNT_BAR.width - 2 * COUNT_BAR.left),
+            }}
           >
             {count}
           </Txt>

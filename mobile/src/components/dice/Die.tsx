@@ -12,11 +12,11 @@ import { color, shadow } from "@/theme";
 const TUMBLE_MS = 480;
 
 /** Each face's dots, as cells of a 3 by 3 grid in reading order. */
-const DOTS = [[], [4], [2, 6], [2, 4, 6], [0, 2, 6, 8], [0, 2, 4, 6, 8], [0, 2, 3, 5, 6, 8]];
+const DOTS = [[4], [2, 6], [2, 4, 6], [0, 2, 6, 8], [0, 2, 4, 6, 8], [0, 2, 3, 5, 6, 8]];
 
 interface DieProps {
-  /** 0 is a die that has not been rolled. */
-  face: number;
+  /** A die that has not been rolled has none, and shows pale dots. */
+  face?: number;
   size: number;
   spin: 1 | -1;
   /** It tumbles whenever this grows, so that the same face twice is seen as two rolls. */
@@ -41,7 +41,12 @@ export function Die({ face, size, spin, throws }: DieProps): ReactElement {
     ],
   }));
 
-  const dot = { width: size * 0.18, height: size * 0.18, borderRadius: size };
+  const dot = {
+    width: size * 0.18,
+    height: size * 0.18,
+    borderRadius: size,
+    backgroundColor: face ? color.ink : color.line,
+  };
   const along = (line: number): number => size * (0.16 + line * 0.25);
   return (
     <Animated.View
@@ -49,7 +54,7 @@ export function Die({ face, size, spin, throws }: DieProps): ReactElement {
       testID="die"
       style={[styles.die, { width: size, height: size, borderRadius: size * 0.22 }, tumbling]}
     >
-      {DOTS[face].map((cell) => (
+      {DOTS[(face ?? 5) - 1].map((cell) => (
         <View
           key={cell}
           style={[styles.dot, dot, { left: along(cell % 3), top: along(Math.floor(cell / 3)) }]}
@@ -61,5 +66,5 @@ export function Die({ face, size, spin, throws }: DieProps): ReactElement {
 
 const styles = StyleSheet.create({
   die: { backgroundColor: color.card, ...shadow.raised },
-  dot: { position: "absolute", backgroundColor: color.ink },
+  dot: { position: "absolute" },
 });

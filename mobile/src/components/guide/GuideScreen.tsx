@@ -12,7 +12,7 @@ import { GuidePicture } from "./GuidePicture";
 import { Swiper, type SwiperHandle } from "./Swiper";
 
 /** The picture's share of the height between header and footer. */
-const PICTURE_SHARE = 0.6;
+const PICTURE_SHARE = 0.64;
 
 function finishGuide(): void {
   usePrefsStore.setState({ guideSeen: true });
@@ -98,13 +98,11 @@ export function GuideScreen(): ReactElement {
 const styles = StyleSheet.create({
   pager: { flex: 1, marginTop: space.sm },
   words: {
-    flexGrow: 1,
-    justifyContent: "center",
     gap: space.sm,
     maxWidth: 480,
     alignSelf: "center",
     paddingHorizontal: space.xl,
-    paddingTop: space.md,
+    paddingTop: space.xl,
   },
   dots: { flexDirection: "row", justifyContent: "center", gap: space.sm, paddingBottom: space.sm },
   dot: { width: 8, height: 8, borderRadius: corner.round, backgroundColor: color.line },

@@ -1,6 +1,6 @@
 import { ApiError, CODE_LENGTH, CODE_NOT_FOUND } from "@island/shared";
 
-export const CODE_HINT = `A code has ${CODE_LENGTH} letters and digits, and never 0, O, 1 or I. You can paste a whole link too.`;
+export const CODE_HINT = `Type the ${CODE_LENGTH}-character code, or paste a whole link. Codes never have 0, O, 1 or I in them.`;
 
 /** What stands under the code's field after a failure. Undefined when the code is not at fault. */
 export function codeFault(error: unknown, typed = ""): string | undefined {

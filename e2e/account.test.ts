@@ -1,0 +1,157 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import type { Page } from "playwright-core";
+import { setUpApp } from "./support/app";
+import { assertAccessible, button, goOffline, goOnline, radio, stored } from "./support/phone";
+import { field, openFromMenu, shareCode, text } from "./support/screens";
+import { spokenBoard } from "./support/touch";
+
+const PASSWORD = "wool for ore";
+const app = setUpApp();
+
+async function submit(page: Page, action: "Sign in" | "Create account", email: string, password = PASSWORD) {
+  await field(page, "Email").fill(email);
+  await field(page, "Password").fill(password);
+  await button(page, action).tap();
+}
+
+/** From Account, and back to it. */
+async function signUp(page: Page) {
+  const email = `${randomUUID()}@example.com`;
+  await button(page, "Create account").tap();
+  await submit(page, "Create account", email);
+  await text(page, "5 scans left").waitFor();
+  return email;
+}
+
+async function accountWithCode() {
+  const page = await app.open();
+  const board = await spokenBoard(page);
+  const code = await shareCode(page);
+  await button(page, "Back").tap();
+  await openFromMenu(page, "Account");
+  await button(page, `Open ${code}`).waitFor();
+  return { page, board, code, email: await signUp(page) };
+}
+
+async function statusOf(path: string, token = "", method = "GET") {
+  return (await fetch(app.url + path, { method, headers: token ? { Authorization: `Bearer ${token}` } : {} }))
+    .status;
+}
+
+async function revoke(token: string) {
+  assert.equal(await statusOf("/auth/signout", token, "POST"), 204);
+}
+
+test("an account takes over the guest's codes, which open and delete on another phone", async () => {
+  const { page, board, code, email } = await accountWithCode();
+  await button(page, `Open ${code}`).waitFor();
+  await assertAccessible(page);
+
+  const other = await app.open("/account");
+  await button(other, "Sign in").tap();
+  await submit(other, "Sign in", `  ${email.toUpperCase()} `);
+  await text(other, email).waitFor();
+  await button(other, `Open ${code}`).tap();
+  assert.deepEqual(await spokenBoard(other), board);
+
+  await openFromMenu(other, "Account");
+  await button(other, `Delete ${code}`).tap();
+  await button(other, "Delete code").tap();
+  await text(other, /^None yet/).waitFor();
+  assert.equal(await statusOf(`/codes/${code}`), 404);
+});
+
+test("the form names each fault beside its field, and keeps what was typed", async () => {
+  const email = await signUp(await app.open("/account"));
+  const page = await app.open("/sign-in?mode=signup");
+  await submit(page, "Create account", "mara", "short");
+  await text(page, /^Enter an email address/).waitFor();
+  await text(page, "Use a password of at least 8 characters.").waitFor();
+  await assertAccessible(page);
+
+  await submit(page, "Create account", email, "another password");
+  await text(page, /has an account already/).waitFor();
+  await radio(page, "I have an account").tap();
+  await button(page, "Sign in").tap();
+  await text(page, "The email or the password is wrong.").waitFor();
+
+  await goOffline(page);
+  await submit(page, "Sign in", email);
+  await text(page, "Needs a connection").waitFor();
+  await goOnline(page);
+  await button(page, "Retry").tap();
+  await button(page, "Generate").waitFor();
+  assert.equal((await stored(page, "session")).account.email, email);
+});
+
+test("signing out ends the token and returns to the same guest", async () => {
+  const page = await app.open("/account");
+  await text(page, "1 scan left").waitFor();
+  await assertAccessible(page);
+  const { guest } = await stored(page, "session");
+  await signUp(page);
+  await page.reload();
+  const { account } = await stored(page, "session");
+
+  await Promise.all([page.waitForResponse("**/auth/signout"), button(page, "Sign out").tap()]);
+  await text(page, "1 scan left").waitFor();
+  const after = await stored(page, "session");
+  assert.deepEqual([after.account, after.guest.ownerId], [null, guest.ownerId]);
+  assert.equal(await statusOf("/quota", account.token), 401);
+});
+
+test("a 401 renews a guest silently, with its codes", async () => {
+  const page = await app.open();
+  const code = await shareCode(page);
+  const { guest } = await stored(page, "session");
+  await revoke(guest.token);
+  await button(page, "Back").tap();
+  await openFromMenu(page, "Account");
+  await button(page, `Open ${code}`).waitFor();
+  await text(page, "1 scan left").waitFor();
+  assert.equal(await text(page, "Sign in again").count(), 0);
+  assert.equal((await stored(page, "session")).guest.ownerId, guest.ownerId);
+});
+
+test("a 401 asks an account to sign in, and returns to the screen that asked", async () => {
+  const page = await app.open("/account");
+  const email = await signUp(page);
+  await revoke((await stored(page, "session")).account.token);
+  await page.goto(`${app.url}/share`);
+  await button(page, "Share link / code").tap();
+  await text(page, "Sign in again").waitFor();
+  await button(page, "Sign in").tap();
+  assert.equal(await field(page, "Email").inputValue(), email);
+  await submit(page, "Sign in", email);
+
+  await button(page, "Retry").waitFor();
+  assert.equal(await text(page, "Sign in again").count(), 0);
+  await button(page, "Retry").tap();
+  await button(page, "Copy code").waitFor();
+});
+
+test("deleting an account warns about its links, and ends them", async () => {
+  const { page, code } = await accountWithCode();
+  await button(page, "Delete account").tap();
+  await text(page, /Links that you shared will stop working/).waitFor();
+  await button(page, "Cancel").tap();
+  assert.equal(await statusOf(`/codes/${code}`), 200);
+
+  await button(page, "Delete account").tap();
+  await button(page, "Delete for good").tap();
+  await text(page, "Your account is deleted").waitFor();
+  await text(page, /^None yet/).waitFor();
+  assert.equal(await statusOf(`/codes/${code}`), 404);
+});
+
+test("Account needs a connection, and Retry loads it", async () => {
+  const page = await app.open("/account", { offline: true });
+  await text(page, "Needs a connection").waitFor();
+  await assertAccessible(page);
+  await goOnline(page);
+  await button(page, "Retry").tap();
+  await text(page, "1 scan left").waitFor();
+  await text(page, /^None yet/).waitFor();
+});
