@@ -39,7 +39,7 @@ const WAVES = Array.from({ length: 7 * 13 }, (_, index) => {
   .map(({ x, y }) => `M${x - 0.45} ${y}q.15 .2 .3 0q.15 .2 .3 0q.15 .2 .3 0`)
   .join("");
 
-function paintText(
+export function paintText(
   canvas: SkCanvas,
   font: SkFont,
   text: string,
