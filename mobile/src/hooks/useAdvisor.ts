@@ -1,5 +1,5 @@
 import { advisedRoad, surveySites, type AnalysisRequest, type Site } from "@island/shared";
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { currentTurn, type Outcome, type Turn } from "@/lib/advisor/setup";
 import { haptics } from "@/services/haptics";
@@ -33,7 +33,7 @@ export function useAdvisor(): Advisor {
     return () => clearTimeout(timer);
   }, [refused]);
 
-  const act: Advisor["act"] = (rule) => {
+  const act = useCallback<Advisor["act"]>((rule) => {
     const latest = useBoardStore.getState();
     const outcome = rule(latest);
     if ("refusal" in outcome) {
@@ -44,7 +44,7 @@ export function useAdvisor(): Advisor {
       haptics.tick();
       useBoardStore.setState(outcome);
     }
-  };
+  }, []);
 
   return {
     ...useAdvice(table),

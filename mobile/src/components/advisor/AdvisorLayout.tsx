@@ -1,13 +1,12 @@
 import type { Point } from "@island/shared";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
 import { pieceMarks, type Mark } from "@/lib/advisor/marks";
 import { BOARD_EXTENT } from "@/lib/board/viewport";
 import { boardColor, color, corner, shadow, size, space } from "@/theme";
-import { BoardView } from "../board/BoardView";
 import { Txt } from "../ui/Txt";
-import { BoardMarks } from "./BoardMarks";
+import { MarkedBoard } from "./MarkedBoard";
 
 /** The most of the window's height that the board takes, so that the panel always has room for its list. */
 const BOARD_SHARE = 0.48;
@@ -29,14 +28,10 @@ export function AdvisorLayout({
   const window = useWindowDimensions();
   const fitted = (Math.min(window.width, size.column) * BOARD_EXTENT.height) / BOARD_EXTENT.width;
   const height = Math.round(Math.min(fitted + space.lg, window.height * BOARD_SHARE));
-  const pieces = useMemo(() => pieceMarks(placements), [placements]);
   return (
     <View style={styles.sea}>
       <View style={{ height }}>
-        <BoardView tiles={board.tiles} harbors={board.harbors} onTap={onTap}>
-          <BoardMarks marks={marks} />
-          <BoardMarks marks={pieces} />
-        </BoardView>
+        <MarkedBoard board={board} marks={[...marks, ...pieceMarks(placements)]} onTap={onTap} />
         {refusal && (
           <View role="alert" style={styles.refusal}>
             <Txt kind="label" tone={color.onAccent} centred>

@@ -1,5 +1,5 @@
 import type { Point } from "@island/shared";
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { useAdvisor } from "@/hooks/useAdvisor";
 import { pairMarks, planMarks, roadArrow, spotMarks, turnMarks, type Mark } from "@/lib/advisor/marks";
@@ -22,7 +22,7 @@ type Tab = (typeof TABS)[number]["value"];
 
 export function AnalysisScreen(): ReactElement {
   const advisor = useAdvisor();
-  const { advice, placements, players, turn, road } = advisor;
+  const { advice, placements, players, turn, road, act } = advisor;
   const seat = Math.min(
     players,
     useSeatStore((state) => state.seat),
@@ -54,8 +54,11 @@ export function AnalysisScreen(): ReactElement {
   };
   const { marks, panel } = views[tab]();
 
-  const onTap = (point: Point): void => {
-    if (tab === "setup") advisor.act((table) => placeAt(table.placements, table.players, point));
+  const place = useCallback(
+    (point: Point) => act((table) => placeAt(table.placements, table.players, point)),
+    [act],
+  );
+  const choose = (point: Point): void => {
     if (tab === "spots")
       setSpot(
         spotAt(
@@ -71,7 +74,7 @@ export function AnalysisScreen(): ReactElement {
       title="Analysis"
       aside={advisor.waiting && <ActivityIndicator color={color.accent} aria-label="Updating the advice" />}
     >
-      <AdvisorLayout advisor={advisor} marks={marks} onTap={onTap}>
+      <AdvisorLayout advisor={advisor} marks={marks} onTap={tab === "setup" ? place : choose}>
         <Segmented<Tab> label="View" choices={TABS} value={tab} onChange={setTab} />
         {panel}
       </AdvisorLayout>
