@@ -82,7 +82,15 @@ export function createUploadReader(): (request: Request, response: Response) => 
       request.get("Idempotency-Key"),
       "Idempotency-Key",
     );
-    const error = await new Promise<unknown>((resolve) => parseForm(request, response, resolve));
+    const error = await new Promise<unknown>((resolve) => {
+      parseForm(request, response, resolve);
+      // Multer reads to the end before it refuses, and a body of undeclared length may have no end.
+      let received = 0;
+      request.on("data", ({ length }: Buffer) => {
+        received += length;
+        if (received > MAX_FORM_BYTES) resolve(imageTooLarge());
+      });
+    });
     if (error instanceof Error) throw formRefusal(error);
     const form = { image: request.file?.buffer, corners: request.body?.corners };
     return { ...parseInput(formSchema, form, "form"), idempotencyKey };

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { request } from "node:http";
 import { test } from "node:test";
 import { eq } from "drizzle-orm";
 import { scans } from "../db/schema";
@@ -95,6 +97,23 @@ onEachDatabase("scans", (database) => {
       assert.match(body.error.message, cause);
     }
     assert.equal((await guest.scan(new Uint8Array(MAX_IMAGE_BYTES))).status, 200);
+  });
+
+  test("an oversized upload is refused before it ends, with or without a declared length", async () => {
+    const { token } = (await server.anyone.guest()).session;
+    for (const length of [{ "Content-Length": 3 * MAX_IMAGE_BYTES }, {}]) {
+      const headers = {
+        ...length,
+        Authorization: `Bearer ${token}`,
+        "Content-Type": "multipart/form-data; boundary=b",
+      };
+      const upload = request(`${server.url}/scans`, { method: "POST", headers });
+      upload.write('--b\r\nContent-Disposition: form-data; name="image"; filename="board.jpg"\r\n\r\n');
+      upload.write(new Uint8Array(2 * MAX_IMAGE_BYTES));
+      const [{ statusCode }] = await once(upload, "response");
+      upload.destroy();
+      assert.equal(statusCode, 413);
+    }
   });
 
   test("a worker that dies or throws charges nothing, and the retry succeeds", async () => {
