@@ -96,7 +96,7 @@ function shaken(picture: Sharp, dice: Dice): Sharp {
 /** A careless photo of an untidy board: small, steep, clipped, badly lit, blurred. The nets train on these. */
 export function drawHardPhoto(seed: number): Promise<BoardPhoto> {
   const dice = new Dice(seed);
-  const pixelsPerRadius = dice.between(28, 72);
+  const pixelsPerRadius = dice.between(30, 78);
   const scene = drawScene(Math.max(48, pixelsPerRadius), true, dice);
   const tilt = dice.between(0, pixelsPerRadius > 45 ? 1 : 0.5);
   const camera = aimCamera(pixelsPerRadius, tilt, dice.angle(), {

@@ -26,13 +26,13 @@ import {
   type View,
 } from "../src/recognition/patches";
 import { decodePhoto } from "../src/recognition/photo";
+import { NO_TOKEN } from "../src/recognition/tokens";
 import { Dice } from "./dice";
 import { drawHardPhoto, type BoardPhoto } from "./drawBoard";
 import { slipHandles } from "./slip";
 
 /** Inputs are stored as signed bytes of this many steps to a unit; train.py undoes it. */
 const INPUT_STEPS = 24;
-const NO_TOKEN = TOKEN_NUMBERS.length;
 
 interface Example {
   net: "survey" | "reader" | "terrain";
@@ -123,7 +123,7 @@ for (let seed = firstSeed; seed < firstSeed + boards; seed++) {
     surveyExample(board, truth, dice),
     ...tileExamples(board, truth, dice),
   ]) {
-    const bytes = new Int8Array(input.length);
+    const bytes = new Uint8Array(input.length);
     for (let at = 0; at < input.length; at++)
       bytes[at] = Math.max(-127, Math.min(127, Math.round(input[at] * INPUT_STEPS)));
     appendFileSync(file(net, "inputs"), bytes);

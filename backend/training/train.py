@@ -13,14 +13,15 @@ from torch.nn import functional
 
 INPUT_STEPS = 24
 ISLAND_SIZE = 184
-PATCH_SIZE = 40
+TILE_SIZE = 40
+TOKEN_SIZE = 32
 CROP_SIZE = 96
 
 Batch = tuple[Tensor, Tensor]
 
 
-def layer(inputs: int, outputs: int, stride: int = 1, dilation: int = 1) -> nn.Module:
-    convolution = nn.Conv2d(inputs, outputs, 3, stride, dilation, dilation, bias=False)
+def layer(inputs: int, outputs: int, stride: int = 1, dilation: int = 1, kernel: int = 3) -> nn.Module:
+    convolution = nn.Conv2d(inputs, outputs, kernel, stride, dilation * (kernel // 2), dilation, bias=False)
     return nn.Sequential(convolution, nn.BatchNorm2d(outputs), nn.ReLU(inplace=True))
 
 
@@ -38,7 +39,7 @@ def survey_net() -> nn.Module:
 
 def reader_net() -> nn.Module:
     """Ten numbers, or no token."""
-    body = [layer(3, 16), layer(16, 32, 2), layer(32, 32), layer(32, 64, 2), layer(64, 64)]
+    body = [layer(3, 32, 2, kernel=5), layer(32, 32), layer(32, 64, 2), layer(64, 64)]
     return classifier([*body, layer(64, 96, 2), layer(96, 128)], 128, 11)
 
 
@@ -109,8 +110,8 @@ RECIPES = {
     "survey": Recipe(
         survey_net, ISLAND_SIZE, vary_island, functional.binary_cross_entropy_with_logits, 16, 8000
     ),
-    "reader": Recipe(reader_net, PATCH_SIZE, vary_token, class_loss, 64, 24000),
-    "terrain": Recipe(terrain_net, PATCH_SIZE, vary_tile, class_loss, 64, 10000),
+    "reader": Recipe(reader_net, TOKEN_SIZE, vary_token, class_loss, 64, 24000),
+    "terrain": Recipe(terrain_net, TILE_SIZE, vary_tile, class_loss, 64, 10000),
 }
 
 

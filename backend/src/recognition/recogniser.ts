@@ -1,22 +1,27 @@
-import type { HarborSuggestion, Point, TileSuggestion } from "@island/shared";
-import { decodePhoto } from "./photo";
+import type { Point } from "@island/shared";
+import { loadNets } from "./nets";
+import { observeBoard, suggestBoard, type Suggestions } from "./observe";
+import { decodePhoto, smallJpeg } from "./photo";
+import { loadTerrainWeights } from "./terrain";
 
 export type Recognition =
-  | {
+  | (Suggestions & {
       status: "review";
-      suggestions: TileSuggestion[];
-      harborSuggestions: HarborSuggestion[];
       /** A small upright JPEG without metadata, to store. */
       photo: Uint8Array;
-    }
+    })
   | { status: "failed"; reason: string };
 
 /** Throws an ApiError for a file that is no usable photo. The caller checks `handleFault`. */
 export type Recogniser = (image: Uint8Array, corners: Point[]) => Promise<Recognition>;
 
 export async function loadRecogniser(): Promise<Recogniser> {
-  return async (image) => {
-    await decodePhoto(image);
-    return { status: "failed", reason: "This server cannot read boards yet." };
+  const [nets, weights] = await Promise.all([loadNets(), loadTerrainWeights()]);
+  return async (image, corners) => {
+    const photo = await decodePhoto(image);
+    // sharp shrinks the photo on a thread of its own while this one reads the board.
+    const [stored, seen] = await Promise.all([smallJpeg(photo), observeBoard(nets, photo, corners)]);
+    if ("reason" in seen) return { status: "failed", reason: seen.reason };
+    return { status: "review", ...suggestBoard(seen, weights), photo: stored };
   };
 }

@@ -1,0 +1,77 @@
+import type { Nets } from "../src/recognition/nets";
+import { observeBoard, type Observation } from "../src/recognition/observe";
+import { decodePhoto, type Photo } from "../src/recognition/photo";
+import type { Point } from "@island/shared";
+import { mean } from "../src/recognition/numbers";
+import { Dice } from "./dice";
+import type { LabelledPhoto } from "./labelledPhotos";
+import { encoder, relight, type Lighting } from "./lighting";
+import { slipHandles } from "./slip";
+
+export interface Condition {
+  slip: number;
+  spoil?: (photo: Photo, corners: readonly Point[], dice: Dice) => Promise<Uint8Array>;
+}
+
+export interface Sighting {
+  photo: Omit<LabelledPhoto, "image">;
+  /** Null where the scan failed. */
+  observation: Observation | null;
+}
+
+function lit(lighting: (middle: Point, span: number, dice: Dice) => Lighting): Condition {
+  return {
+    slip: 0.3,
+    spoil(photo, corners, dice) {
+      const middle = { x: mean(corners.map(({ x }) => x)), y: mean(corners.map(({ y }) => y)) };
+      const span = mean(corners.map(({ x, y }) => Math.hypot(x - middle.x, y - middle.y)));
+      return encoder(relight(photo, lighting(middle, span, dice), dice))
+        .jpeg({ quality: 85 })
+        .toBuffer();
+    },
+  };
+}
+
+export const CONDITIONS = {
+  "as taken": { slip: 0.2 },
+  "slip 0.3": { slip: 0.3 },
+  "half in shadow": lit((through, _, dice) => ({
+    shadow: { through, angle: dice.angle(), softness: 0.03, gain: [0.4, 0.4, 0.45] },
+  })),
+  "glare patch": lit((middle, span, dice) => ({
+    glare: {
+      at: dice.around(middle, span * dice.between(0, 0.7)),
+      radius: 0.4 * span,
+      strength: 0.75,
+      colour: [255, 255, 255],
+      sparkle: 0,
+    },
+  })),
+  "dim warm light": lit(() => ({ gain: [0.5, 0.38, 0.22], noise: 4 })),
+  "900 px, quality 55": {
+    slip: 0.3,
+    spoil: (photo) =>
+      encoder(photo)
+        .resize(900, 900, { fit: "inside", withoutEnlargement: true })
+        .jpeg({ quality: 55 })
+        .toBuffer(),
+  },
+} satisfies Record<string, Condition>;
+
+/** Looks at each photo once, under the condition. */
+export async function sightPhotos(
+  nets: Nets,
+  photos: readonly LabelledPhoto[],
+  { slip, spoil }: Condition,
+  seed: number,
+): Promise<Sighting[]> {
+  const dice = new Dice(seed);
+  const sightings: Sighting[] = [];
+  for (const { image, ...photo } of photos) {
+    let picture = await decodePhoto(image);
+    if (spoil) picture = await decodePhoto(await spoil(picture, photo.corners, dice));
+    const seen = await observeBoard(nets, picture, slipHandles(photo.corners, slip, dice));
+    sightings.push({ photo, observation: "reason" in seen ? null : seen });
+  }
+  return sightings;
+}

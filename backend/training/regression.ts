@@ -1,0 +1,60 @@
+import { countOf, TERRAINS } from "@island/shared";
+import type { Nets } from "../src/recognition/nets";
+import { softmax, sum } from "../src/recognition/numbers";
+import { regressionLogits, type TerrainWeights } from "../src/recognition/terrain";
+import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
+import { drawHardPhoto } from "./drawBoard";
+import { truthOf, type LabelledPhoto } from "./labelledPhotos";
+
+const DRAWN_SEEDS = Array.from({ length: 200 }, (_, index) => 900_000 + index);
+const FITTING_SEED = 100;
+const STEPS = 150;
+const LEARNING_RATE = 1;
+const MOMENTUM = 0.9;
+export const R = { DECAY: 0.001 };
+
+/** What the regression learns from: the photos in every condition, and drawn boards for the editions they lack. */
+export async function gatherLessons(nets: Nets, photos: readonly LabelledPhoto[]): Promise<Sighting[]> {
+  const drawn: LabelledPhoto[] = [];
+  for (const seed of DRAWN_SEEDS) {
+    const { jpeg, corners, layout } = await drawHardPhoto(seed);
+    drawn.push({ name: `drawn-${seed}`, source: "drawn", image: jpeg, corners, truth: truthOf(layout) });
+  }
+  const lessons = await sightPhotos(nets, drawn, CONDITIONS["as taken"], FITTING_SEED);
+  for (const condition of Object.values(CONDITIONS))
+    lessons.push(...(await sightPhotos(nets, photos, condition, FITTING_SEED)));
+  return lessons;
+}
+
+/** Multinomial logistic regression by gradient descent. A source counts by the square root of its size. */
+export function fitTerrainWeights(lessons: readonly Sighting[]): TerrainWeights {
+  const sources = lessons.map(({ photo }) => photo.source);
+  const rows = lessons.flatMap(({ photo: { source, truth }, observation }) => {
+    if (!truth || !observation) return [];
+    const share = countOf(sources, source) ** -0.5;
+    return observation.terrain.map(({ features }, tile) => ({
+      features,
+      share,
+      label: TERRAINS.indexOf(truth.tiles[tile].terrain),
+    }));
+  });
+  const total = sum(rows.map(({ share }) => share));
+  const bias = rows[0].features.length;
+  const weights = TERRAINS.map(() => Array<number>(bias + 1).fill(0));
+  let velocity = weights.map((row) => [...row]);
+  for (let step = 0; step < STEPS; step++) {
+    velocity = velocity.map((row, terrain) =>
+      row.map((speed, at) => MOMENTUM * speed + R.DECAY * weights[terrain][at]),
+    );
+    for (const { features, share, label } of rows)
+      softmax(regressionLogits(weights, features)).forEach((chance, terrain) => {
+        const error = ((chance - Number(terrain === label)) * share) / total;
+        for (let at = 0; at < bias; at++) velocity[terrain][at] += error * features[at];
+        velocity[terrain][bias] += error;
+      });
+    velocity.forEach((row, terrain) =>
+      row.forEach((speed, at) => (weights[terrain][at] -= LEARNING_RATE * speed)),
+    );
+  }
+  return weights;
+}
