@@ -1,6 +1,6 @@
 import { CENTRE_TILE, distance, TILES, type Point } from "../board/geometry";
 import { compose, fitHomography, invert, project, type Homography } from "../scan/homography";
-import { trioLikeness } from "./likeness";
+import { inlandLikeness } from "./likeness";
 import { shift } from "./moves";
 import type { Planes } from "./planes";
 import { findSpots, type Spot, type SpotLayer } from "./spots";
@@ -16,13 +16,12 @@ interface Lattice {
 const TILE_GAP = Math.sqrt(3);
 const ROW_GAP = 1.5;
 const FIRST_RING = TILES[CENTRE_TILE].neighbours.map((tile) => TILES[tile]);
-const SEED_CELLS = [
-  { x: 0, y: 0 },
-  { x: TILE_GAP, y: 0 },
-  { x: TILE_GAP / 2, y: ROW_GAP },
-];
+/** The centre tile, the one to its right, and the one below both. */
+const SEED_TILES = [9, 10, 14];
 
-const SEEDS = 20;
+/** How many of a layer's spots start triangles, and how many triangles of all layers may grow. */
+const SEED_SPOTS = 20;
+const SEEDS_TRIED = 60;
 const SEED_NEIGHBOURS = 8;
 /** Neighbouring tokens lie about six token radii apart; a slanted view and a rough radius widen that. */
 const SPACING = { min: 2.7, max: 10 };
@@ -34,7 +33,7 @@ const MIN_SPOTS = 6;
 const LATTICES = 8;
 const PLACES_PER_LATTICE = 7;
 
-/** The map that puts `SEED_CELLS` on three spots, or null when no view of a board would. */
+/** The map that puts `SEED_TILES` on three spots, or null when no view of a board would. */
 function seedMap(seed: Spot, first: Spot, second: Spot): Homography | null {
   const a = (first.x - seed.x) / TILE_GAP;
   const c = (first.y - seed.y) / TILE_GAP;
@@ -78,7 +77,7 @@ function refit({ map, cells, spots }: Lattice): Homography {
 function grow(map: Homography, candidates: readonly Spot[]): Lattice | null {
   let lattice = snap(map, candidates, GROWTH[0]);
   for (let round = 1; round < GROWTH.length; round++) {
-    if (lattice.spots.length < SEED_CELLS.length + round) return null;
+    if (lattice.spots.length < SEED_TILES.length + round) return null;
     lattice = snap(refit(lattice), candidates, GROWTH[round]);
   }
   return lattice.spots.length >= MIN_SPOTS ? lattice : null;
@@ -94,7 +93,7 @@ interface Seed {
 /** Triangles of spots around which the picture shows the borders of three tiles. */
 function findSeeds(planes: Planes, layer: SpotLayer): Seed[] {
   const seeds: Seed[] = [];
-  layer.spots.slice(0, SEEDS).forEach((seed, rank) => {
+  layer.spots.slice(0, SEED_SPOTS).forEach((seed, rank) => {
     const neighbours = layer.spots
       .slice(rank + 1)
       .filter((spot) => {
@@ -106,7 +105,12 @@ function findSeeds(planes: Planes, layer: SpotLayer): Seed[] {
       for (const second of neighbours) {
         const map = seedMap(seed, first, second);
         if (map)
-          seeds.push({ map, triangle: [seed, first, second], layer, likeness: trioLikeness(planes, map) });
+          seeds.push({
+            map,
+            triangle: [seed, first, second],
+            layer,
+            likeness: SEED_TILES.reduce((sum, tile) => sum + inlandLikeness(planes, map, tile), 0),
+          });
       }
     }
   });
@@ -140,7 +144,7 @@ export function guessFromTokens(planes: Planes): Homography[][] {
   const seeds = findSpots(planes.paleness)
     .flatMap((layer) => findSeeds(planes, layer))
     .sort((a, b) => b.likeness - a.likeness)
-    .slice(0, 60);
+    .slice(0, SEEDS_TRIED);
   const lattices: Lattice[] = [];
   for (const { map, triangle, layer } of seeds) {
     if (lattices.some((lattice) => holds(lattice, triangle))) continue;

@@ -9,58 +9,64 @@ function packed(probes: Probe[]): Float64Array {
   return Float64Array.from(probes.flatMap(([high, low]) => [high.x, high.y, low.x, low.y]));
 }
 
-/** Probes along spokes from each tile's centre, with their ends at these distances. */
-function spokes(tiles: readonly Point[], directions: readonly Point[], high: number, low: number): Probe[] {
-  return tiles.flatMap((tile) =>
-    directions.map(({ x, y }): Probe => [
-      { x: tile.x + high * x, y: tile.y + high * y },
-      { x: tile.x + low * x, y: tile.y + low * y },
-    ]),
-  );
+/** Probes along spokes from a tile's centre, with their ends at these distances. */
+function spokes(tile: Point, directions: readonly Point[], high: number, low: number): Probe[] {
+  return directions.map(({ x, y }) => [
+    { x: tile.x + high * x, y: tile.y + high * y },
+    { x: tile.x + low * x, y: tile.y + low * y },
+  ]);
 }
 
 const HEX_SIDES = HEX_CORNERS.map(({ x, y }) => ({ x: -y, y: x }));
 
-function borders(tiles: readonly Point[]): Float64Array {
-  return packed([...spokes(tiles, HEX_SIDES, 0.83, 0.58), ...spokes(tiles, HEX_CORNERS, 0.95, 0.66)]);
-}
+const TOKEN_SPOKES = [0, 2, 4].map((corner) => HEX_CORNERS[corner]);
 
-/** The centre tile and two that touch it and each other. */
-export const TRIO: readonly Point[] = [TILES[9], TILES[10], TILES[14]];
-
-const TRIO_BORDERS = borders(TRIO);
-const BORDERS = borders(TILES);
-const TOKENS = packed(
-  spokes(
-    TILES,
-    [0, 2, 4].map((corner) => HEX_CORNERS[corner]),
-    0.14,
-    0.55,
+/** What a real board shows at each tile: sand around it, a token on it, and sea beyond its coast. */
+const TILE_PROBES = TILES.map((tile, index) => ({
+  border: packed([...spokes(tile, HEX_SIDES, 0.83, 0.58), ...spokes(tile, HEX_CORNERS, 0.95, 0.66)]),
+  token: packed(spokes(tile, TOKEN_SPOKES, 0.14, 0.55)),
+  shore: packed(
+    COAST.flatMap(({ tiles }, coast): Probe[] =>
+      tiles[0] === index
+        ? [
+            [offshore(coast, 0.45), offshore(coast, -0.1)],
+            [offshore(coast, 0.8), offshore(coast, -0.3)],
+          ]
+        : [],
+    ),
   ),
-);
-const SHORE = packed(
-  COAST.flatMap((_, coast): Probe[] => [
-    [offshore(coast, 0.55), offshore(coast, -0.05)],
-    [offshore(coast, 0.9), offshore(coast, -0.3)],
-  ]),
-);
+}));
+
+/** Each kind's share of the likeness, divided among its probes. */
+const BORDER_WEIGHT = 0.5 / (12 * TILES.length);
+const TOKEN_WEIGHT = 0.15 / (3 * TILES.length);
+const SHORE_WEIGHT = 0.35 / (2 * COAST.length);
 
 /** The differences that earn half a vote. */
 const CLEAR_SHADE = 0.1;
 const CLEAR_HUE = 0.25;
 
 /**
- * From -1 to 1. Each probe's vote is capped, so that glare or a playing piece cannot outvote the rest.
+ * Each probe votes from -1 to 1, so that glare or a playing piece cannot outvote the rest.
  * Probes outside the picture abstain.
  */
-function agreement(
+function votes(
   { values, width, height }: Plane,
   probes: Float64Array,
   map: Homography,
   clear: number,
 ): number {
-  const [a, b, c, d, e, f, g, h, i] = map;
-  let votes = 0;
+  // Destructuring goes through an iterator, which costs more than the probes do.
+  const a = map[0];
+  const b = map[1];
+  const c = map[2];
+  const d = map[3];
+  const e = map[4];
+  const f = map[5];
+  const g = map[6];
+  const h = map[7];
+  const i = map[8];
+  let sum = 0;
   for (let at = 0; at < probes.length; at += 4) {
     const highX = probes[at];
     const highY = probes[at + 1];
@@ -75,26 +81,31 @@ function agreement(
     if (!(highU >= 0 && highV >= 0 && highU < width && highV < height)) continue;
     if (!(lowU >= 0 && lowV >= 0 && lowU < width && lowV < height)) continue;
     const step = values[(highV | 0) * width + (highU | 0)] - values[(lowV | 0) * width + (lowU | 0)];
-    votes += step / (clear + (step < 0 ? -step : step));
+    sum += step / (clear + (step < 0 ? -step : step));
   }
-  return votes / (probes.length / 4);
+  return sum;
 }
 
-/** How much the picture looks like three tiles at `TRIO` under this map. */
-export function trioLikeness(planes: Planes, map: Homography): number {
-  return agreement(planes.brightness, TRIO_BORDERS, map, CLEAR_SHADE);
+/** One tile's part of the likeness, leaving out the sea. */
+export function inlandLikeness(planes: Planes, map: Homography, tile: number): number {
+  const { border, token } = TILE_PROBES[tile];
+  return (
+    BORDER_WEIGHT * votes(planes.brightness, border, map, CLEAR_SHADE) +
+    TOKEN_WEIGHT * votes(planes.paleness, token, map, CLEAR_SHADE)
+  );
 }
 
-export function parts(planes: Planes, map: Homography): number[] {
-  return [
-    agreement(planes.brightness, BORDERS, map, CLEAR_SHADE),
-    agreement(planes.paleness, TOKENS, map, CLEAR_SHADE),
-    agreement(planes.blueness, SHORE, map, CLEAR_HUE),
-  ];
+/** One tile's part of the likeness. */
+export function tileLikeness(planes: Planes, map: Homography, tile: number): number {
+  return (
+    inlandLikeness(planes, map, tile) +
+    SHORE_WEIGHT * votes(planes.blueness, TILE_PROBES[tile].shore, map, CLEAR_HUE)
+  );
 }
 
 /** How much the picture looks like an island under this map: about 0 by chance, and 1 at most. */
 export function likeness(planes: Planes, map: Homography): number {
-  const [a, b, c] = parts(planes, map);
-  return 0.5 * a + 0.15 * b + 0.35 * c;
+  let sum = 0;
+  for (let tile = 0; tile < TILES.length; tile++) sum += tileLikeness(planes, map, tile);
+  return sum;
 }

@@ -19,10 +19,11 @@ export interface Planes {
 const BLACK_LEVEL = 16;
 const LOG = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + BLACK_LEVEL));
 
-export function blankPlane(width: number, height: number): Plane {
+function blankPlane(width: number, height: number): Plane {
   return { values: new Float32Array(width * height), width, height };
 }
 
+/** The planes of a picture, lightly blurred. */
 export function splitPlanes(rgba: Uint8Array | Uint8ClampedArray, width: number, height: number): Planes {
   const [paleness, brightness, blueness] = [0, 1, 2].map(() => blankPlane(width, height));
   const pale = paleness.values;
@@ -36,7 +37,7 @@ export function splitPlanes(rgba: Uint8Array | Uint8ClampedArray, width: number,
     bright[pixel] = 0.4 * r + 0.3 * (g + b);
     blue[pixel] = b - r;
   }
-  return { paleness, brightness, blueness };
+  return { paleness: blurred(paleness), brightness: blurred(brightness), blueness: blurred(blueness) };
 }
 
 /** A 3x3 binomial blur that repeats the border. */

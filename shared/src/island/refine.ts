@@ -1,6 +1,7 @@
-import { compose, type Homography } from "../scan/homography";
-import { likeness } from "./likeness";
-import { nudges } from "./moves";
+import { distance, TILES } from "../board/geometry";
+import { compose, fitHomography, project, type Homography } from "../scan/homography";
+import { likeness, tileLikeness } from "./likeness";
+import { shift } from "./moves";
 import type { Planes } from "./planes";
 
 /** A map from board space to pixels, and how well the picture bears it out. */
@@ -9,7 +10,10 @@ export interface Fit {
   likeness: number;
 }
 
-const MAX_SWEEPS = 3;
+const MAX_PASSES = 3;
+const REWEIGHTINGS = 2;
+/** The tiles' own layout, shrunk to unit steps: staying put, and two rings around that. */
+const SLIDES = TILES.map(({ x, y }) => ({ x: x / Math.sqrt(3), y: y / Math.sqrt(3) }));
 
 export function bestFirst(a: Fit, b: Fit): number {
   return b.likeness - a.likeness;
@@ -19,39 +23,39 @@ export function judge(planes: Planes, map: Homography): Fit {
   return { map, likeness: likeness(planes, map) };
 }
 
-/** Climbs to the best fit nearby, in moves of `step` tile radii. */
-export function refine(planes: Planes, start: Fit, step: number): Fit {
-  const moves = nudges(step);
-  let best = start;
-  for (let sweep = 0; sweep < MAX_SWEEPS; sweep++) {
-    const before = best;
-    for (const opposites of moves) {
-      for (const move of opposites) {
-        const moved = judge(planes, compose(best.map, move));
-        if (moved.likeness <= best.likeness) continue;
-        best = moved;
-        break;
-      }
-    }
-    if (best === before) break;
+/** Lets each tile slide to where it fits best, and fits the map to the tiles that agree. */
+function slideTiles(planes: Planes, map: Homography, step: number): Homography | null {
+  const slides = SLIDES.map(({ x, y }) => ({ x: x * step, y: y * step }));
+  const maps = slides.map((slide) => compose(map, shift(slide)));
+  const certainties: number[] = [];
+  const targets = TILES.map((centre, tile) => {
+    const scores = maps.map((slid) => tileLikeness(planes, slid, tile));
+    const mean = scores.reduce((sum, score) => sum + score) / scores.length;
+    const top = Math.max(...scores);
+    certainties.push((top - mean) * TILES.length);
+    const { x, y } = slides[scores.indexOf(top)];
+    return { x: centre.x + x, y: centre.y + y };
+  });
+  let move = fitHomography(TILES, targets, certainties);
+  for (let pass = 0; move && pass < REWEIGHTINGS; pass++) {
+    const rough = move;
+    const weights = TILES.map((centre, tile) => {
+      const miss = distance(project(rough, centre), targets[tile]) / step;
+      return certainties[tile] / (1 + 2 * miss ** 2);
+    });
+    move = fitHomography(TILES, targets, weights);
   }
-  return best;
+  return move && compose(map, move);
 }
 
-/** Each round refines fewer fits, in finer steps. */
-const ROUNDS = [
-  { fits: 6, step: 0.25 },
-  { fits: 3, step: 0.12 },
-  { fits: 1, step: 0.06 },
-];
-
-export function search(planes: Planes, families: Homography[][]): Fit | undefined {
-  let fits = families.map((maps) => maps.map((map) => judge(planes, map)).sort(bestFirst)[0]);
-  for (const round of ROUNDS) {
-    fits = fits
-      .sort(bestFirst)
-      .slice(0, round.fits)
-      .map((fit) => refine(planes, fit, round.step));
+/** Climbs to the best fit nearby. Tiles slide by up to two steps a pass, in tile radii. */
+export function refine(planes: Planes, start: Fit, step: number): Fit {
+  let best = start;
+  for (let pass = 0; pass < MAX_PASSES; pass++) {
+    const map = slideTiles(planes, best.map, step);
+    const fit = map && judge(planes, map);
+    if (!fit || fit.likeness <= best.likeness) break;
+    best = fit;
   }
-  return fits[0];
+  return best;
 }

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
+import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { distance, type Point } from "../../board/geometry";
 import { boardToHandles } from "../../scan/handles";
@@ -31,7 +32,7 @@ export const THUMBNAIL_SIZE = 320;
 /** In tile radii. */
 export const TOLERANCE = 0.4;
 
-export async function loadPhoto(folder: string, label: Label): Promise<Photo> {
+async function loadPhoto(folder: string, label: Label): Promise<Photo> {
   const { data, info } = await sharp(join(folder, label.photo))
     .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE, { fit: "inside" })
     .ensureAlpha()
@@ -67,4 +68,11 @@ export function handleError(found: Point[] | null, truth: Point[]): number {
       Math.max(...found.map((point, index) => gap(point, truth[(index + turn) % 6]))),
     ),
   );
+}
+
+/** A thumbnail of the drawn board in docs/. */
+export async function loadSample(): Promise<Photo> {
+  const folder = fileURLToPath(new URL("../../../../docs", import.meta.url));
+  const { corners } = JSON.parse(await readFile(join(folder, "sample-board.json"), "utf8"));
+  return loadPhoto(folder, { photo: "sample-board.jpg", corners });
 }
