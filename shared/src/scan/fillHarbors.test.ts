@@ -6,21 +6,15 @@ import { BOX_HARBORS, HARBOR_TYPES, type HarborType } from "../board/pieces";
 import { seededRandom, shuffled } from "../random";
 import {
   addImpliedHarbor,
+  moveHarbor,
+  removeHarbor,
   fillHarbors,
   harborsLeft,
   nextHarborToSet,
   draftHarborMismatches,
 } from "./fillHarbors";
 import { FRAME_PIECES } from "./frame";
-import {
-  chooseHarbor,
-  classicPlan,
-  closestClassicPlan,
-  moveHarbor,
-  removeHarbor,
-  suggestedPlan,
-  type HarborPlan,
-} from "./harborPlan";
+import { chooseHarbor, classicPlan, closestClassicPlan, suggestedPlan, type HarborPlan } from "./harborPlan";
 
 type Truth = { coast: number; type: HarborType }[];
 
@@ -189,4 +183,26 @@ test("a place without a type is a mismatch, even beside nine that match the box"
   assert.deepEqual(draftHarborMismatches([...fillHarbors(classicPlan(0)), tenth]), [
     "1 harbor without a type",
   ]);
+});
+
+test("moving a harbor off the frame keeps what was filled in elsewhere", () => {
+  const { plan } = followChooser(placesOf(CLASSIC), CLASSIC);
+  assert.deepEqual(
+    shown(moveHarbor(plan, fillHarbors(plan)[2], 6)),
+    CLASSIC.map(({ coast, type }) => ({ coast: coast === 7 ? 6 : coast, type })),
+  );
+});
+
+test("once wrongly suggested places are put right, four choices still set the frame", () => {
+  const sides = [FRAME_PIECES[1], FRAME_PIECES[3]];
+  const truth = [
+    ...sides.flatMap((piece, side) => piece.map(({ offset, type }) => ({ coast: 5 * side + offset, type }))),
+    ...CLASSIC.slice(3),
+  ];
+  let plan = removeHarbor(placesOf(CLASSIC), 0);
+  plan = moveHarbor(plan, fillHarbors(plan)[0], 2);
+  plan = moveHarbor(plan, fillHarbors(plan)[1], 8);
+  const answered = followChooser(plan, truth);
+  assert.equal(answered.choices, 4);
+  assert.deepEqual(shown(answered.plan), truth);
 });

@@ -84,6 +84,19 @@ export function addImpliedHarbor(plan: HarborPlan, coast: number): HarborPlan | 
   return fillHarbors(added).some((harbor) => harbor.coast === coast && harbor.type) ? added : null;
 }
 
+/** The other harbors stay as they are shown, although they may no longer fit a frame. */
+export function removeHarbor(plan: HarborPlan, coast: number): HarborPlan {
+  return {
+    ...plan,
+    places: fillHarbors(plan).filter((place) => place.coast !== coast),
+    cleared: [...new Set([...plan.cleared, coast])],
+  };
+}
+
+export function moveHarbor(plan: HarborPlan, harbor: HarborPlace, to: number): HarborPlan {
+  return placeHarbor(removeHarbor(plan, harbor.coast), { ...harbor, coast: to });
+}
+
 /** Where the chooser goes after `after`: to a harbor of a type in excess, or else to the next unset one. */
 export function nextHarborToSet(harbors: readonly HarborPlace[], after = -1): number | null {
   const others = harbors.filter(({ coast }) => coast !== after);

@@ -9,7 +9,7 @@ import { SURE_CONFIDENCE, type HarborSuggestion } from "./schema";
 const harborPlaceSchema = z.object({
   coast: indexSchema(COAST),
   type: z.enum(HARBOR_TYPES).nullable(),
-  /** False for a type that was read from the photo or taken from the classic frame. */
+  /** False for a type that was read from the photo or filled in. */
   chosen: z.boolean(),
 });
 
@@ -67,16 +67,4 @@ export function placeHarbor(plan: HarborPlan, place: HarborPlace): HarborPlan {
 
 export function chooseHarbor(plan: HarborPlan, coast: number, type: HarborType): HarborPlan {
   return placeHarbor(plan, { coast, type, chosen: true });
-}
-
-export function removeHarbor(plan: HarborPlan, coast: number): HarborPlan {
-  return {
-    ...plan,
-    places: plan.places.filter((place) => place.coast !== coast),
-    cleared: [...new Set([...plan.cleared, coast])],
-  };
-}
-
-export function moveHarbor(plan: HarborPlan, harbor: HarborPlace, to: number): HarborPlan {
-  return placeHarbor(removeHarbor(plan, harbor.coast), { ...harbor, coast: to });
 }

@@ -1,7 +1,7 @@
 import type { Point } from "@island/shared";
 import { Canvas, Group } from "@shopify/react-native-skia";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type GestureResponderEvent, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
 import { useBoardViewport } from "@/hooks/useBoardViewport";
@@ -25,6 +25,11 @@ interface BoardViewProps extends BoardArtProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A browser follows a tap with a click, which would land on the sheet that the tap has just opened. */
+function withholdClick(touch: GestureResponderEvent): void {
+  if (touch.cancelable) touch.preventDefault();
+}
+
 function SizedBoard({
   view,
   tiles,
@@ -46,7 +51,7 @@ function SizedBoard({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} onTouchEnd={onTap && withholdClick} style={StyleSheet.absoluteFill}>
           <Canvas style={view}>
             <Group transform={transform}>
               {backdrop ?? <BoardArt tiles={tiles} harbors={harbors} />}

@@ -21,7 +21,7 @@ export const BADGE_REACH = -0.46;
 
 /** Beyond this from every coast position, a tap chooses none. */
 const TAP_RANGE = 1.3;
-const HARBOR_TAP_RANGE = 0.55;
+const HARBOR_TAP_RANGE = 0.5;
 
 const FRAME_OFFSETS = FRAME_PIECES.flat().map(({ offset }) => offset);
 

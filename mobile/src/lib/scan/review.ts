@@ -29,12 +29,15 @@ export function reviewStatus(tiles: readonly DraftTile[]): ReviewStatus {
   const mismatches = draftTileMismatches(tiles);
   const toCheck = `${counted(doubtful, "tile")} to check`;
   if (blank > 0) {
-    const hint = "Tap a tile, or Next to go through them in order. Red outlines mark pieces used too often.";
+    const hint = "Tap a tile in the photo, or Next to go through them in order.";
     return { mood: "info", title: mismatches[0], lines: [hint] };
   }
   if (mismatches.length > 0) {
-    const title = counted(mismatches.length, "difference") + " from the box";
-    return { mood: "danger", title: doubtful > 0 ? `${title}, ${toCheck}` : title, lines: mismatches };
+    return {
+      mood: "danger",
+      title: `Doesn't match${doubtful > 0 ? `, ${toCheck}` : " the box yet"}`,
+      lines: mismatches,
+    };
   }
   if (doubtful > 0) {
     return {
@@ -70,7 +73,7 @@ export function changedTile(before: readonly DraftTile[], after: readonly DraftT
 
 /** Whether an edit has just given a tile the last part that it lacked. */
 export function completes(before: DraftTile, after: DraftTile): boolean {
-  return before.terrain !== "desert" && !isEntered(before) && isEntered(after);
+  return !isEntered(before) && isEntered(after);
 }
 
 export function spokenTiles(tiles: readonly DraftTile[]): SpokenPart[] {

@@ -48,9 +48,9 @@ export function paintCoast(
   for (const { coast } of harbors) paintEdge(canvas, coast, color.card, 0.16);
   if (selected !== null) {
     const { x, y } = offshore(selected, PRINTED_HARBOR_REACH);
-    canvas.drawCircle(x, y, 0.66, paintOf(color.card, 0.2));
+    canvas.drawCircle(x, y, 0.58, paintOf(color.ink, 0.2));
     paintEdge(canvas, selected, color.card, 0.3);
-    canvas.drawCircle(x, y, 0.66, paintOf(color.accent, 0.1));
+    canvas.drawCircle(x, y, 0.58, paintOf(color.card, 0.12));
     paintEdge(canvas, selected, color.accent, 0.18);
   }
   for (const harbor of harbors) {
