@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { coastOf, type Layout, type Point, type Terrain } from "@island/shared";
+import type { BoardPhoto } from "./drawBoard";
 
 /** What a picture shows. A number is undefined where it is hidden, and so is a harbor's type. */
 export interface Truth {
@@ -53,12 +54,25 @@ function parseTruth({ tiles = "", harbors = "", standard = true }: Label): Truth
   };
 }
 
-export function truthOf({ tiles, harbors }: Layout): Truth {
+function truthOf({ tiles, harbors }: Layout): Truth {
   return {
     tiles,
     harbors: harbors.map((harbor) => ({ coast: coastOf(harbor), type: harbor.type })),
     standard: true,
   };
+}
+
+export async function drawLabelledPhotos(
+  draw: (seed: number) => Promise<BoardPhoto>,
+  firstSeed: number,
+  count: number,
+): Promise<LabelledPhoto[]> {
+  const photos: LabelledPhoto[] = [];
+  for (let seed = firstSeed; seed < firstSeed + count; seed++) {
+    const { jpeg, corners, layout } = await draw(seed);
+    photos.push({ name: `drawn-${seed}`, source: "drawn", image: jpeg, corners, truth: truthOf(layout) });
+  }
+  return photos;
 }
 
 /** Reads a folder of photos with its labels.json, whose form docs/recognition.md gives. */

@@ -4,22 +4,18 @@ import { softmax, sum } from "../src/recognition/numbers";
 import { regressionLogits, type TerrainWeights } from "../src/recognition/terrain";
 import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
 import { drawHardPhoto } from "./drawBoard";
-import { truthOf, type LabelledPhoto } from "./labelledPhotos";
+import { drawLabelledPhotos, type LabelledPhoto } from "./labelledPhotos";
 
-const DRAWN_SEEDS = Array.from({ length: 200 }, (_, index) => 900_000 + index);
+const DRAWN = { firstSeed: 900_000, count: 150 };
 const FITTING_SEED = 100;
 const STEPS = 150;
 const LEARNING_RATE = 1;
 const MOMENTUM = 0.9;
-export const R = { DECAY: 0.001 };
+const DECAY = 0.001;
 
 /** What the regression learns from: the photos in every condition, and drawn boards for the editions they lack. */
 export async function gatherLessons(nets: Nets, photos: readonly LabelledPhoto[]): Promise<Sighting[]> {
-  const drawn: LabelledPhoto[] = [];
-  for (const seed of DRAWN_SEEDS) {
-    const { jpeg, corners, layout } = await drawHardPhoto(seed);
-    drawn.push({ name: `drawn-${seed}`, source: "drawn", image: jpeg, corners, truth: truthOf(layout) });
-  }
+  const drawn = await drawLabelledPhotos(drawHardPhoto, DRAWN.firstSeed, DRAWN.count);
   const lessons = await sightPhotos(nets, drawn, CONDITIONS["as taken"], FITTING_SEED);
   for (const condition of Object.values(CONDITIONS))
     lessons.push(...(await sightPhotos(nets, photos, condition, FITTING_SEED)));
@@ -44,7 +40,7 @@ export function fitTerrainWeights(lessons: readonly Sighting[]): TerrainWeights 
   let velocity = weights.map((row) => [...row]);
   for (let step = 0; step < STEPS; step++) {
     velocity = velocity.map((row, terrain) =>
-      row.map((speed, at) => MOMENTUM * speed + R.DECAY * weights[terrain][at]),
+      row.map((speed, at) => MOMENTUM * speed + DECAY * weights[terrain][at]),
     );
     for (const { features, share, label } of rows)
       softmax(regressionLogits(weights, features)).forEach((chance, terrain) => {

@@ -108,10 +108,10 @@ class Recipe:
 
 RECIPES = {
     "survey": Recipe(
-        survey_net, ISLAND_SIZE, vary_island, functional.binary_cross_entropy_with_logits, 16, 8000
+        survey_net, ISLAND_SIZE, vary_island, functional.binary_cross_entropy_with_logits, 16, 3500
     ),
-    "reader": Recipe(reader_net, TOKEN_SIZE, vary_token, class_loss, 64, 24000),
-    "terrain": Recipe(terrain_net, TILE_SIZE, vary_tile, class_loss, 64, 10000),
+    "reader": Recipe(reader_net, TOKEN_SIZE, vary_token, class_loss, 64, 7000),
+    "terrain": Recipe(terrain_net, TILE_SIZE, vary_tile, class_loss, 64, 4000),
 }
 
 

@@ -1,6 +1,6 @@
 import { distance, nearestIndex, TILES } from "@island/shared";
-import type { Island } from "./align";
-import type { Mark } from "./marks";
+
+import type { Mark, Survey } from "./marks";
 import { mean } from "./numbers";
 import { countLegible, countSeen, type TokenReading } from "./tokens";
 
@@ -13,7 +13,9 @@ export const REFUSALS = {
   blurred: "The numbers are too blurred to read. Move closer, hold still and take the photo again.",
 };
 
-const DARK_LEVEL = 22;
+/** Below the first level, of 255, darkness takes the blame for any fault. Below the second, no colour is left. */
+const DIM_LEVEL = 25;
+const DARK_LEVEL = 8;
 const MIN_TILES = 13;
 const MAX_TILES_BEYOND = 2;
 const MIN_TOKENS = 11;
@@ -23,7 +25,7 @@ function gapToLattice(mark: Mark): number {
   return distance(mark, TILES[nearestIndex(TILES, mark)]);
 }
 
-export function countTiles({ centres, tokens }: Island): { on: number; beyond: number } {
+function countTiles({ centres, tokens }: Survey): { on: number; beyond: number } {
   const clear = centres.filter(({ strength }) => strength > 0.3);
   const hasToken = (centre: Mark): boolean =>
     tokens.some((token) => token.strength > 0.4 && distance(token, centre) < 0.5);
@@ -34,7 +36,7 @@ export function countTiles({ centres, tokens }: Island): { on: number; beyond: n
   };
 }
 
-function faultOf(island: Island, readings: readonly TokenReading[]): keyof typeof REFUSALS | null {
+function faultOf(island: Survey, readings: readonly TokenReading[]): keyof typeof REFUSALS | null {
   const { on, beyond } = countTiles(island);
   if (on < MIN_TILES) return "noIsland";
   if (beyond > MAX_TILES_BEYOND) return "tooLarge";
@@ -44,9 +46,10 @@ function faultOf(island: Island, readings: readonly TokenReading[]): keyof typeo
 }
 
 /** Why the photo cannot be read, worded for the player, or null when it can. */
-export function refusalOf(island: Island, readings: readonly TokenReading[]): string | null {
+export function refusalOf(island: Survey, readings: readonly TokenReading[]): string | null {
   const fault = faultOf(island, readings);
   const level = mean(island.light);
   // A level of 0 means that the handles hold none of the photo.
-  return fault && REFUSALS[level > 0 && level < DARK_LEVEL ? "dark" : fault];
+  if (level > 0 && level < (fault ? DIM_LEVEL : DARK_LEVEL)) return REFUSALS.dark;
+  return fault && REFUSALS[fault];
 }

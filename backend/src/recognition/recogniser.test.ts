@@ -1,0 +1,67 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { SURE_CONFIDENCE, type Point } from "@island/shared";
+import sharp, { type Sharp } from "sharp";
+import { drawBoardPhoto } from "../../training/drawBoard";
+import { loadRecogniser } from "./recogniser";
+import { REFUSALS } from "./refusal";
+
+const recognise = await loadRecogniser();
+const { jpeg, corners, layout } = await drawBoardPhoto(3);
+
+async function assertReads(picture: Sharp) {
+  const result = await recognise(await picture.toBuffer(), corners);
+  assert.ok(result.status === "review");
+  assert.deepEqual(
+    result.suggestions.map(({ terrain, number, confidence }) => [
+      terrain,
+      number,
+      confidence >= SURE_CONFIDENCE,
+    ]),
+    layout.tiles.map(({ terrain, number }) => [terrain, number, true]),
+  );
+  assert.deepEqual(
+    result.harborSuggestions.map(({ coast }) => coast),
+    layout.harbors.map(({ coast }) => coast),
+  );
+}
+
+async function reasonFor(picture: Sharp, handles: Point[] = corners) {
+  const result = await recognise(await picture.toBuffer(), handles);
+  return result.status === "failed" ? result.reason : null;
+}
+
+const FORMS: Record<string, (picture: Sharp) => Sharp> = {
+  "progressive JPEG": (picture) => picture.jpeg({ progressive: true }),
+  "wide-gamut JPEG": (picture) => picture.withIccProfile("p3"),
+  "CMYK JPEG": (picture) => picture.toColourspace("cmyk").withIccProfile("cmyk"),
+  "PNG with alpha": (picture) => picture.ensureAlpha().png({ compressionLevel: 1 }),
+  "16-bit PNG": (picture) => picture.toColourspace("rgb16").png({ compressionLevel: 1 }),
+  WebP: (picture) => picture.webp({ effort: 0 }),
+  "50-megapixel JPEG": (picture) =>
+    picture.resize(7600, null, { kernel: "nearest" }).jpeg({ optimiseCoding: false }),
+};
+
+for (const [form, save] of Object.entries(FORMS))
+  test(`a ${form} reads exactly`, () => assertReads(save(sharp(jpeg))));
+
+test("every EXIF orientation reads exactly", async () => {
+  // Each orientation undoes itself, except the two quarter turns, which undo each other.
+  for (const [index, inverse] of [1, 2, 3, 4, 5, 8, 7, 6].entries()) {
+    const tagged = await sharp(jpeg).withMetadata({ orientation: inverse }).toBuffer();
+    const stored = await sharp(tagged).autoOrient().toBuffer();
+    await assertReads(sharp(stored).withMetadata({ orientation: index + 1 }));
+  }
+});
+
+test("handles that miss the island fail, and say so", async () => {
+  const moved = (scale: number, shift: number) =>
+    corners.map(({ x, y }) => ({ x: x * scale + shift, y: y * scale + shift }));
+  for (const handles of [moved(0.2, 0), moved(0.5, 0.25), moved(0.3, 1.15)])
+    assert.equal(await reasonFor(sharp(jpeg), handles), REFUSALS.noIsland);
+});
+
+test("a dark or blurred photo fails, and says so", async () => {
+  assert.equal(await reasonFor(sharp(jpeg).linear(0.012, 0)), REFUSALS.dark);
+  assert.equal(await reasonFor(sharp(jpeg).blur(10)), REFUSALS.blurred);
+});

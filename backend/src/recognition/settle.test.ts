@@ -1,0 +1,63 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  generateLayout,
+  seededRandom,
+  SURE_CONFIDENCE,
+  TERRAINS,
+  TOKEN_NUMBERS,
+  type Terrain,
+} from "@island/shared";
+import { settleBoard } from "./settle";
+
+type Face = { terrain: Terrain; number: number | null };
+
+const { tiles } = generateLayout(
+  { desert: "center", shuffleHarbors: false, allowAdjacent68: false },
+  seededRandom(1),
+);
+const facesOf = (list: readonly Face[]) => list.map(({ terrain, number }) => ({ terrain, number }));
+const tileWith = (number: number) => tiles.findIndex((tile) => tile.number === number);
+
+function clearly({ terrain, number }: Face) {
+  const only = (options: readonly unknown[], seen: unknown) =>
+    options.map((option) => (option === seen ? 0.999 : 1e-4));
+  return { terrain: only(TERRAINS, terrain), token: only([...TOKEN_NUMBERS, null], number) };
+}
+
+function settleWith(index: number, change: Partial<Face>) {
+  return settleBoard(tiles.map((tile) => clearly(tile.index === index ? { ...tile, ...change } : tile)));
+}
+
+const outlined = (board: ReturnType<typeof settleBoard>) =>
+  board.filter(({ confidence }) => confidence < SURE_CONFIDENCE).map(({ index }) => index);
+
+test("a clear board is sure throughout", () => {
+  const board = settleBoard(tiles.map(clearly));
+  assert.deepEqual([facesOf(board), outlined(board)], [facesOf(tiles), []]);
+});
+
+test("a token under the robber is filled in and outlined, and its tile is not the desert", () => {
+  const board = settleWith(4, { number: null });
+  assert.deepEqual([facesOf(board), outlined(board)], [facesOf(tiles), [4]]);
+});
+
+test("the set settles a doubt between two numbers", () => {
+  const chances = tiles.map(clearly);
+  chances[tileWith(3)].token = [0, 0.45, 0, 0.55, 0, 0, 0, 0, 0, 0, 0];
+  assert.deepEqual(facesOf(settleBoard(chances)), facesOf(tiles));
+});
+
+test("with a piece from another box, no tile that differs from the photo is sure", () => {
+  for (const change of [
+    { number: 10 },
+    { terrain: tiles[tileWith(2)].terrain === "hill" ? "field" : "hill" },
+  ] as const) {
+    const seen = facesOf(tiles).with(tileWith(2), { ...facesOf(tiles)[tileWith(2)], ...change });
+    const overruled = settleWith(tileWith(2), change).filter(
+      ({ index, terrain, number }) => terrain !== seen[index].terrain || number !== seen[index].number,
+    );
+    assert.equal(overruled.length, 1);
+    assert.equal(outlined(overruled).length, 1);
+  }
+});
