@@ -6,6 +6,8 @@ import { guessFromTokens } from "./lattice";
 import type { Planes } from "./planes";
 import { bestFirst, judge, refine, type Fit } from "./refine";
 
+/** A guess this good needs no rivals, which saves much of the work on a clear photo. */
+const CONVINCING = 0.55;
 const FITS_PER_CUE = 3;
 /** Each round refines fewer fits, in finer steps (in tile radii). */
 const ROUNDS = [
@@ -37,13 +39,16 @@ function shortlist(planes: Planes, guesses: Homography[][]): Fit[] {
   return bestDistinct(fits, FITS_PER_CUE);
 }
 
+function startingFits(planes: Planes): Fit[] {
+  const fromTokens = shortlist(planes, guessFromTokens(planes));
+  if (fromTokens.length > 0 && fromTokens[0].likeness >= CONVINCING) return [fromTokens[0]];
+  // Guesses from the coast start rougher, so the two cues compete only after a first climb.
+  return [...fromTokens, ...shortlist(planes, guessFromCoast(planes.blueness))];
+}
+
 /** The place where the picture looks most like an island, however little that is. */
 export function searchIsland(planes: Planes): Fit | undefined {
-  // Guesses from the coast start rougher, so the two cues compete only after a first climb.
-  let fits = [
-    ...shortlist(planes, guessFromTokens(planes)),
-    ...shortlist(planes, guessFromCoast(planes.blueness)),
-  ];
+  let fits = startingFits(planes);
   for (const round of ROUNDS)
     fits = bestDistinct(fits, round.fits).map((fit) => refine(planes, fit, round.step));
   return fits[0];
