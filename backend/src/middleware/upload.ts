@@ -55,10 +55,18 @@ export function createUploadReader(): (request: Request, response: Response) => 
   async function collect(stream: Readable, response?: Response): Promise<Buffer> {
     const chunks: Buffer[] = [];
     let size = 0;
-    response?.once("close", () => (heldBytes -= size));
+    function release(): void {
+      heldBytes -= size;
+      size = chunks.length = 0;
+    }
+    response?.once("close", release);
     for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
       if (response?.closed) break;
-      if (heldBytes + chunk.length > MAX_HELD_BYTES) throw recogniserBusy();
+      if (heldBytes + chunk.length > MAX_HELD_BYTES) {
+        // The other uploads need the room now, and not once this one has been read to its end.
+        release();
+        throw recogniserBusy();
+      }
       heldBytes += chunk.length;
       size += chunk.length;
       chunks.push(chunk);

@@ -137,10 +137,10 @@ onEachDatabase("scans", (database) => {
   test("the bytes held for uploads are bounded, and given back", async () => {
     const [guest, gate] = [await server.anyone.guest(), gatedPhoto()];
     const largest = Buffer.alloc(MAX_IMAGE_BYTES, gate.photo);
-    const answers = times(21, () => guest.scan(largest, { key: "k" }));
+    const answers = times(25, () => guest.scan(largest, { key: "k" }));
     assert.equal((await Promise.race(answers)).body.error.code, "recogniser_busy");
     gate.open();
-    assert.ok(tally(await Promise.all(answers))[200] >= 16);
+    assert.ok(tally(await Promise.all(answers))[200] >= 20);
     assert.equal((await guest.scan(largest, { key: "k" })).status, 200);
   });
 
