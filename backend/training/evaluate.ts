@@ -1,35 +1,34 @@
 // Scores the recogniser on real photos, judging each source with a regression fitted on the others alone.
 import { loadNets } from "../src/recognition/nets";
 import { suggestBoard } from "../src/recognition/observe";
-import { CONDITIONS, sightPhotos } from "./conditions";
+import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
 import { readLabelledPhotos } from "./labelledPhotos";
-import { fitTerrainWeights, gatherLessons } from "./regression";
-import { scoreAttempts, type Attempt } from "./score";
-
-const SEEDS = [1, 2, 3];
+import { fitTerrainWeights, gatherLessons, LESSON_SEED } from "./regression";
+import { scoreAttempts } from "./score";
 
 const [nets, photos] = [await loadNets(), await readLabelledPhotos()];
 const lessons = await gatherLessons(nets, photos);
+const everything = Object.values(lessons).flat();
 const weightsWithout = Object.fromEntries(
-  [...new Set(photos.map(({ source }) => source))].map((source) => [
+  [...new Set(everything.map(({ photo }) => photo.source))].map((source) => [
     source,
-    fitTerrainWeights(lessons.filter(({ photo }) => photo.source !== source)),
+    fitTerrainWeights(everything.filter(({ photo }) => photo.source !== source)),
   ]),
 );
 
-const table: Record<string, Record<string, number>> = {};
-for (const [name, condition] of Object.entries(CONDITIONS)) {
-  const attempts: Attempt[] = [];
-  for (const seed of SEEDS)
-    for (const { photo, observation } of await sightPhotos(nets, photos, condition, seed))
-      attempts.push({
-        ...photo,
-        answer: observation && suggestBoard(observation, weightsWithout[photo.source]),
-      });
-  const { misses, ...figures } = scoreAttempts(attempts);
-  for (const miss of misses) console.log(`${name}: ${miss}`);
-  table[name] = Object.fromEntries(
-    Object.entries(figures).map(([key, value]) => [key, Number(value.toFixed(4))]),
+function figuresOf(name: string, sightings: readonly Sighting[]): Record<string, number> {
+  const { misses, ...figures } = scoreAttempts(
+    sightings.map(({ photo, observation }) => ({
+      ...photo,
+      answer: observation && suggestBoard(observation, weightsWithout[photo.source]),
+    })),
   );
+  if (name !== "drawn") for (const miss of misses) console.log(`${name}: ${miss}`);
+  return Object.fromEntries(Object.entries(figures).map(([key, value]) => [key, Number(value.toFixed(4))]));
 }
-console.table(table);
+
+for (const seed of [LESSON_SEED + 1, LESSON_SEED + 2])
+  lessons["as taken"].push(...(await sightPhotos(nets, photos, CONDITIONS["as taken"], seed)));
+console.table(
+  Object.fromEntries(Object.entries(lessons).map(([name, sightings]) => [name, figuresOf(name, sightings)])),
+);

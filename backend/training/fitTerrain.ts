@@ -5,6 +5,7 @@ import { TERRAIN_WEIGHTS_FILE } from "../src/recognition/terrain";
 import { readLabelledPhotos } from "./labelledPhotos";
 import { fitTerrainWeights, gatherLessons } from "./regression";
 
-const weights = fitTerrainWeights(await gatherLessons(await loadNets(), await readLabelledPhotos()));
+const lessons = await gatherLessons(await loadNets(), await readLabelledPhotos());
+const weights = fitTerrainWeights(Object.values(lessons).flat());
 const rounded = weights.map((row) => row.map((weight) => Number(weight.toFixed(3))));
 await writeFile(new URL(`../nets/${TERRAIN_WEIGHTS_FILE}`, import.meta.url), JSON.stringify(rounded));

@@ -7,19 +7,22 @@ import { drawHardPhoto } from "./drawBoard";
 import { drawLabelledPhotos, type LabelledPhoto } from "./labelledPhotos";
 
 const DRAWN = { firstSeed: 900_000, count: 150 };
-const FITTING_SEED = 100;
+export const LESSON_SEED = 1;
 const STEPS = 150;
 const LEARNING_RATE = 1;
 const MOMENTUM = 0.9;
 const DECAY = 0.001;
 
 /** What the regression learns from: the photos in every condition, and drawn boards for the editions they lack. */
-export async function gatherLessons(nets: Nets, photos: readonly LabelledPhoto[]): Promise<Sighting[]> {
+export async function gatherLessons(
+  nets: Nets,
+  photos: readonly LabelledPhoto[],
+): Promise<Record<string, Sighting[]>> {
+  const lessons: Record<string, Sighting[]> = {};
+  for (const [name, condition] of Object.entries(CONDITIONS))
+    lessons[name] = await sightPhotos(nets, photos, condition, LESSON_SEED);
   const drawn = await drawLabelledPhotos(drawHardPhoto, DRAWN.firstSeed, DRAWN.count);
-  const lessons = await sightPhotos(nets, drawn, CONDITIONS["as taken"], FITTING_SEED);
-  for (const condition of Object.values(CONDITIONS))
-    lessons.push(...(await sightPhotos(nets, photos, condition, FITTING_SEED)));
-  return lessons;
+  return { ...lessons, drawn: await sightPhotos(nets, drawn, CONDITIONS["as taken"], LESSON_SEED) };
 }
 
 /** Multinomial logistic regression by gradient descent. A source counts by the square root of its size. */

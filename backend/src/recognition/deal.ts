@@ -5,7 +5,7 @@ import { shares, sum } from "./numbers";
  * kind dealt so far, in mixed radix, and their total is the next tile. Weights are by tile, then by kind.
  */
 export class Deal {
-  private readonly strides: number[] = [];
+  private readonly strides: Int32Array;
   /** For each state, the next tile, and a bit for each kind still in stock. */
   private readonly tiles: Uint8Array;
   private readonly inStock: Uint16Array;
@@ -13,11 +13,10 @@ export class Deal {
   private readonly reached: Float64Array;
 
   constructor(stock: readonly number[]) {
-    let states = 1;
-    for (const count of stock) {
-      this.strides.push(states);
-      states *= count + 1;
-    }
+    const statesOf = (counts: readonly number[]): number =>
+      counts.reduce((states, count) => states * (count + 1), 1);
+    const states = statesOf(stock);
+    this.strides = Int32Array.from(stock, (_, kind) => statesOf(stock.slice(0, kind)));
     this.tiles = new Uint8Array(states);
     this.inStock = new Uint16Array(states);
     this.rest = new Float64Array(states);
@@ -30,15 +29,15 @@ export class Deal {
   }
 
   /** For each state, the summed weight of all ways to finish the deal, or that of the best way. */
-  private weighRest(weights: readonly number[][], bestOnly: boolean): void {
+  private weighRest(weights: Float64Array, bestOnly: boolean): void {
     const { strides, tiles, inStock, rest } = this;
     rest[rest.length - 1] = 1;
     for (let state = rest.length - 2; state >= 0; state--) {
-      const row = weights[tiles[state]];
+      const row = tiles[state] * strides.length;
       let total = 0;
       for (let kinds = inStock[state]; kinds > 0; kinds &= kinds - 1) {
         const kind = 31 - Math.clz32(kinds & -kinds);
-        const weight = row[kind] * rest[state + strides[kind]];
+        const weight = weights[row + kind] * rest[state + strides[kind]];
         total = bestOnly ? Math.max(total, weight) : total + weight;
       }
       rest[state] = total;
@@ -48,26 +47,26 @@ export class Deal {
   /** Each tile's chance of holding each kind, over all deals. */
   chances(weights: readonly number[][]): number[][] {
     const { strides, tiles, inStock, rest, reached } = this;
-    this.weighRest(weights, false);
-    const totals = weights.map(() => new Float64Array(strides.length));
+    const flat = new Float64Array(weights.flat());
+    const totals = new Float64Array(flat.length);
+    this.weighRest(flat, false);
     reached.fill(0)[0] = 1;
     for (let state = 0; state < rest.length - 1; state++) {
-      const row = weights[tiles[state]];
-      const total = totals[tiles[state]];
+      const row = tiles[state] * strides.length;
       for (let kinds = inStock[state]; kinds > 0; kinds &= kinds - 1) {
         const kind = 31 - Math.clz32(kinds & -kinds);
-        const weight = reached[state] * row[kind];
+        const weight = reached[state] * flat[row + kind];
         reached[state + strides[kind]] += weight;
-        total[kind] += weight * rest[state + strides[kind]];
+        totals[row + kind] += weight * rest[state + strides[kind]];
       }
     }
-    return totals.map((total) => shares([...total]));
+    return weights.map((row, tile) => shares(row.map((_, kind) => totals[tile * strides.length + kind])));
   }
 
   /** Each tile's kind in the deal of greatest weight. */
   best(weights: readonly number[][]): number[] {
     const { strides, inStock, rest } = this;
-    this.weighRest(weights, true);
+    this.weighRest(new Float64Array(weights.flat()), true);
     let state = 0;
     return weights.map((row) => {
       const kind = row.findIndex(

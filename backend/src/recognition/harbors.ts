@@ -24,7 +24,13 @@ const WATER_WINDOW: Window = { size: 8, reach: 0.25 };
 const WATER_REACH = 0.62;
 const SIDES = [...FRAME_PIECES.keys()];
 
-export const H = { mark: 6, sea: 3, loose: 8, spread: 0.25, least: 10 };
+/** Scores are log odds: of a full-strength mark, and of the coast's least blue water. */
+const MARK_SCORE = 6;
+const WATER_SCORE = 3;
+/** Loose harbors are rare, and free to fit noise, so they must beat every frame by this much. */
+const LOOSE_HANDICAP = 8;
+const MIN_TOTAL_SCORE = 10;
+const MARK_TOLERANCE = 0.25;
 
 function warmth(view: View, coast: number): number {
   const planes = cut(view, WATER_WINDOW, offshore(coast, WATER_REACH));
@@ -42,7 +48,7 @@ export function examineCoast({ view, harbors }: Island): CoastEvidence[] {
     const place = offshore(coast, HARBOR_REACH);
     const nearby = [-3, -2, -1, 1, 2, 3].map((step) => warmths.at((coast + step) % COAST.length) ?? NaN);
     const pulls = harbors.map(
-      (mark) => mark.strength * Math.exp(-((distance(mark, place) / H.spread) ** 2) / 2),
+      (mark) => mark.strength * Math.exp(-((distance(mark, place) / MARK_TOLERANCE) ** 2) / 2),
     );
     return {
       marked: Math.max(0, ...pulls),
@@ -81,14 +87,16 @@ function loosePlaces(scores: readonly number[]): Place[] {
 /** Nine harbors, or none where the photo shows too few to tell. */
 export function suggestHarbors(coast: readonly CoastEvidence[]): HarborSuggestion[] {
   const unit = Math.max(0.08, ...coast.map(({ unlikeSea }) => unlikeSea || 0));
-  const scores = coast.map(({ marked, unlikeSea }) => H.mark * marked + (H.sea * (unlikeSea || 0)) / unit);
+  const scores = coast.map(
+    ({ marked, unlikeSea }) => MARK_SCORE * marked + (WATER_SCORE * (unlikeSea || 0)) / unit,
+  );
   const options = [...FRAMES, loosePlaces(scores)];
   const totals = options.map(
     (places, option) =>
-      sum(places.map((place) => scores[place.coast])) - (option < FRAMES.length ? 0 : H.loose),
+      sum(places.map((place) => scores[place.coast])) - (option < FRAMES.length ? 0 : LOOSE_HANDICAP),
   );
   const best = indexOfMax(totals);
-  if (totals[best] < H.least) return [];
+  if (totals[best] < MIN_TOTAL_SCORE) return [];
   const chances = softmax(totals);
   return options[best].map((place) => {
     const agreeing = chances.filter((_, option) =>

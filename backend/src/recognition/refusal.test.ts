@@ -27,6 +27,8 @@ test("each fault gets its own reason", () => {
   const larger = [...ISLAND.centres, ...RING];
   assert.equal(refusalOf({ ...ISLAND, centres: larger, tokens: larger }, LEGIBLE), REFUSALS.tooLarge);
   assert.equal(refusalOf({ ...ISLAND, centres: ISLAND.centres.slice(10) }, LEGIBLE), REFUSALS.noIsland);
+  const shifted = larger.slice(RING.length);
+  assert.equal(refusalOf({ ...ISLAND, centres: shifted, tokens: shifted }, LEGIBLE), REFUSALS.noIsland);
   assert.equal(refusalOf({ ...ISLAND, tokens: [] }, BLANK), REFUSALS.noTokens);
   assert.equal(
     refusalOf(

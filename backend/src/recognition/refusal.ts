@@ -39,7 +39,8 @@ function countTiles({ centres, tokens }: Survey): { on: number; beyond: number }
 function faultOf(island: Survey, readings: readonly TokenReading[]): keyof typeof REFUSALS | null {
   const { on, beyond } = countTiles(island);
   if (on < MIN_TILES) return "noIsland";
-  if (beyond > MAX_TILES_BEYOND) return "tooLarge";
+  // Handles that are off by a whole row leave tiles outside too, but no more than the box holds.
+  if (beyond > MAX_TILES_BEYOND) return on + beyond > TILES.length + 1 ? "tooLarge" : "noIsland";
   if (countLegible(readings) >= MIN_LEGIBLE && countSeen(readings) >= MIN_TOKENS) return null;
   const discs = island.tokens.filter((token) => token.strength > 0.3 && gapToLattice(token) < 0.8);
   return discs.length < MIN_TOKENS ? "noTokens" : "blurred";

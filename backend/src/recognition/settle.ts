@@ -22,20 +22,19 @@ const DESERT = TERRAINS.indexOf("desert");
 const TERRAIN_DEAL = new Deal(TERRAINS.map((terrain) => countOf(BOX_TERRAINS, terrain)));
 const TOKEN_DEAL = new Deal([...TOKEN_NUMBERS.map((number) => countOf(BOX_TOKENS, number)), 1]);
 
-export const K = {
-  /** No reading is trusted beyond this. */
-  FLOOR: 1e-4,
-  /** How readily a producing tile shows no token, against the desert. */
-  HIDDEN: 0.02,
-  /** A tile that the set chose against its looks is no surer than this, so Review outlines it. */
-  INFERRED: 0.6,
-  LOOKS: 0.3,
-  CONFLICT: 0.05,
-};
+/** No reading rules anything out beyond this. */
+const LEAST_CHANCE = 5e-4;
+/** How readily a producing tile shows no token, against the desert. */
+const HIDDEN_TOKEN = 0.02;
+/** A choice with less support in the tile's own looks was inferred, and its confidence is capped for Review. */
+const MIN_SUPPORT = 0.45;
+const INFERRED_CONFIDENCE = 0.6;
+/** A choice with less support than this overrules a clear reading. */
+const OVERRULED = 0.05;
 
 function tokenWeights({ token }: TileChances): number[] {
   return token.map(
-    (chance, label) => chance + K.FLOOR + (label === NO_TOKEN ? 0 : K.HIDDEN * token[NO_TOKEN]),
+    (chance, label) => chance + LEAST_CHANCE + (label === NO_TOKEN ? 0 : HIDDEN_TOKEN * token[NO_TOKEN]),
   );
 }
 
@@ -45,7 +44,7 @@ function scaleKind(weights: readonly number[][], kind: number, factors: readonly
 
 /** The likeliest board that the box can make, with each tile's chance of being right. */
 export function settleBoard(tiles: readonly TileChances[]): TileSuggestion[] {
-  const terrains = tiles.map(({ terrain }) => terrain.map((chance) => chance + K.FLOOR));
+  const terrains = tiles.map(({ terrain }) => terrain.map((chance) => chance + LEAST_CHANCE));
   const tokens = tiles.map(tokenWeights);
 
   // The two deals meet only in where the desert lies, so each passes the other its view of that.
@@ -62,16 +61,16 @@ export function settleBoard(tiles: readonly TileChances[]): TileSuggestion[] {
   const terrainLooks = tiles.map(({ terrain }, tile) => terrain[kinds[tile]]);
   const tokenLooks = tiles.map(({ token }, tile) => token[labels[tile]]);
   // A clear reading that the set overrules hints at pieces from another box. Then the set vouches for nothing.
-  const mixedTerrain = terrainLooks.some((chance) => chance < K.CONFLICT);
-  const mixedTokens = tiles.some(({ token }, tile) => token[NO_TOKEN] < 0.5 && tokenLooks[tile] < K.CONFLICT);
+  const mixedTerrain = terrainLooks.some((chance) => chance < OVERRULED);
+  const mixedTokens = tiles.some(({ token }, tile) => token[NO_TOKEN] < 0.5 && tokenLooks[tile] < OVERRULED);
 
   return tiles.map((_, index) => {
     const terrain = Math.min(terrainOdds[index][kinds[index]], mixedTerrain ? terrainLooks[index] : 1);
     const token = Math.min(tokenOdds[index][labels[index]], mixedTokens ? tokenLooks[index] : 1);
-    const inferred = Math.min(terrainLooks[index], tokenLooks[index]) < K.LOOKS;
+    const inferred = Math.min(terrainLooks[index], tokenLooks[index]) < MIN_SUPPORT;
     const confidence = Math.min(
       index === desert ? Math.min(terrain, token) : terrain * token,
-      inferred ? K.INFERRED : 1,
+      inferred ? INFERRED_CONFIDENCE : 1,
     );
     return {
       index,

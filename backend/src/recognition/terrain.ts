@@ -18,7 +18,7 @@ export type TerrainWeights = number[][];
 export const TERRAIN_WEIGHTS_FILE = "terrain-weights.json";
 
 /** The two judges see the same pixels, so their logits are not simply added. */
-export const TRUST = { net: 0.5, regression: 0.7 };
+const TRUST = { net: 0.4, regression: 0.55 };
 
 export async function loadTerrainWeights(): Promise<TerrainWeights> {
   return JSON.parse(await readFile(netsFile(TERRAIN_WEIGHTS_FILE), "utf8"));

@@ -15,6 +15,8 @@ export interface TokenReading {
 
 const FURTHEST_TOKEN = 0.95;
 const CLEAR_AT_A_GLANCE = 0.98;
+/** The reader is surer of real tokens than it should be, having seen only drawn ones. */
+const TRUST = 0.7;
 const EXTRA_TURNS = [1, 2, 3].map((step) => step * 1.7);
 
 /** Each tile's places that may hold its token, likeliest first. A tile without any offers its centre. */
@@ -37,7 +39,7 @@ async function readPlaces(net: Net, view: View, places: readonly Point[]): Promi
       looks.push(...(await net(EXTRA_TURNS.map((turn) => tokenPatch(view, at, turn)))));
     readings.push({
       at,
-      chances: softmax([...looks[0]].map((_, label) => mean(looks.map((look) => look[label])))),
+      chances: softmax([...looks[0]].map((_, label) => TRUST * mean(looks.map((look) => look[label])))),
     });
   }
   return readings;
@@ -64,5 +66,5 @@ export function countSeen(readings: readonly TokenReading[]): number {
 }
 
 export function countLegible(readings: readonly TokenReading[]): number {
-  return readings.filter(({ chances }) => Math.max(...chances.slice(0, NO_TOKEN)) > 0.7).length;
+  return readings.filter(({ chances }) => Math.max(...chances.slice(0, NO_TOKEN)) > 0.6).length;
 }
