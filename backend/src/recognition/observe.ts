@@ -4,10 +4,10 @@ import { examineCoast, suggestHarbors, type CoastEvidence } from "./harbors";
 import type { Nets } from "./nets";
 import { viewThrough } from "./patches";
 import type { Photo } from "./photo";
-import { refusalOf, REFUSALS } from "./refusal";
+import { refusalOf, REFUSALS, tokensBeyond } from "./refusal";
 import { settleBoard } from "./settle";
 import { examineTerrain, terrainChances, type TerrainEvidence, type TerrainWeights } from "./terrain";
-import { readTokens, type TokenReading } from "./tokens";
+import { readPlaces, readTokens, type TokenReading } from "./tokens";
 
 /** All that is measured in a photo. Nothing fitted on real photos has touched it yet. */
 export interface Observation {
@@ -30,7 +30,8 @@ export async function observeBoard(
   if (!view) return { reason: REFUSALS.noIsland };
   const island = await alignIsland(nets.survey, view);
   const tokens = await readTokens(nets.reader, island.view, island.tokens);
-  const reason = refusalOf(island, tokens);
+  const beyond = await readPlaces(nets.reader, island.view, tokensBeyond(island));
+  const reason = refusalOf(island, tokens, beyond);
   if (reason) return { reason };
   const terrain = await examineTerrain(
     nets.terrain,

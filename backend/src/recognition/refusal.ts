@@ -16,8 +16,10 @@ export const REFUSALS = {
 /** Below the first level, of 255, darkness takes the blame for any fault. Below the second, no colour is left. */
 const DIM_LEVEL = 25;
 const DARK_LEVEL = 8;
-const MIN_TILES = 13;
-const MAX_TILES_BEYOND = 2;
+const CLEAR_MARK = 0.3;
+const MIN_TILES = 15;
+/** The sign of a harbor can pass for a number. The smallest larger island has ten more tokens. */
+const MAX_NUMBERS_BEYOND = 4;
 const MIN_TOKENS = 11;
 const MIN_LEGIBLE = 8;
 
@@ -25,30 +27,35 @@ function gapToLattice(mark: Mark): number {
   return distance(mark, TILES[nearestIndex(TILES, mark)]);
 }
 
-function countTiles({ centres, tokens }: Survey): { on: number; beyond: number } {
-  const clear = centres.filter(({ strength }) => strength > 0.3);
-  const hasToken = (centre: Mark): boolean =>
-    tokens.some((token) => token.strength > 0.4 && distance(token, centre) < 0.5);
-  return {
-    on: clear.filter((centre) => gapToLattice(centre) < 0.2).length,
-    // Loose sea tiles ring some islands, but they carry no tokens.
-    beyond: clear.filter((centre) => gapToLattice(centre) > 1.3 && hasToken(centre)).length,
-  };
+/** The tokens that seem to lie on tiles outside the 19, when there are enough of them to be worth reading. */
+export function tokensBeyond({ centres, tokens }: Survey): Mark[] {
+  const outer = centres.filter((centre) => centre.strength > CLEAR_MARK && gapToLattice(centre) > 1.3);
+  const found = tokens.filter(
+    (token) => token.strength > CLEAR_MARK && outer.some((centre) => distance(token, centre) < 0.6),
+  );
+  return found.length > MAX_NUMBERS_BEYOND ? found.slice(0, TILES.length) : [];
 }
 
-function faultOf(island: Survey, readings: readonly TokenReading[]): keyof typeof REFUSALS | null {
-  const { on, beyond } = countTiles(island);
-  if (on < MIN_TILES) return "noIsland";
-  // Handles that are off by a whole row leave tiles outside too, but no more than the box holds.
-  if (beyond > MAX_TILES_BEYOND) return on + beyond > TILES.length + 1 ? "tooLarge" : "noIsland";
+function faultOf(
+  island: Survey,
+  readings: readonly TokenReading[],
+  beyond: readonly TokenReading[],
+): keyof typeof REFUSALS | null {
+  const tiles = island.centres.filter((centre) => centre.strength > CLEAR_MARK && gapToLattice(centre) < 0.2);
+  if (tiles.length < MIN_TILES) return "noIsland";
+  if (countLegible(beyond) > MAX_NUMBERS_BEYOND) return "tooLarge";
   if (countLegible(readings) >= MIN_LEGIBLE && countSeen(readings) >= MIN_TOKENS) return null;
-  const discs = island.tokens.filter((token) => token.strength > 0.3 && gapToLattice(token) < 0.8);
+  const discs = island.tokens.filter((token) => token.strength > CLEAR_MARK && gapToLattice(token) < 0.8);
   return discs.length < MIN_TOKENS ? "noTokens" : "blurred";
 }
 
 /** Why the photo cannot be read, worded for the player, or null when it can. */
-export function refusalOf(island: Survey, readings: readonly TokenReading[]): string | null {
-  const fault = faultOf(island, readings);
+export function refusalOf(
+  island: Survey,
+  readings: readonly TokenReading[],
+  beyond: readonly TokenReading[],
+): string | null {
+  const fault = faultOf(island, readings, beyond);
   const level = mean(island.light);
   // A level of 0 means that the handles hold none of the photo.
   if (level > 0 && level < (fault ? DIM_LEVEL : DARK_LEVEL)) return REFUSALS.dark;

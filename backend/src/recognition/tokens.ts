@@ -30,7 +30,7 @@ export function tokenPlaces(marks: readonly Mark[]): Point[][] {
   });
 }
 
-async function readPlaces(net: Net, view: View, places: readonly Point[]): Promise<TokenReading[]> {
+export async function readPlaces(net: Net, view: View, places: readonly Point[]): Promise<TokenReading[]> {
   const glances = await net(places.map((at) => tokenPatch(view, at)));
   const readings: TokenReading[] = [];
   for (const [index, at] of places.entries()) {
