@@ -30,7 +30,7 @@ function tileFinding(tiles: readonly DraftTile[]): Finding {
       title: "19 tiles",
       lines: [`${counted(doubtful, "outlined tile")} not checked`],
     };
-  return { ...about, mood: "good", title: "19 tiles", lines: ["Terrain and numbers match the box"] };
+  return { ...about, mood: "good", title: "19 tiles", lines: ["All match the box"] };
 }
 
 function harborFinding(harbors: readonly HarborPlace[]): Finding {

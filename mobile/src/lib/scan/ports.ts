@@ -99,3 +99,13 @@ export function spokenCoast(harbors: readonly HarborPlace[]): SpokenPart[] {
     return { x, y, id: `coast-${coast}`, label, pressable: true };
   });
 }
+
+/** A tall screen has room to spare under the photo, which goes to a larger magnifier. */
+export function panelLayout(screenHeight: number): { height: number; columns: number } {
+  return screenHeight >= 780 ? { height: 148, columns: 2 } : { height: 92, columns: 3 };
+}
+
+/** How many crops share the strip's width. With more than five, one is cut off to show that it scrolls. */
+export function cropsInView(count: number): number {
+  return count > 5 ? 4.5 : 5;
+}

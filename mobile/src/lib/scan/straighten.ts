@@ -19,8 +19,8 @@ export interface Patch extends Point {
   turn: number;
 }
 
-/** How far out to sea the middle of a printed harbor lies, in tile radii. */
-export const PRINTED_HARBOR_REACH = 0.52;
+/** How far out to sea the middle of a printed harbor lies, in tile radii. Editions range from 0.4 to 0.9. */
+export const PRINTED_HARBOR_REACH = 0.6;
 
 /** The map from the photo's pixels to board space. */
 export function photoToBoard(corners: readonly Point[], { width, height }: Size): Homography | null {
@@ -43,5 +43,5 @@ export function tilePatch(index: number): Patch {
 /** Turned so that the island is above, as the harbor is printed for a player on that side. */
 export function harborPatch(coast: number): Patch {
   const { x, y } = COAST[coast].outward;
-  return { ...offshore(coast, PRINTED_HARBOR_REACH), reach: 0.47, turn: (Math.atan2(x, y) * 180) / Math.PI };
+  return { ...offshore(coast, PRINTED_HARBOR_REACH), reach: 0.58, turn: (Math.atan2(x, y) * 180) / Math.PI };
 }

@@ -1,6 +1,7 @@
-import { FilterMode, Group, Image, MipmapMode } from "@shopify/react-native-skia";
+import { Fill, FilterMode, Group, Image, MipmapMode } from "@shopify/react-native-skia";
 import type { ReactElement } from "react";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
+import { color } from "@/theme";
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
@@ -9,8 +10,11 @@ export function PhotoLayer({ photo }: { photo: StraightPhoto | null }): ReactEle
   if (!photo) return null;
   const { image, toBoard } = photo;
   return (
-    <Group matrix={toBoard}>
-      <Image image={image} x={0} y={0} width={image.width()} height={image.height()} sampling={SAMPLING} />
-    </Group>
+    <>
+      <Fill color={color.ink} />
+      <Group matrix={toBoard}>
+        <Image image={image} x={0} y={0} width={image.width()} height={image.height()} sampling={SAMPLING} />
+      </Group>
+    </>
   );
 }

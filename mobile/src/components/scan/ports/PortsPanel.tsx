@@ -1,9 +1,9 @@
 import { draftHarborMismatches } from "@island/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
-import { harborCount, portsPrompt } from "@/lib/scan/ports";
+import { harborCount, panelLayout, portsPrompt } from "@/lib/scan/ports";
 import { color, corner, space } from "@/theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
@@ -56,8 +56,10 @@ function PanelActions({ chooser }: { chooser: HarborChooser }): ReactElement {
   );
 }
 
+/** Every state has the same height, so that the photo above stays still. */
 export function PortsPanel({ chooser, photo }: PanelProps): ReactElement {
   const { harbors } = chooser;
+  const { height } = panelLayout(useWindowDimensions().height);
   const complete = draftHarborMismatches(harbors).length === 0;
   return (
     <Card style={styles.card}>
@@ -74,7 +76,7 @@ export function PortsPanel({ chooser, photo }: PanelProps): ReactElement {
           {harborCount(harbors)}
         </Txt>
       </View>
-      <View style={styles.body}>
+      <View style={[styles.body, { height }]}>
         <PanelBody chooser={chooser} photo={photo} />
       </View>
       <View style={styles.actions}>
@@ -102,8 +104,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.well,
   },
   complete: { backgroundColor: color.goodTint },
-  // Every state has the same height, so that the photo above stays still.
-  body: { height: 92, justifyContent: "center" },
+  body: { justifyContent: "center" },
   actions: { flexDirection: "row" },
   action: { flexGrow: 1, flexShrink: 1, gap: space.xs, paddingHorizontal: space.xs },
 });
