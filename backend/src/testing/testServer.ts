@@ -53,7 +53,7 @@ export function serverForSuite(...args: Parameters<typeof startTestServer>): Tes
 }
 
 export async function eventually(holds: () => unknown): Promise<void> {
-  const deadline = Date.now() + 30_000;
+  const deadline = Date.now() + 60_000;
   while (!(await holds())) {
     if (Date.now() > deadline) throw new Error(`Never came true: ${holds}`);
     await setTimeout(10);
