@@ -20,7 +20,7 @@ export const REREAD_QUESTION: Question = {
 export const READING_HINT: AlignView["hint"] = {
   mood: "info",
   title: "Reading your board",
-  message: "The photo is cropped to the island before it is sent. A failed reading is free.",
+  message: "The photo is cropped to the island. A failed reading is free.",
 };
 
 const WHERE = "A handle belongs on the middle of each corner tile's outer edge.";

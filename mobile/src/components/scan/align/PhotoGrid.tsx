@@ -38,7 +38,7 @@ export function PhotoGrid({ image, view, corners }: PhotoGridProps): ReactElemen
         mode="lines"
         style="stroke"
         strokeCap="round"
-        strokeWidth={4}
+        strokeWidth={4.5}
         color={color.scrim}
       />
       <Points
@@ -46,7 +46,7 @@ export function PhotoGrid({ image, view, corners }: PhotoGridProps): ReactElemen
         mode="lines"
         style="stroke"
         strokeCap="round"
-        strokeWidth={1.75}
+        strokeWidth={2.25}
         color={colour}
       />
     </Group>
