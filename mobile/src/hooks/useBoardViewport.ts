@@ -1,9 +1,9 @@
-import type { Point } from "@island/shared";
+import type { Point, Size } from "@island/shared";
 import { useMemo, useState } from "react";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { panned, toBoardSpace, WHOLE_BOARD, zoomed, type Size, type Viewport } from "@/lib/board/viewport";
+import { panned, toBoardSpace, WHOLE_BOARD, zoomed, type Viewport } from "@/lib/board/viewport";
 
 const TAP_SLOP = 10;
 

@@ -1,12 +1,13 @@
-import type { Point } from "@island/shared";
+import type { Point, Size } from "@island/shared";
 import { Canvas, Group } from "@shopify/react-native-skia";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
 import { useBoardViewport } from "@/hooks/useBoardViewport";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { spokenParts, type SpokenPart } from "@/lib/board/spoken";
-import { fittedUnit, type Size } from "@/lib/board/viewport";
+import { fittedUnit } from "@/lib/board/viewport";
 import { boardColor, corner, space } from "@/theme";
 import { IconButton } from "../ui/IconButton";
 import { BoardArt, type BoardArtProps } from "./BoardArt";
@@ -70,16 +71,9 @@ function SizedBoard({
 
 /** The one board of every screen: the island on its sea, with pinch, pan and tap. */
 export function BoardView({ style, ...board }: BoardViewProps): ReactElement {
-  const [view, setView] = useState<Size | null>(null);
+  const [view, measure] = useMeasuredSize();
   return (
-    <View
-      testID="board"
-      style={[styles.sea, style]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen measures as empty on the web, and should keep its canvas and zoom.
-        if (layout.width > 0 && layout.height > 0) setView({ width: layout.width, height: layout.height });
-      }}
-    >
+    <View testID="board" style={[styles.sea, style]} onLayout={measure}>
       {view && <SizedBoard {...board} view={view} />}
     </View>
   );

@@ -1,9 +1,9 @@
-import type { Point } from "@island/shared";
+import type { Point, Size } from "@island/shared";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import type { SpokenPart } from "@/lib/board/spoken";
-import { fittedUnit, type Size, type Viewport } from "@/lib/board/viewport";
+import { fittedUnit, type Viewport } from "@/lib/board/viewport";
 
 interface SpokenBoardProps {
   parts: SpokenPart[];

@@ -1,9 +1,8 @@
-import { isRed, type Roll } from "@island/shared";
+import { isRed, type Roll, type Size } from "@island/shared";
 import { Canvas, RoundedRect } from "@shopify/react-native-skia";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
-import type { Size } from "@/lib/board/viewport";
 import { chartColumns, rollCountText, type ChartColumn } from "@/lib/dice/chart";
 import { boardColor, color, corner, space } from "@/theme";
 import { Card } from "../ui/Card";

@@ -1,14 +1,9 @@
-import type { Point } from "@island/shared";
+import type { Point, Size } from "@island/shared";
 
 export const MAX_ZOOM = 4;
 
 /** The island with its harbors, in tile radii. */
 export const BOARD_EXTENT = { width: 11.1, height: 9.9 };
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The zoom, and how far in pixels the board's centre lies from the view's. */
 export interface Viewport extends Point {

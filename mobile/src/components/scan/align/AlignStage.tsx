@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useDraftImage } from "@/hooks/useDraftImage";
 import { useHandleDrag } from "@/hooks/useHandleDrag";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { type ScanDraft, startingHandles } from "@/lib/scan/draft";
 import { moveHandles } from "@/store/useScanDraftStore";
 import { color, corner, space } from "@/theme";
@@ -71,7 +71,7 @@ function SizedStage({
 
 export function AlignStage(props: AlignStageProps): ReactElement {
   const image = useDraftImage(props.draft);
-  const [stage, onLayout] = useLayoutSize();
+  const [stage, onLayout] = useMeasuredSize();
   return (
     <View testID="align-stage" onLayout={onLayout} style={styles.stage}>
       {image && stage ? (

@@ -2,7 +2,7 @@ import type { Size } from "@island/shared";
 import { Canvas } from "@shopify/react-native-skia";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { color, corner, space } from "@/theme";
 import { Card } from "../../ui/Card";
 
@@ -16,7 +16,7 @@ interface PictureCardProps {
 
 /** A card whose picture takes whatever room its caption leaves. */
 export function PictureCard({ label, draw, children }: PictureCardProps): ReactElement {
-  const [size, onLayout] = useLayoutSize();
+  const [size, onLayout] = useMeasuredSize();
   return (
     <Card style={styles.card}>
       <View accessible role="img" aria-label={label} onLayout={onLayout} style={styles.picture}>
