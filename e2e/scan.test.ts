@@ -4,7 +4,6 @@ import type { Page } from "playwright-core";
 import { setUpApp } from "./support/app";
 import { assertAccessible, button, goOnline, radio, stored } from "./support/phone";
 import {
-  answerHarbors,
   atStep,
   choosePhoto,
   createAccount,
@@ -12,6 +11,7 @@ import {
   dragHandle,
   handle,
   reopenScan,
+  reviewToSpots,
   SAMPLE_PHOTO,
   sampleTruth,
   scansLeft,
@@ -63,13 +63,7 @@ test("a good photo takes at most 14 taps and no drags from Scan to ten ranked sp
   await page.evaluate(`window.taps = 0; addEventListener("touchstart", () => taps++, true)`);
   await scanToReview(page);
   await scansLeft(page, 0);
-  await button(page, "Continue").tap();
-  await atStep(page, "Ports");
-  await answerHarbors(page, truth.harbors);
-  await button(page, "Continue").tap();
-  await button(page, "Confirm").tap();
-  await button(page, "Analyze").tap();
-  await page.getByTestId("spot-row").nth(9).waitFor();
+  await reviewToSpots(page, truth.harbors);
 
   const taps = await page.evaluate<number>("taps");
   t.diagnostic(`${taps} taps`);

@@ -116,6 +116,17 @@ export async function answerHarbors(page: Page, truth: { coast: number; type: Ha
   return taps;
 }
 
+/** From Review through Ports and Confirm to the ranked spots. */
+export async function reviewToSpots(page: Page, harbors: { coast: number; type: HarborType }[]) {
+  await button(page, "Continue").tap();
+  await atStep(page, "Ports");
+  await answerHarbors(page, harbors);
+  await button(page, "Continue").tap();
+  await button(page, "Confirm").tap();
+  await button(page, "Analyze").tap();
+  await page.getByTestId("spot-row").nth(9).waitFor();
+}
+
 /** How far the worst handle lies from its true place, in tile radii. */
 export function worstSlip(corners: Point[], truth: Point[]) {
   const toBoard = invert(boardToHandles(truth) ?? []);
