@@ -1,5 +1,8 @@
 import { shares, sum } from "./numbers";
 
+/** States that hold a smaller share of all deals, as nearly all do, are skipped. */
+const NEGLIGIBLE = 1e-13;
+
 /**
  * Every way to deal a stock of pieces to the tiles, one each, solved exactly. A state counts the pieces of each
  * kind dealt so far, in mixed radix, and their total is the next tile. Weights are by tile, then by kind.
@@ -52,6 +55,7 @@ export class Deal {
     this.weighRest(flat, false);
     reached.fill(0)[0] = 1;
     for (let state = 0; state < rest.length - 1; state++) {
+      if (reached[state] * rest[state] < NEGLIGIBLE * rest[0]) continue;
       const row = tiles[state] * strides.length;
       for (let kinds = inStock[state]; kinds > 0; kinds &= kinds - 1) {
         const kind = 31 - Math.clz32(kinds & -kinds);
