@@ -73,7 +73,7 @@ export const seatColor: Record<number, { name: string; fill: string; ink: string
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { sm: 10, md: 16, lg: 22, xl: 28, round: 999 } as const;
-export const size = { touch: 44, column: 720 } as const;
+export const size = { touch: 44, column: 840 } as const;
 
 export const shadow = {
   resting: { boxShadow: "0 4px 14px rgba(19, 33, 58, 0.07)" },
