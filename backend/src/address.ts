@@ -1,11 +1,11 @@
 import { isIPv6, type AddressInfo, type Socket } from "node:net";
 import { networkInterfaces } from "node:os";
 
-export function httpOrigin(address: string, port: number): string {
+function httpOrigin(address: string, port: number): string {
   return `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
 }
 
-export function isEveryInterface(address: string | undefined): boolean {
+function isEveryInterface(address: string | undefined): boolean {
   return address === undefined || address === "::" || address === "0.0.0.0";
 }
 

@@ -3,7 +3,7 @@ import axe from "axe-core";
 import { chromium, type Browser, type Page } from "playwright-core";
 import { installedChromium } from "./chromium";
 
-export const SCREENS = {
+const SCREENS = {
   small: { width: 360, height: 640 },
   regular: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },

@@ -103,7 +103,7 @@ export async function createAccount(page: Page) {
 }
 
 /** Answers Ports' questions as a player who looks at the table would. Resolves to the taps it took. */
-export async function answerHarbors(page: Page, truth: { coast: number; type: HarborType }[]) {
+async function answerHarbors(page: Page, truth: { coast: number; type: HarborType }[]) {
   const crop = page.getByRole("img", { name: /^Photo of coast \d+$/ });
   let taps = 0;
   for (; await page.getByText("Which harbor is this?").isVisible(); taps++) {

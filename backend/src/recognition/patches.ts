@@ -17,7 +17,7 @@ export interface Window {
 
 export const ISLAND_WINDOW: Window = { size: 184, reach: 5.75 };
 export const TILE_WINDOW: Window = { size: 40, reach: 1 };
-export const TOKEN_WINDOW: Window = { size: 32, reach: 0.3 };
+const TOKEN_WINDOW: Window = { size: 32, reach: 0.3 };
 
 export const ORIGIN: Point = { x: 0, y: 0 };
 

@@ -36,6 +36,8 @@ export async function startRecognitionPool(
     maxThreads: threads,
     execArgv: [],
     recordTiming: false,
+    // By default a worker lets short-lived buffers pile up, which costs some 50 MB.
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   workers.on("error", (error) => log.error({ error }, "A recognition worker died while idle"));
   await Promise.all(workers.threads.map(() => workers.run(null)));

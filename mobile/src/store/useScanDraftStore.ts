@@ -6,8 +6,6 @@ import { removePhoto } from "@/services/photoFiles";
 import { createPersistedStore } from "./persistedStore";
 import { beginEdits, clearEdits } from "./useScanEditsStore";
 
-export type { ScanDraft };
-
 export const useScanDraftStore = createPersistedStore(
   "scan-draft",
   z.object({ draft: scanDraftSchema.nullable() }),

@@ -14,7 +14,7 @@ export interface Draft {
   blocked: Blocked;
 }
 
-export interface Move {
+interface Move {
   site: Site;
   road: Road;
 }

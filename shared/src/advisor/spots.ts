@@ -14,7 +14,7 @@ export const POINTS = {
 } as const;
 
 /** A producing tile beside a spot. */
-export interface Yield {
+interface Yield {
   number: number;
   pips: number;
   resource: Resource;

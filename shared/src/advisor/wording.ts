@@ -16,7 +16,7 @@ export function siteNumbers(site: Site): string {
 }
 
 /** "the 6-9-3 on ore, wheat and wood". */
-export function siteName(site: Site): string {
+function siteName(site: Site): string {
   const resources = site.yields.length === 0 ? "" : ` on ${listed(site.resources)}`;
   const harbor = site.harbor === null ? "" : ` at the ${harborName(site.harbor)} harbor`;
   return `the ${siteNumbers(site)}${resources}${harbor}`;

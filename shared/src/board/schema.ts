@@ -29,11 +29,11 @@ export const tileFaceSchema = z.object({
   number: z.int().min(2).max(12).nullable(),
 });
 
-export const tileSchema = tileFaceSchema
+const tileSchema = tileFaceSchema
   .extend({ pips: z.number().optional() })
   .transform(({ index, terrain, number }) => makeTile(index, terrain, number));
 
-export const harborSchema = z.object({
+const harborSchema = z.object({
   slot: indexSchema(BOX_HARBORS),
   type: z.enum(HARBOR_TYPES),
   coast: indexSchema(COAST).optional(),

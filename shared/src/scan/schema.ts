@@ -11,9 +11,9 @@ const confidenceSchema = z.number().min(0).max(1);
 /** Checks the shape alone. `handleFault` checks the rules. */
 export const cornersSchema = z.array(z.object({ x: z.number(), y: z.number() })).length(6);
 
-export const tileSuggestionSchema = tileFaceSchema.extend({ confidence: confidenceSchema });
+const tileSuggestionSchema = tileFaceSchema.extend({ confidence: confidenceSchema });
 
-export const harborSuggestionSchema = z.object({
+const harborSuggestionSchema = z.object({
   coast: indexSchema(COAST),
   type: z.enum(HARBOR_TYPES).nullable(),
   confidence: confidenceSchema,

@@ -30,7 +30,7 @@ const SHORELINE = `M${COAST.map((edge, coast) => {
   return `${x} ${y}`;
 }).join("L")}Z`;
 
-export /** Wavelets in staggered rows, clear of the island and its harbors. */
+/** Wavelets in staggered rows, clear of the island and its harbors. */
 const WAVES = Array.from({ length: 7 * 13 }, (_, index) => {
   const row = Math.floor(index / 7) - 6;
   return { x: ((index % 7) - 3 + (row % 2) / 2) * 2.8, y: row * 1.55 };

@@ -1,6 +1,6 @@
 import type { Point, Size } from "@island/shared";
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 /** The island with its harbors, in tile radii. */
 export const BOARD_EXTENT = { width: 11.1, height: 9.9 };

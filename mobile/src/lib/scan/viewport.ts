@@ -3,7 +3,7 @@ import { type Box, HANDLE_RANGE, nearestIndex, distance, type Point, type Size }
 // Where the photo lies on Align's stage is a Box in points. Gestures call these on the UI thread.
 
 /** A touch this near to a handle takes it. Any other moves the whole grid. */
-export const GRAB_RADIUS = 36;
+const GRAB_RADIUS = 36;
 export const WHOLE_GRID = -1;
 export const LOUPE_RADIUS = 56;
 
