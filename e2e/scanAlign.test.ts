@@ -118,7 +118,8 @@ test("with no island found the grid starts centred, and a handle can leave the p
   assert.ok(await button(page, "Continue").isEnabled());
   // The photo shrinks to bring the handle back within reach.
   await page.waitForFunction(
-    `document.querySelector('[aria-label="Handle 6 of 6"]').getBoundingClientRect().x >= 16`,
+    (element) => element.getBoundingClientRect().x >= 16,
+    await handle(page, 5).elementHandle(),
   );
 });
 
