@@ -6,7 +6,7 @@ import { oval, placed } from "./brush";
 import { drawBoardPhoto } from "./drawBoard";
 
 const SEED = 3;
-const SIGN = { reach: 0.78, pixels: 48 };
+const SIGN = { reach: 0.82, pixels: 33 };
 const docsFile = (name: string): URL => new URL(`../../docs/${name}`, import.meta.url);
 
 const { jpeg, corners, layout } = await drawBoardPhoto(SEED);
@@ -18,7 +18,7 @@ if (!toPixels) throw new Error("The drawn handles outline no island");
 
 brush.drawImage(picture, 0, 0);
 brush.textAlign = "center";
-brush.font = "25px lato-900";
+brush.font = "19px lato-900";
 for (const harbor of layout.harbors) {
   const coast = coastOf(harbor);
   const { outward } = COAST[coast];
@@ -27,7 +27,7 @@ for (const harbor of layout.harbors) {
   placed(brush, project(toPixels, offshore(coast, SIGN.reach)), Math.atan2(-outward.x, outward.y), () => {
     oval(brush, "#d9d2bf", { x: 0, y: 0 }, SIGN.pixels);
     brush.fillStyle = "#2b2620";
-    lines.forEach((line, row) => brush.fillText(line, 0, 20 + 25 * (row - lines.length / 2)));
+    lines.forEach((line, row) => brush.fillText(line, 0, 15 + 19 * (row - lines.length / 2)));
   });
 }
 
