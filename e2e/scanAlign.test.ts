@@ -135,7 +135,7 @@ test("a large sideways photo is turned upright, and uploaded small and without m
   const page = await app.open();
   await page.evaluate(KEEP_UPLOAD);
   await scanToAlign(page, sideways);
-  const { corners, photo } = await draftOf(page);
+  const { corners } = await draftOf(page);
   assert.ok(worstSlip(corners, truth.corners) < 0.4);
   await button(page, "Continue").tap();
   await atStep(page, "Review");
@@ -146,7 +146,9 @@ test("a large sideways photo is turned upright, and uploaded small and without m
   const { format, width, height, exif, xmp } = await sharp(upload).metadata();
   assert.deepEqual({ format, exif, xmp }, { format: "jpeg", exif: undefined, xmp: undefined });
   assert.ok(Math.max(width, height) <= UPLOAD_LIMIT.side && upload.length <= UPLOAD_LIMIT.bytes);
-  assert.ok(Math.abs(width / height - photo.width / photo.height) > 0.02, "it is cropped");
+  const { job } = await draftOf(page);
+  const islandShare = (handles: Point[]) => handles[2].x - handles[5].x;
+  assert.ok(islandShare(job.corners) > 1.05 * islandShare(corners), "it is cropped");
   const numbers = (tiles: { number: number | null }[]) => tiles.map((tile) => tile.number);
-  assert.deepEqual(numbers((await draftOf(page)).job.suggestions), numbers(truth.tiles));
+  assert.deepEqual(numbers(job.suggestions), numbers(truth.tiles));
 });
