@@ -1,0 +1,3 @@
+export * from "./account";
+export * from "./codes";
+export * from "./errors";
