@@ -24,6 +24,8 @@ export const scanJobSchema = z.object({
   /** Null once no photo is stored. */
   imageUrl: z.string().nullable(),
   corners: cornersSchema,
+  /** The handles as the recogniser corrected them. A failed scan has none. */
+  fittedCorners: cornersSchema.optional(),
   status: z.enum(["review", "confirmed", "failed"]),
   suggestions: z.array(tileSuggestionSchema),
   harborSuggestions: z.array(harborSuggestionSchema),
