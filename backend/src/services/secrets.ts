@@ -1,10 +1,10 @@
 import { createHash, createHmac, randomBytes } from "node:crypto";
-import { argon2id, hash, verify } from "argon2";
+import { hash, verify } from "@node-rs/argon2";
 import type { Db } from "../db/database";
 import { agreeOnKey } from "../repositories/serverKeys";
 
-/** OWASP's figures for argon2id. */
-const PASSWORD_COST = { type: argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1 } as const;
+/** OWASP's figures for argon2id, which is the library's default algorithm. */
+const PASSWORD_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 } as const;
 
 export function newSecret(): string {
   return randomBytes(32).toString("base64url");
