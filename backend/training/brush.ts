@@ -1,6 +1,6 @@
 import type { Point } from "@island/shared";
 import type { SKRSContext2D } from "@napi-rs/canvas";
-import type { Dice } from "./dice";
+import type { Sampler } from "./sampler";
 
 export type Brush = SKRSContext2D;
 
@@ -16,12 +16,16 @@ export function lighter([hue, saturation, lightness]: Colour, by: number): Colou
   return [hue, saturation, lightness + by];
 }
 
-export function colourBetween(low: Colour, high: Colour, dice: Dice): Colour {
-  return [dice.between(low[0], high[0]), dice.between(low[1], high[1]), dice.between(low[2], high[2])];
+export function colourBetween(low: Colour, high: Colour, sampler: Sampler): Colour {
+  return [
+    sampler.between(low[0], high[0]),
+    sampler.between(low[1], high[1]),
+    sampler.between(low[2], high[2]),
+  ];
 }
 
-export function anyColour(dice: Dice): Colour {
-  return colourBetween([0, 0, 8], [360, 70, 92], dice);
+export function anyColour(sampler: Sampler): Colour {
+  return colourBetween([0, 0, 8], [360, 70, 92], sampler);
 }
 
 export function oval(

@@ -10,8 +10,8 @@ import {
 import type { Sharp } from "sharp";
 import type { Photo } from "../src/recognition/photo";
 import { resample } from "../src/recognition/resample";
-import { Dice } from "./dice";
-import { drawScene, SCENE_REACH, type Scene, type Spot } from "./drawScene";
+import { Sampler } from "./sampler";
+import { drawScene, SCENE_REACH, type Scene, type TokenPlace } from "./drawScene";
 import { encoder, harshLighting, mildLighting, relight } from "./lighting";
 
 export interface BoardPhoto {
@@ -19,7 +19,7 @@ export interface BoardPhoto {
   /** The six handles, in fractions of the picture. */
   corners: Point[];
   layout: Layout;
-  spots: Spot[];
+  tokenPlaces: TokenPlace[];
 }
 
 interface Camera {
@@ -70,19 +70,19 @@ async function develop(picture: Sharp, quality: number, scene: Scene, camera: Ca
     return { x: x / camera.width, y: y / camera.height };
   });
   const jpeg = await picture.jpeg({ quality, optimiseCoding: false }).toBuffer();
-  return { jpeg, corners, layout: scene.layout, spots: scene.spots };
+  return { jpeg, corners, layout: scene.layout, tokenPlaces: scene.tokenPlaces };
 }
 
 /** A fair photo of a freshly set board with a standard frame. The same seed gives the same picture. */
 export function drawBoardPhoto(seed: number): Promise<BoardPhoto> {
-  const dice = new Dice(seed);
-  const scene = drawScene(100, false, dice);
-  const camera = aimCamera(95, dice.between(0.1, 0.4), dice.normal(0.05), { x: 6.6, y: 5.9 });
-  return develop(encoder(relight(expose(scene, camera), mildLighting(dice), dice)), 85, scene, camera);
+  const sampler = new Sampler(seed);
+  const scene = drawScene(100, false, sampler);
+  const camera = aimCamera(95, sampler.between(0.1, 0.4), sampler.normal(0.05), { x: 6.6, y: 5.9 });
+  return develop(encoder(relight(expose(scene, camera), mildLighting(sampler), sampler)), 85, scene, camera);
 }
 
-function shaken(picture: Sharp, dice: Dice): Sharp {
-  const [across, down] = dice.pick([
+function shaken(picture: Sharp, sampler: Sampler): Sharp {
+  const [across, down] = sampler.pick([
     [1, 0],
     [0, 1],
     [1, 1],
@@ -95,18 +95,18 @@ function shaken(picture: Sharp, dice: Dice): Sharp {
 
 /** A careless photo of an untidy board: small, steep, clipped, badly lit, blurred. The nets train on these. */
 export function drawHardPhoto(seed: number): Promise<BoardPhoto> {
-  const dice = new Dice(seed);
-  const pixelsPerRadius = dice.between(30, 78);
-  const scene = drawScene(Math.max(48, pixelsPerRadius), true, dice);
-  const tilt = dice.between(0, pixelsPerRadius > 45 ? 1 : 0.5);
-  const camera = aimCamera(pixelsPerRadius, tilt, dice.angle(), {
-    x: dice.between(4.6, 6),
-    y: dice.between(4.2, 6),
+  const sampler = new Sampler(seed);
+  const pixelsPerRadius = sampler.between(30, 78);
+  const scene = drawScene(Math.max(48, pixelsPerRadius), true, sampler);
+  const tilt = sampler.between(0, pixelsPerRadius > 45 ? 1 : 0.5);
+  const camera = aimCamera(pixelsPerRadius, tilt, sampler.angle(), {
+    x: sampler.between(4.6, 6),
+    y: sampler.between(4.2, 6),
   });
-  let picture = encoder(relight(expose(scene, camera), harshLighting(dice), dice));
-  if (pixelsPerRadius > 48 && dice.chance(0.15)) picture = shaken(picture, dice);
-  else if (dice.chance(0.5))
-    picture = picture.blur({ sigma: dice.between(0.45, 0.3 + pixelsPerRadius / 55), minAmplitude: 0.05 });
-  if (dice.chance(0.35)) picture = picture.sharpen();
-  return develop(picture, Math.round(dice.between(40, 95)), scene, camera);
+  let picture = encoder(relight(expose(scene, camera), harshLighting(sampler), sampler));
+  if (pixelsPerRadius > 48 && sampler.chance(0.15)) picture = shaken(picture, sampler);
+  else if (sampler.chance(0.5))
+    picture = picture.blur({ sigma: sampler.between(0.45, 0.3 + pixelsPerRadius / 55), minAmplitude: 0.05 });
+  if (sampler.chance(0.35)) picture = picture.sharpen();
+  return develop(picture, Math.round(sampler.between(40, 95)), scene, camera);
 }

@@ -13,7 +13,7 @@ import {
   type Point,
 } from "@island/shared";
 import sharp from "sharp";
-import { HARBOR_REACH, MARK_WINDOW } from "../src/recognition/marks";
+import { HARBOR_MARK_REACH, MARK_WINDOW } from "../src/recognition/marks";
 import {
   cut,
   ISLAND_WINDOW,
@@ -27,7 +27,7 @@ import {
 } from "../src/recognition/patches";
 import { decodePhoto } from "../src/recognition/photo";
 import { NO_TOKEN } from "../src/recognition/tokens";
-import { Dice } from "./dice";
+import { Sampler } from "./sampler";
 import { drawHardPhoto, type BoardPhoto } from "./drawBoard";
 import { slipHandles } from "./slip";
 
@@ -58,8 +58,9 @@ function heatMap(points: readonly Point[], view: View, spread: number): number[]
   return heat;
 }
 
-function surveyExample(board: BoardPhoto, truth: View, dice: Dice): Example {
-  const view = viewThrough(truth.photo, slipHandles(board.corners, dice.between(0.1, 0.4), dice)) ?? truth;
+function surveyExample(board: BoardPhoto, truth: View, sampler: Sampler): Example {
+  const view =
+    viewThrough(truth.photo, slipHandles(board.corners, sampler.between(0.1, 0.4), sampler)) ?? truth;
   const toView = compose(invert(view.map), truth.map);
   const island = cut(view, ISLAND_WINDOW, ORIGIN);
   const mark = (points: readonly Point[], spread: number): number[] =>
@@ -68,8 +69,8 @@ function surveyExample(board: BoardPhoto, truth: View, dice: Dice): Example {
       view,
       spread,
     );
-  const tokens = board.spots.filter(({ number }) => number !== null);
-  const harbors = board.layout.harbors.map((harbor) => offshore(coastOf(harbor), HARBOR_REACH));
+  const tokens = board.tokenPlaces.filter(({ number }) => number !== null);
+  const harbors = board.layout.harbors.map((harbor) => offshore(coastOf(harbor), HARBOR_MARK_REACH));
   return {
     net: "survey",
     input: relativeTo(landColour(island), island),
@@ -84,25 +85,25 @@ function isShown({ photo, map }: View, point: Point, margin: number): boolean {
   });
 }
 
-function tileExamples(board: BoardPhoto, truth: View, dice: Dice): Example[] {
+function tileExamples(board: BoardPhoto, truth: View, sampler: Sampler): Example[] {
   const light = landColour(cut(truth, ISLAND_WINDOW, ORIGIN));
   const reading = (at: Point, label: number): Example => ({
     net: "reader",
-    input: tokenPatch(truth, at, dice.angle()),
+    input: tokenPatch(truth, at, sampler.angle()),
     target: Uint8Array.of(label),
   });
   return board.layout.tiles.flatMap(({ index, terrain }): Example[] => {
-    const spot = board.spots[index];
-    if (!isShown(truth, spot, 0.08)) return [];
+    const place = board.tokenPlaces[index];
+    if (!isShown(truth, place, 0.08)) return [];
     const label =
-      spot.number === null ? NO_TOKEN : TOKEN_NUMBERS.findIndex((number) => number === spot.number);
-    const tile = cut(truth, TILE_WINDOW, dice.near(TILES[index], 0.04));
+      place.number === null ? NO_TOKEN : TOKEN_NUMBERS.findIndex((number) => number === place.number);
+    const tile = cut(truth, TILE_WINDOW, sampler.near(TILES[index], 0.04));
     return [
       { net: "terrain", input: relativeTo(light, tile), target: Uint8Array.of(TERRAINS.indexOf(terrain)) },
-      reading(dice.near(spot, 0.02), label),
-      dice.chance(0.06)
-        ? reading(dice.around(spot, dice.between(0.42, 0.7)), NO_TOKEN)
-        : reading(dice.near(spot, 0.035), label),
+      reading(sampler.near(place, 0.02), label),
+      sampler.chance(0.06)
+        ? reading(sampler.around(place, sampler.between(0.42, 0.7)), NO_TOKEN)
+        : reading(sampler.near(place, 0.035), label),
     ];
   });
 }
@@ -115,13 +116,13 @@ for (const net of ["survey", "reader", "terrain"])
   for (const part of ["inputs", "targets"]) writeFileSync(file(net, part), "");
 
 for (let seed = firstSeed; seed < firstSeed + boards; seed++) {
-  const dice = new Dice(-seed);
+  const sampler = new Sampler(-seed);
   const board = await drawHardPhoto(seed);
   const truth = viewThrough(await decodePhoto(board.jpeg), board.corners);
   if (!truth) continue;
   for (const { net, input, target } of [
-    surveyExample(board, truth, dice),
-    ...tileExamples(board, truth, dice),
+    surveyExample(board, truth, sampler),
+    ...tileExamples(board, truth, sampler),
   ]) {
     const bytes = new Uint8Array(input.length);
     for (let at = 0; at < input.length; at++)

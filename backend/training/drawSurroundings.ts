@@ -13,7 +13,7 @@ import {
   type Brush,
   type Colour,
 } from "./brush";
-import type { Dice } from "./dice";
+import type { Sampler } from "./sampler";
 
 const PLAYER_COLOURS: Colour[] = [
   [355, 75, 42],
@@ -33,43 +33,49 @@ const ROBBER_COLOURS: Colour[] = [
 const FRAME_OUTLINE = HEX_CORNERS.map(({ x, y }) => ({ x: y, y: x }));
 
 /** Wood grain, cards, dice and crumbs, out to `reach`. */
-export function drawTable(brush: Brush, reach: number, cluttered: boolean, dice: Dice): void {
-  const table = cluttered ? anyColour(dice) : colourBetween([22, 30, 25], [34, 45, 48], dice);
+export function drawTable(brush: Brush, reach: number, cluttered: boolean, sampler: Sampler): void {
+  const table = cluttered ? anyColour(sampler) : colourBetween([22, 30, 25], [34, 45, 48], sampler);
   brush.fillStyle = css(table);
   brush.fillRect(-reach, -reach, 2 * reach, 2 * reach);
   for (let streak = 0; streak < 40; streak++) {
-    const y = dice.between(-reach, reach);
-    const stroke = css(lighter(table, dice.normal(6)), 0.5);
-    line(brush, stroke, { x: -reach, y }, { x: reach, y: y + dice.normal(0.2) }, dice.between(0.02, 0.2));
+    const y = sampler.between(-reach, reach);
+    const stroke = css(lighter(table, sampler.normal(6)), 0.5);
+    line(
+      brush,
+      stroke,
+      { x: -reach, y },
+      { x: reach, y: y + sampler.normal(0.2) },
+      sampler.between(0.02, 0.2),
+    );
   }
   for (let thing = 0; cluttered && thing < 40; thing++) {
-    const at = dice.around(ORIGIN, dice.between(5.2, 7.5));
+    const at = sampler.around(ORIGIN, sampler.between(5.2, 7.5));
     polygon(
       brush,
-      css(anyColour(dice)),
-      [0, 1, 2, 3].map(() => dice.near(at, 0.4)),
+      css(anyColour(sampler)),
+      [0, 1, 2, 3].map(() => sampler.near(at, 0.4)),
     );
   }
 }
 
-export function drawSea(brush: Brush, sand: Colour, tiled: boolean, dice: Dice): void {
-  const sea = colourBetween([192, 45, 34], [220, 90, 60], dice);
-  polygon(brush, css(sea), FRAME_OUTLINE, dice.between(5.8, 6.3));
+export function drawSea(brush: Brush, sand: Colour, tiled: boolean, sampler: Sampler): void {
+  const sea = colourBetween([192, 45, 34], [220, 90, 60], sampler);
+  polygon(brush, css(sea), FRAME_OUTLINE, sampler.between(5.8, 6.3));
   for (let wave = 0; wave < 120; wave++) {
-    const at = dice.around(ORIGIN, dice.between(4, 5.1));
+    const at = sampler.around(ORIGIN, sampler.between(4, 5.1));
     oval(
       brush,
-      css(lighter(sea, dice.normal(8)), 0.4),
+      css(lighter(sea, sampler.normal(8)), 0.4),
       at,
-      dice.between(0.05, 0.25),
+      sampler.between(0.05, 0.25),
       0.025,
-      dice.normal(0.3),
+      sampler.normal(0.3),
     );
   }
   if (tiled) {
     // Early editions ring the island with loose sea tiles.
-    brush.strokeStyle = css(dice.pick([sand, lighter(sea, -25)]));
-    brush.lineWidth = dice.between(0.02, 0.15);
+    brush.strokeStyle = css(sampler.pick([sand, lighter(sea, -25)]));
+    brush.lineWidth = sampler.between(0.02, 0.15);
     COAST.forEach((_, coast) =>
       placed(brush, offshore(coast, Math.sqrt(3) / 2), 0, () => {
         trace(brush, HEX_CORNERS);
@@ -78,30 +84,35 @@ export function drawSea(brush: Brush, sand: Colour, tiled: boolean, dice: Dice):
     );
     return;
   }
-  const [surf, beach] = [dice.between(0, 0.25), dice.between(0, 0.2)];
+  const [surf, beach] = [sampler.between(0, 0.25), sampler.between(0, 0.2)];
   for (const scale of [1.2, 1.35, 1.5])
     for (const tile of TILES.filter(({ neighbours }) => neighbours.length < 6))
       placed(brush, tile, 0, () => polygon(brush, css(lighter(sea, 28), surf), HEX_CORNERS, scale));
   for (const site of COAST) {
     const [from, to] = site.vertices.map((vertex) => VERTICES[vertex]);
     line(brush, css(sand), from, to, 2 * beach);
-    for (let cove = 0; cove < 4; cove++) oval(brush, css(sand), dice.near(site, 0.16), beach * dice.random());
+    for (let cove = 0; cove < 4; cove++)
+      oval(brush, css(sand), sampler.near(site, 0.16), beach * sampler.random());
   }
 }
 
 /** Two jetties and a ship or a round sign at each of the coast positions. */
-export function drawHarbors(brush: Brush, coasts: readonly number[], dice: Dice): void {
-  const timber = colourBetween([22, 15, 22], [45, 55, 68], dice);
-  const sail = colourBetween([30, 5, 72], [55, 50, 95], dice);
-  const [size, reach, round] = [dice.between(0.13, 0.28), dice.between(0.5, 0.85), dice.chance(0.25)];
-  const [jetty, plank] = [dice.between(0.4, 0.75), dice.between(0.06, 0.14)];
+export function drawHarbors(brush: Brush, coasts: readonly number[], sampler: Sampler): void {
+  const timber = colourBetween([22, 15, 22], [45, 55, 68], sampler);
+  const sail = colourBetween([30, 5, 72], [55, 50, 95], sampler);
+  const [size, reach, round] = [
+    sampler.between(0.13, 0.28),
+    sampler.between(0.5, 0.85),
+    sampler.chance(0.25),
+  ];
+  const [jetty, plank] = [sampler.between(0.4, 0.75), sampler.between(0.06, 0.14)];
   for (const coast of coasts) {
-    const at = dice.near(offshore(coast, reach), 0.06);
+    const at = sampler.near(offshore(coast, reach), 0.06);
     for (const { x, y } of COAST[coast].vertices.map((vertex) => VERTICES[vertex])) {
-      const end = dice.near({ x: x + (at.x - x) * jetty, y: y + (at.y - y) * jetty }, 0.05);
+      const end = sampler.near({ x: x + (at.x - x) * jetty, y: y + (at.y - y) * jetty }, 0.05);
       line(brush, css(timber), { x, y }, end, plank);
     }
-    placed(brush, at, dice.angle(), () => {
+    placed(brush, at, sampler.angle(), () => {
       brush.scale(size, size);
       if (round) oval(brush, css(sail), ORIGIN, 1.3);
       else {
@@ -114,38 +125,38 @@ export function drawHarbors(brush: Brush, coasts: readonly number[], dice: Dice)
             [0.9, -1],
             [1, 0.8],
             [-1, 0.8],
-          ].map(([x, y]) => dice.near({ x, y }, 0.1)),
+          ].map(([x, y]) => sampler.near({ x, y }, 0.1)),
         );
       }
-      oval(brush, css(anyColour(dice)), { x: 0, y: -0.3 }, 0.45, 0.32);
+      oval(brush, css(anyColour(sampler)), { x: 0, y: -0.3 }, 0.45, 0.32);
       line(brush, css([0, 0, 20], 0.7), { x: -0.45, y: 0.4 }, { x: 0.45, y: 0.4 }, 0.25);
     });
   }
 }
 
 /** Roads and houses, as in a game under way. */
-export function drawPieces(brush: Brush, count: number, dice: Dice): void {
+export function drawPieces(brush: Brush, count: number, sampler: Sampler): void {
   for (let piece = 0; piece < count; piece++) {
-    const colour = dice.pick(PLAYER_COLOURS);
-    const [from, to] = dice.pick(EDGES).vertices.map((vertex) => VERTICES[vertex]);
+    const colour = sampler.pick(PLAYER_COLOURS);
+    const [from, to] = sampler.pick(EDGES).vertices.map((vertex) => VERTICES[vertex]);
     const along = (share: number): Point =>
-      dice.near({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }, 0.04);
-    line(brush, css(colour), along(0.2), along(0.8), dice.between(0.1, 0.17));
-    if (dice.chance(0.5)) continue;
-    if (dice.chance(0.3)) oval(brush, css(colour), along(0), dice.between(0.15, 0.25));
-    else line(brush, css(colour), along(-0.16), along(0.16), dice.between(0.22, 0.36));
-    oval(brush, css(lighter(colour, dice.normal(12))), along(0), 0.12, 0.06, dice.angle());
+      sampler.near({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }, 0.04);
+    line(brush, css(colour), along(0.2), along(0.8), sampler.between(0.1, 0.17));
+    if (sampler.chance(0.5)) continue;
+    if (sampler.chance(0.3)) oval(brush, css(colour), along(0), sampler.between(0.15, 0.25));
+    else line(brush, css(colour), along(-0.16), along(0.16), sampler.between(0.22, 0.36));
+    oval(brush, css(lighter(colour, sampler.normal(12))), along(0), 0.12, 0.06, sampler.angle());
   }
 }
 
 /** A pawn standing on `foot`, which the camera sees leaning toward `head`. */
-export function drawRobber(brush: Brush, foot: Point, head: Point, dice: Dice): void {
-  const colour = dice.pick(dice.chance(0.8) ? ROBBER_COLOURS : PLAYER_COLOURS);
-  const girth = dice.between(0.16, 0.22);
+export function drawRobber(brush: Brush, foot: Point, head: Point, sampler: Sampler): void {
+  const colour = sampler.pick(sampler.chance(0.8) ? ROBBER_COLOURS : PLAYER_COLOURS);
+  const girth = sampler.between(0.16, 0.22);
   const waist = { x: (foot.x + head.x) / 2, y: (foot.y + head.y) / 2 };
-  oval(brush, css([0, 0, 0], 0.25), dice.near(foot, 0.08), girth * 1.7, girth, dice.angle());
+  oval(brush, css([0, 0, 0], 0.25), sampler.near(foot, 0.08), girth * 1.7, girth, sampler.angle());
   oval(brush, css(lighter(colour, -5)), foot, girth);
   oval(brush, css(colour), waist, girth * 0.95);
   oval(brush, css(lighter(colour, 6)), head, girth * 0.65);
-  oval(brush, css(lighter(colour, 30), 0.6), dice.near(head, 0.03), girth * 0.25);
+  oval(brush, css(lighter(colour, 30), 0.6), sampler.near(head, 0.03), girth * 0.25);
 }

@@ -13,7 +13,7 @@ import {
   type Brush,
   type Colour,
 } from "./brush";
-import type { Dice } from "./dice";
+import type { Sampler } from "./sampler";
 
 /** How one imagined edition edges its tiles. */
 export interface Border {
@@ -53,126 +53,132 @@ const GROUNDS: Record<Terrain, [Colour, Colour]> = {
 
 interface Painter {
   brush: Brush;
-  dice: Dice;
+  sampler: Sampler;
   ground: Colour;
 }
 
-function somewhere(dice: Dice): Point {
-  return dice.around(ORIGIN, 0.9 * Math.sqrt(dice.random()));
+function somewhere(sampler: Sampler): Point {
+  return sampler.around(ORIGIN, 0.9 * Math.sqrt(sampler.random()));
 }
 
-function tint({ dice, ground }: Painter, contrast: number): Colour {
+function tint({ sampler, ground }: Painter, contrast: number): Colour {
   return [
-    ground[0] + dice.normal(contrast / 2.5),
-    ground[1] + dice.normal(4),
-    ground[2] + dice.normal(contrast),
+    ground[0] + sampler.normal(contrast / 2.5),
+    ground[1] + sampler.normal(4),
+    ground[2] + sampler.normal(contrast),
   ];
 }
 
 function dabs(painter: Painter, count: number, size: number, contrast: number, stretch = 1): void {
-  const { brush, dice } = painter;
-  const grain = dice.angle();
+  const { brush, sampler } = painter;
+  const grain = sampler.angle();
   for (let dab = 0; dab < count; dab++) {
-    const radius = size * dice.between(0.5, 1.5);
-    const fill = css(tint(painter, contrast), dice.between(0.3, 0.8));
-    oval(brush, fill, somewhere(dice), radius * stretch, radius, grain + dice.normal(0.3));
+    const radius = size * sampler.between(0.5, 1.5);
+    const fill = css(tint(painter, contrast), sampler.between(0.3, 0.8));
+    oval(brush, fill, somewhere(sampler), radius * stretch, radius, grain + sampler.normal(0.3));
   }
 }
 
 function facets(painter: Painter, count: number, size: number, contrast: number): void {
-  const { brush, dice } = painter;
+  const { brush, sampler } = painter;
   for (let facet = 0; facet < count; facet++) {
-    const at = somewhere(dice);
-    const reach = size * dice.between(0.3, 1.3);
+    const at = somewhere(sampler);
+    const reach = size * sampler.between(0.3, 1.3);
     polygon(
       brush,
       css(tint(painter, contrast), 0.8),
-      [0, 1, 2, 3].map(() => dice.near(at, reach)),
+      [0, 1, 2, 3].map(() => sampler.near(at, reach)),
     );
   }
 }
 
 /** A few clumps of something else: flocks, bushes, ponds, bare earth. */
-function clumps({ brush, dice }: Painter, colour: Colour, count: number, size: number): void {
-  for (let clump = dice.between(-1, count); clump > 0; clump--) {
-    const at = somewhere(dice);
+function clumps({ brush, sampler }: Painter, colour: Colour, count: number, size: number): void {
+  for (let clump = sampler.between(-1, count); clump > 0; clump--) {
+    const at = somewhere(sampler);
     for (let speck = 0; speck < 9; speck++) {
-      const fill = css(lighter(colour, dice.normal(6)), 0.8);
-      oval(brush, fill, dice.near(at, 0.09), size * dice.between(0.6, 1.6), size, dice.angle());
+      const fill = css(lighter(colour, sampler.normal(6)), 0.8);
+      oval(brush, fill, sampler.near(at, 0.09), size * sampler.between(0.6, 1.6), size, sampler.angle());
     }
   }
 }
 
 const DETAILS: Record<Terrain, (painter: Painter) => void> = {
   forest(painter) {
-    const { dice } = painter;
-    dabs(painter, 220, dice.between(0.03, 0.08), dice.between(5, 13), dice.between(1, 2));
-    clumps(painter, [dice.between(20, 75), 45, 36], 3, 0.03);
+    const { sampler } = painter;
+    dabs(painter, 220, sampler.between(0.03, 0.08), sampler.between(5, 13), sampler.between(1, 2));
+    clumps(painter, [sampler.between(20, 75), 45, 36], 3, 0.03);
   },
   pasture(painter) {
-    const { dice } = painter;
-    dabs(painter, 50, 0.04, dice.between(2, 8), 4);
-    clumps(painter, [60, 15, 85], 4, dice.between(0.012, 0.03));
-    clumps(painter, [dice.between(50, 130), 40, 27], 3, 0.022);
+    const { sampler } = painter;
+    dabs(painter, 50, 0.04, sampler.between(2, 8), 4);
+    clumps(painter, [60, 15, 85], 4, sampler.between(0.012, 0.03));
+    clumps(painter, [sampler.between(50, 130), 40, 27], 3, 0.022);
   },
   field(painter) {
-    const { brush, dice, ground } = painter;
-    const ploughed = dice.between(0, 0.55);
+    const { brush, sampler, ground } = painter;
+    const ploughed = sampler.between(0, 0.55);
     for (let plot = 0; plot < 7; plot++) {
-      const colour: Colour = dice.chance(ploughed)
+      const colour: Colour = sampler.chance(ploughed)
         ? [ground[0] - 9, ground[1] - 18, ground[2] - 15]
         : tint(painter, 5);
-      const [half, gap] = [dice.between(0.2, 0.42), dice.between(0.045, 0.1)];
-      const furrow = css(lighter(colour, -dice.between(3, 16)), 0.7);
-      placed(brush, somewhere(dice), dice.angle(), () => {
+      const [half, gap] = [sampler.between(0.2, 0.42), sampler.between(0.045, 0.1)];
+      const furrow = css(lighter(colour, -sampler.between(3, 16)), 0.7);
+      placed(brush, somewhere(sampler), sampler.angle(), () => {
         brush.fillStyle = css(colour);
         brush.fillRect(-half, -half, 2 * half, 2 * half);
         for (let y = -half; y < half; y += gap) line(brush, furrow, { x: -half, y }, { x: half, y }, gap / 3);
       });
     }
-    dabs(painter, 50, 0.022, dice.between(4, 18));
-    clumps(painter, [dice.between(25, 95), 45, 30], 2, 0.025);
+    dabs(painter, 50, 0.022, sampler.between(4, 18));
+    clumps(painter, [sampler.between(25, 95), 45, 30], 2, 0.025);
   },
   hill(painter) {
-    const { dice, ground } = painter;
-    facets(painter, 40, 0.14, dice.between(3, 12));
-    dabs(painter, 90, 0.025, dice.between(4, 14), 2.5);
+    const { sampler, ground } = painter;
+    facets(painter, 40, 0.14, sampler.between(3, 12));
+    dabs(painter, 90, 0.025, sampler.between(4, 14), 2.5);
     clumps(painter, lighter(ground, -18), 3, 0.05);
-    if (dice.chance(0.35)) clumps(painter, [dice.between(60, 100), 45, 42], 7, 0.045);
+    if (sampler.chance(0.35)) clumps(painter, [sampler.between(60, 100), 45, 42], 7, 0.045);
   },
   mountain(painter) {
-    const { dice } = painter;
-    if (dice.chance(0.4)) clumps(painter, [dice.between(40, 120), 28, 42], 8, 0.07);
-    facets(painter, 90, dice.between(0.07, 0.16), dice.between(8, 19));
+    const { sampler } = painter;
+    if (sampler.chance(0.4)) clumps(painter, [sampler.between(40, 120), 28, 42], 8, 0.07);
+    facets(painter, 90, sampler.between(0.07, 0.16), sampler.between(8, 19));
     clumps(painter, [45, 20, 86], 4, 0.025);
   },
   desert(painter) {
-    const { dice } = painter;
-    dabs(painter, 40, 0.04, dice.between(2, 8), 5);
-    if (dice.chance(0.25)) facets({ ...painter, ground: [38, 15, 50] }, 18, 0.1, 10);
-    clumps(painter, [dice.between(30, 190), 30, 40], 1.5, 0.015);
+    const { sampler } = painter;
+    dabs(painter, 40, 0.04, sampler.between(2, 8), 5);
+    if (sampler.chance(0.25)) facets({ ...painter, ground: [38, 15, 50] }, 18, 0.1, 10);
+    clumps(painter, [sampler.between(30, 190), 30, 40], 1.5, 0.015);
   },
 };
 
 /** One tile's face, on a square two tile radii wide. */
-export function drawTerrain(terrain: Terrain, border: Border, pixelsPerRadius: number, dice: Dice): Canvas {
+export function drawTerrain(
+  terrain: Terrain,
+  border: Border,
+  pixelsPerRadius: number,
+  sampler: Sampler,
+): Canvas {
   const size = 2 * Math.ceil(pixelsPerRadius);
   const canvas = createCanvas(size, size);
   const brush = canvas.getContext("2d");
   brush.setTransform(size / 2, 0, 0, size / 2, size / 2, size / 2);
-  const painter = { brush, dice, ground: colourBetween(...GROUNDS[terrain], dice) };
+  const painter = { brush, sampler, ground: colourBetween(...GROUNDS[terrain], sampler) };
   polygon(brush, css(painter.ground), HEX_CORNERS, 0.99);
   brush.globalCompositeOperation = "source-atop";
   dabs(painter, 14, 0.28, 4);
   DETAILS[terrain](painter);
-  if (dice.chance(0.15)) oval(brush, css(lighter(painter.ground, 10), 0.7), ORIGIN, dice.between(0.25, 0.42));
+  if (sampler.chance(0.15))
+    oval(brush, css(lighter(painter.ground, 10), 0.7), ORIGIN, sampler.between(0.25, 0.42));
   for (let step = 0; step < 5; step++) {
     brush.strokeStyle = css(border.sand, step === 0 ? 1 : 0.2);
     brush.lineWidth = 2 * (border.width + (border.fade * step) / 4);
     trace(brush, HEX_CORNERS);
     brush.stroke();
   }
-  if (dice.chance(0.5)) {
+  if (sampler.chance(0.5)) {
     brush.strokeStyle = css(lighter(painter.ground, -8), 0.45);
     brush.lineWidth = 0.02;
     trace(brush, HEX_CORNERS, 1 - border.width / 0.866);

@@ -3,7 +3,7 @@ import { isRed, pipsOf, type Point } from "@island/shared";
 import { GlobalFonts } from "@napi-rs/canvas";
 import { ORIGIN } from "../src/recognition/patches";
 import { colourBetween, css, lighter, line, oval, placed, type Brush, type Colour } from "./brush";
-import type { Dice } from "./dice";
+import type { Sampler } from "./sampler";
 
 /** Weights by family. All are under the SIL Open Font License. */
 const FAMILIES = {
@@ -48,23 +48,23 @@ export interface TokenStyle {
   ringed: boolean;
 }
 
-export function inventTokenStyle(dice: Dice): TokenStyle {
-  const marks = dice.pick(["pips", "pips", "pips", "pips", "dot", "dot", "dot", "underline"] as const);
-  const lettered = dice.chance(marks === "pips" ? 0.35 : 0.12);
+export function inventTokenStyle(sampler: Sampler): TokenStyle {
+  const marks = sampler.pick(["pips", "pips", "pips", "pips", "dot", "dot", "dot", "underline"] as const);
+  const lettered = sampler.chance(marks === "pips" ? 0.35 : 0.12);
   const tallest = lettered ? 0.88 : marks === "pips" ? 1.12 : 1.35;
   return {
-    font: dice.pick(FONTS),
-    radius: dice.between(0.24, 0.33),
-    face: colourBetween([30, 20, 74], [56, 72, 93], dice),
-    black: colourBetween([0, 0, 4], [120, 20, 22], dice),
-    red: colourBetween([-14, 55, 33], [12, 90, 54], dice),
+    font: sampler.pick(FONTS),
+    radius: sampler.between(0.24, 0.33),
+    face: colourBetween([30, 20, 74], [56, 72, 93], sampler),
+    black: colourBetween([0, 0, 4], [120, 20, 22], sampler),
+    red: colourBetween([-14, 55, 33], [12, 90, 54], sampler),
     marks,
     lettered,
-    height: tallest * dice.between(0.76, 1),
-    taper: dice.chance(0.35) ? 0 : dice.between(0.15, 0.5),
-    narrowing: dice.between(0.8, 1.1),
-    pipRadius: dice.between(0.045, 0.08),
-    ringed: dice.chance(0.12),
+    height: tallest * sampler.between(0.76, 1),
+    taper: sampler.chance(0.35) ? 0 : sampler.between(0.15, 0.5),
+    narrowing: sampler.between(0.8, 1.1),
+    pipRadius: sampler.between(0.045, 0.08),
+    ringed: sampler.chance(0.12),
   };
 }
 
@@ -85,26 +85,26 @@ function print(brush: Brush, text: string, y: number, height: number, narrowing:
   return width * across;
 }
 
-function printFace(brush: Brush, number: number, style: TokenStyle, dice: Dice): void {
+function printFace(brush: Brush, number: number, style: TokenStyle, sampler: Sampler): void {
   const ink = css(isRed(number) ? style.red : style.black);
   const pips = pipsOf(number);
   const height = style.height * (1 - (style.taper * (5 - pips)) / 4);
-  const middle = (style.marks === "pips" ? -0.12 : 0) + (style.lettered ? 0.12 : 0) + dice.normal(0.03);
+  const middle = (style.marks === "pips" ? -0.12 : 0) + (style.lettered ? 0.12 : 0) + sampler.normal(0.03);
   const foot = middle + height / 2;
   brush.font = `${FONT_SIZE}px "${style.font}"`;
   brush.fillStyle = ink;
   const width = print(brush, String(number), middle, height, style.narrowing);
   if (style.lettered) {
-    brush.fillStyle = dice.chance(0.5) ? ink : css(style.black);
-    print(brush, dice.pick([..."ABCDEFGHIJKLMNOPQR"]), middle - height / 2 - 0.24, 0.25, 1);
+    brush.fillStyle = sampler.chance(0.5) ? ink : css(style.black);
+    print(brush, sampler.pick([..."ABCDEFGHIJKLMNOPQR"]), middle - height / 2 - 0.24, 0.25, 1);
   }
   if (style.marks === "pips") {
-    const y = foot + dice.between(0.14, 0.24);
+    const y = foot + sampler.between(0.14, 0.24);
     for (let pip = 0; pip < pips; pip++)
       oval(brush, ink, { x: (pip - (pips - 1) / 2) * 2.7 * style.pipRadius, y }, style.pipRadius);
   } else if (number === 6 || number === 9) {
     if (style.marks === "dot")
-      oval(brush, ink, { x: width / 2 + 0.1, y: foot - 0.08 }, dice.between(0.08, 0.12));
+      oval(brush, ink, { x: width / 2 + 0.1, y: foot - 0.08 }, sampler.between(0.08, 0.12));
     else line(brush, ink, { x: -width / 2, y: foot + 0.13 }, { x: width / 2, y: foot + 0.13 }, 0.08);
   }
 }
@@ -116,19 +116,19 @@ export function drawToken(
   number: number,
   style: TokenStyle,
   lean: Point,
-  dice: Dice,
+  sampler: Sampler,
 ): void {
   const { radius, face } = style;
   const below = (depth: number): Point => ({ x: at.x + lean.x * depth, y: at.y + lean.y * depth });
-  oval(brush, css([0, 0, 0], dice.between(0.1, 0.5)), below(1.7), radius * 1.03);
-  oval(brush, css(lighter(face, -dice.between(5, 45))), below(1), radius);
+  oval(brush, css([0, 0, 0], sampler.between(0.1, 0.5)), below(1.7), radius * 1.03);
+  oval(brush, css(lighter(face, -sampler.between(5, 45))), below(1), radius);
   oval(brush, css(face), at, radius);
-  placed(brush, at, dice.angle(), () => {
+  placed(brush, at, sampler.angle(), () => {
     brush.scale(radius, radius);
     if (style.ringed) {
       oval(brush, css(lighter(face, -35)), ORIGIN, 0.97);
       oval(brush, css(face), ORIGIN, 0.9);
     }
-    printFace(brush, number, style, dice);
+    printFace(brush, number, style, sampler);
   });
 }

@@ -1,6 +1,6 @@
 import { countOf, TERRAINS } from "@island/shared";
 import type { Nets } from "../src/recognition/nets";
-import { softmax, sum } from "../src/recognition/numbers";
+import { softmax, sum } from "../src/recognition/statistics";
 import { regressionLogits, type TerrainWeights } from "../src/recognition/terrain";
 import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
 import { drawHardPhoto } from "./drawBoard";

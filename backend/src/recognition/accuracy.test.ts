@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { Dice } from "../../training/dice";
+import { Sampler } from "../../training/sampler";
 import { drawBoardPhoto, drawHardPhoto } from "../../training/drawBoard";
 import { drawLabelledPhotos, readLabelledPhotos, type LabelledPhoto } from "../../training/labelledPhotos";
 import { scoreAttempts, type Attempt } from "../../training/score";
@@ -13,10 +13,10 @@ const recognise = await loadRecogniser();
 const UNSEEN = 5_000_000;
 
 async function score(photos: LabelledPhoto[], slip: number) {
-  const dice = new Dice(1);
+  const sampler = new Sampler(1);
   const attempts: Attempt[] = [];
   for (const { name, truth, image, corners } of photos) {
-    const result = await recognise(image, slipHandles(corners, slip, dice));
+    const result = await recognise(image, slipHandles(corners, slip, sampler));
     attempts.push({ name, truth, answer: result.status === "review" ? result : null });
   }
   const figures = scoreAttempts(attempts);

@@ -1,17 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { boardToHandles, distance, HANDLE_POINTS, project, TILES } from "@island/shared";
-import { Dice } from "../../training/dice";
+import { Sampler } from "../../training/sampler";
 import { fitLattice } from "./align";
 
 test("the lattice is found through slipped handles, missing marks and a stray one", () => {
   for (let seed = 1; seed <= 40; seed++) {
-    const dice = new Dice(seed);
-    const slip = boardToHandles(HANDLE_POINTS.map((handle) => dice.near(handle, 0.35)));
+    const sampler = new Sampler(seed);
+    const slip = boardToHandles(HANDLE_POINTS.map((handle) => sampler.near(handle, 0.35)));
     assert.ok(slip);
     const centres = TILES.map((tile) => project(slip, tile));
     const marks = [...centres.filter((_, tile) => tile % 7 !== seed % 7), { x: 4.9, y: 1 }];
-    const map = fitLattice(marks.map((mark) => ({ ...dice.near(mark, 0.02), strength: 0.9 })));
+    const map = fitLattice(marks.map((mark) => ({ ...sampler.near(mark, 0.02), strength: 0.9 })));
     assert.ok(
       TILES.every((tile, index) => distance(project(map, tile), centres[index]) < 0.1),
       `seed ${seed}`,

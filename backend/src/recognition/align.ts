@@ -11,7 +11,7 @@ import {
 } from "@island/shared";
 import { moveSurvey, surveyIsland, type Mark, type Survey } from "./marks";
 import type { Net } from "./nets";
-import { indexOfMax, sum } from "./numbers";
+import { indexOfMax, sum } from "./statistics";
 import { ORIGIN, type View } from "./patches";
 
 const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];

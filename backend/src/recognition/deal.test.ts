@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { Deal } from "./deal";
-import { sum } from "./numbers";
+import { sum } from "./statistics";
 
 const STOCK = [2, 1, 2];
 

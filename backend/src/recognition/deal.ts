@@ -1,4 +1,4 @@
-import { shares, sum } from "./numbers";
+import { shares, sum } from "./statistics";
 
 /** States that hold a smaller share of all deals, as nearly all do, are skipped. */
 const NEGLIGIBLE = 1e-13;

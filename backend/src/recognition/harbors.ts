@@ -9,8 +9,8 @@ import {
   type HarborSuggestion,
 } from "@island/shared";
 import type { Island } from "./align";
-import { HARBOR_REACH } from "./marks";
-import { indexOfMax, mean, median, softmax, sum } from "./numbers";
+import { HARBOR_MARK_REACH } from "./marks";
+import { indexOfMax, mean, median, softmax, sum } from "./statistics";
 import { cut, type View, type Window } from "./patches";
 
 export interface CoastEvidence {
@@ -45,7 +45,7 @@ function warmth(view: View, coast: number): number {
 export function examineCoast({ view, harbors }: Island): CoastEvidence[] {
   const warmths = COAST.map((_, coast) => warmth(view, coast));
   return COAST.map((_, coast) => {
-    const place = offshore(coast, HARBOR_REACH);
+    const place = offshore(coast, HARBOR_MARK_REACH);
     const nearby = [-3, -2, -1, 1, 2, 3].map((step) => warmths.at((coast + step) % COAST.length) ?? NaN);
     const pulls = harbors.map(
       (mark) => mark.strength * Math.exp(-((distance(mark, place) / MARK_TOLERANCE) ** 2) / 2),

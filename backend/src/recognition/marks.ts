@@ -1,6 +1,6 @@
 import { project, type Homography, type Point } from "@island/shared";
 import type { Net } from "./nets";
-import { sigmoid } from "./numbers";
+import { sigmoid } from "./statistics";
 import {
   cut,
   ISLAND_WINDOW,
@@ -16,7 +16,7 @@ import {
 export const MARK_WINDOW: Window = { size: ISLAND_WINDOW.size / 2, reach: ISLAND_WINDOW.reach };
 
 /** A harbor is marked this many tile radii off its coastal edge. */
-export const HARBOR_REACH = 0.5;
+export const HARBOR_MARK_REACH = 0.5;
 
 /** Something that the survey net saw, with a strength from 0 to 1. */
 export interface Mark extends Point {

@@ -2,7 +2,7 @@ import type { HarborSuggestion, Point, TileSuggestion } from "@island/shared";
 import { alignIsland } from "./align";
 import { examineCoast, suggestHarbors, type CoastEvidence } from "./harbors";
 import type { Nets } from "./nets";
-import { viewThrough } from "./patches";
+import { handlesOf, viewThrough } from "./patches";
 import type { Photo } from "./photo";
 import { refusalOf, REFUSALS, tokensBeyond } from "./refusal";
 import { settleBoard } from "./settle";
@@ -14,11 +14,14 @@ export interface Observation {
   tokens: TokenReading[];
   terrain: TerrainEvidence[];
   coast: CoastEvidence[];
+  fittedCorners: Point[];
 }
 
 export interface Suggestions {
   suggestions: TileSuggestion[];
   harborSuggestions: HarborSuggestion[];
+  /** The handles as the tiles themselves place them. */
+  fittedCorners: Point[];
 }
 
 export async function observeBoard(
@@ -38,13 +41,16 @@ export async function observeBoard(
     island,
     tokens.map(({ at }) => at),
   );
-  return { tokens, terrain, coast: examineCoast(island) };
+  return { tokens, terrain, coast: examineCoast(island), fittedCorners: handlesOf(island.view) };
 }
 
-export function suggestBoard({ tokens, terrain, coast }: Observation, weights: TerrainWeights): Suggestions {
+export function suggestBoard(
+  { tokens, terrain, coast, fittedCorners }: Observation,
+  weights: TerrainWeights,
+): Suggestions {
   const tiles = tokens.map(({ chances }, tile) => ({
     token: chances,
     terrain: terrainChances(weights, terrain[tile]),
   }));
-  return { suggestions: settleBoard(tiles), harborSuggestions: suggestHarbors(coast) };
+  return { suggestions: settleBoard(tiles), harborSuggestions: suggestHarbors(coast), fittedCorners };
 }

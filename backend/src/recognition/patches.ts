@@ -1,5 +1,5 @@
 // What each net is shown. Training cuts its examples with these same functions.
-import { boardToHandles, compose, type Homography, type Point } from "@island/shared";
+import { boardToHandles, compose, HANDLE_POINTS, project, type Homography, type Point } from "@island/shared";
 import type { Photo } from "./photo";
 import { resample } from "./resample";
 
@@ -29,6 +29,14 @@ const MAX_INPUT = 5;
 export function viewThrough(photo: Photo, corners: readonly Point[]): View | null {
   const map = boardToHandles(corners);
   return map && { photo, map: compose([photo.width, 0, 0, 0, photo.height, 0, 0, 0, 1], map) };
+}
+
+/** The view's six handles, in fractions of the photo. */
+export function handlesOf({ photo, map }: View): Point[] {
+  return HANDLE_POINTS.map((handle) => {
+    const { x, y } = project(map, handle);
+    return { x: x / photo.width, y: y / photo.height };
+  });
 }
 
 /** Where a pixel's middle lies relative to the window's centre, in tile radii. */

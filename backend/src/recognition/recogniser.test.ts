@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { SURE_CONFIDENCE, type Point } from "@island/shared";
+import { distance, SURE_CONFIDENCE, type Point } from "@island/shared";
 import sharp, { type Sharp } from "sharp";
 import { drawBoardPhoto } from "../../training/drawBoard";
+import { Sampler } from "../../training/sampler";
+import { slipHandles } from "../../training/slip";
 import { loadRecogniser } from "./recogniser";
 import { REFUSALS } from "./refusal";
 
@@ -52,6 +54,15 @@ test("every EXIF orientation reads exactly", async () => {
     const stored = await sharp(tagged).autoOrient().toBuffer();
     await assertReads(sharp(stored).withMetadata({ orientation: index + 1 }));
   }
+});
+
+test("sloppy handles come back fitted to the island", async () => {
+  const worstGap = (handles: Point[]) =>
+    Math.max(...handles.map((handle, at) => distance(handle, corners[at])));
+  const sloppy = slipHandles(corners, 0.3, new Sampler(1));
+  const result = await recognise(jpeg, sloppy);
+  assert.ok(result.status === "review");
+  assert.ok(worstGap(sloppy) > 0.03 && worstGap(result.fittedCorners) < 0.005);
 });
 
 test("handles that miss the island fail, and say so", async () => {

@@ -1,7 +1,7 @@
 import { distance, nearestIndex, TILES } from "@island/shared";
 
 import type { Mark, Survey } from "./marks";
-import { mean } from "./numbers";
+import { mean } from "./statistics";
 import { countLegible, countSeen, type TokenReading } from "./tokens";
 
 export const REFUSALS = {

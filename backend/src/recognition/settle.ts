@@ -7,7 +7,7 @@ import {
   type TileSuggestion,
 } from "@island/shared";
 import { Deal } from "./deal";
-import { indexOfMax } from "./numbers";
+import { indexOfMax } from "./statistics";
 import { NO_TOKEN } from "./tokens";
 
 /** What one tile looks like, before the box's set is considered. */

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { TILES, type Point } from "@island/shared";
 import type { Island } from "./align";
 import { netsFile, type Net } from "./nets";
-import { softmax } from "./numbers";
+import { softmax } from "./statistics";
 import { cut, relativeTo, TILE_WINDOW } from "./patches";
 import { describeTile, standardise } from "./terrainFeatures";
 

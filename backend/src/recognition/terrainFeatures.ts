@@ -1,5 +1,5 @@
 import { distance, type Point } from "@island/shared";
-import { mean, median, quantiles } from "./numbers";
+import { mean, median, quantiles } from "./statistics";
 import { pixelPlace, pixelsWhere, TILE_WINDOW } from "./patches";
 
 const AREA = TILE_WINDOW.size ** 2;

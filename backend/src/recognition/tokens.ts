@@ -1,7 +1,7 @@
 import { distance, nearestIndex, TILES, TOKEN_NUMBERS, type Point } from "@island/shared";
 import type { Mark } from "./marks";
 import type { Net } from "./nets";
-import { mean, softmax, sum } from "./numbers";
+import { mean, softmax, sum } from "./statistics";
 import { tokenPatch, type View } from "./patches";
 
 /** The reader's last class, after the ten numbers. */

@@ -1,7 +1,7 @@
 import { pickOne, seededRandom, type Point, type Random } from "@island/shared";
 
 /** The random draws that pictures are made from, all from one seed. */
-export class Dice {
+export class Sampler {
   readonly random: Random;
 
   constructor(seed: number) {
