@@ -1,6 +1,7 @@
 // Runs the API and the app's dev server together. When one ends, or on Ctrl-C, both do.
 import { spawn } from "node:child_process";
 import { createRequire } from "node:module";
+import { printWebAppCode } from "./webAppCode";
 
 const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
 
@@ -10,7 +11,7 @@ const api = spawn(process.execPath, ["--import", "tsx", "src/main.ts"], {
   stdio: ["ignore", "inherit", "inherit"],
 });
 
-// Expo owns the terminal, where it prints the QR code and the browser address. Offline, it asks for no account.
+// Expo owns the terminal, where it prints Expo Go's QR code and the browser address. Offline, it asks for no account.
 const app = spawn(process.execPath, [expo, "start", ...process.argv.slice(2)], {
   cwd: "mobile",
   env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...process.env },
@@ -29,3 +30,5 @@ for (const child of [api, app]) {
     stopBoth();
   });
 }
+
+void printWebAppCode();

@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { createServer } from "node:net";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
+import { renderUnicodeCompact } from "uqr";
 import { tempFolder } from "../backend/src/testing/spawnBackend";
 import { button, launchBrowser, newPhone } from "../e2e/support/phone";
 import { ROOT } from "../e2e/support/server";
@@ -53,8 +54,10 @@ test("npm start sets up a fresh clone, serves the app with its API, and stops bo
     cwd: clone,
     env,
     detached: true,
-    stdio: "ignore",
+    stdio: ["ignore", "pipe", "ignore"],
   });
+  let printed = "";
+  started.stdout.setEncoding("utf8").on("data", (text) => (printed += text));
   const pressCtrlC = () =>
     started.exitCode === null && started.signalCode === null && process.kill(-started.pid, "SIGINT");
   t.after(pressCtrlC);
@@ -62,6 +65,7 @@ test("npm start sets up a fresh clone, serves the app with its API, and stops bo
     assert.equal(started.exitCode, null, "npm start ended");
     return (await answers(health)) && answers(APP_URL);
   }, "both servers");
+  await until(() => printed.includes(renderUnicodeCompact(APP_URL, { border: 2 })), "the web app's QR code");
 
   const browser = await launchBrowser();
   t.after(() => browser.close());
