@@ -1,7 +1,7 @@
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const { getDefaultConfig } = require("expo/metro-config");
 
-/** What app.config.ts reads. */
+/** What app.config.ts hands to the running app. */
 const SETTINGS = ["EXPO_PUBLIC_API_URL", "EXPO_PUBLIC_STAND_IN", "PORT"];
 
 const config = getDefaultConfig(__dirname);
@@ -10,5 +10,21 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion += SETTINGS.filter((name) => process.env[name]).map(
   (name) => `${name}=${process.env[name]}`,
 );
+
+/** A phone's release has no dev server to find the API beside, and both systems refuse it plain http. */
+function requireApiAddress() {
+  const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_STAND_IN } = process.env;
+  if (EXPO_PUBLIC_STAND_IN === "1" || EXPO_PUBLIC_API_URL?.trim().startsWith("https://")) return;
+  throw new Error(
+    "A release for a phone needs the API's https address. Set EXPO_PUBLIC_API_URL, such as https://islands.example.com.",
+  );
+}
+
+// Metro asks this once for each bundle, cached or not. The app's config is never told the platform or the mode.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entries, bundle, getDependencies) => {
+  if (!bundle.dev && bundle.platform !== "web") requireApiAddress();
+  return getTransformOptions(entries, bundle, getDependencies);
+};
 
 module.exports = config;
