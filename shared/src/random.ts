@@ -12,6 +12,13 @@ export function seededRandom(seed: number): Random {
   };
 }
 
+/** A fair source seeded from one that may not be. It takes a draw for each bit, so that even a coin fills the seed. */
+export function reseeded(source: Random): Random {
+  let random = seededRandom(0);
+  for (let bit = 0; bit < 32; bit++) random = seededRandom((random() + source()) * 2 ** 32);
+  return random;
+}
+
 export function pickOne<T>(items: readonly T[], random: Random): T {
   return items[Math.floor(random() * items.length)];
 }

@@ -3,10 +3,10 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { seededRandom } from "../random";
 import { generateLayout } from "./generate";
-import { EDGES } from "./geometry";
+import { EDGES, TILES, VERTICES } from "./geometry";
 import { boardMismatches } from "./mismatches";
-import { BOX_HARBORS, countOf } from "./pieces";
-import { DEFAULT_OPTIONS, DESERT_RULES } from "./schema";
+import { BOX_HARBORS, countOf, TERRAINS, TOKEN_NUMBERS } from "./pieces";
+import { boardOptionsSchema, DEFAULT_OPTIONS, DESERT_RULES } from "./schema";
 
 const EVERY_TILE = [...Array(19).keys()];
 const ALLOWED = {
@@ -18,6 +18,17 @@ const ALLOWED = {
 
 const desertOf = ({ tiles }) => tiles.findIndex((tile) => tile.terrain === "desert");
 
+const PRODUCING = TERRAINS.filter((terrain) => terrain !== "desert");
+
+const EVERY_COMBINATION = DESERT_RULES.flatMap((desert) =>
+  [...Array(8).keys()].map((bits) => ({
+    desert,
+    shuffleHarbors: Boolean(bits & 1),
+    allowAdjacent68: Boolean(bits & 2),
+    balanced: Boolean(bits & 4),
+  })),
+);
+
 const touchingReds = ({ tiles }) =>
   EDGES.map((edge) =>
     edge.tiles
@@ -25,6 +36,43 @@ const touchingReds = ({ tiles }) =>
       .sort()
       .join("-"),
   ).filter((pair) => ["6-6", "6-8", "8-8"].includes(pair));
+
+const pipsOn = (tiles) => tiles.reduce((sum, tile) => sum + tile.pips, 0);
+
+function joinedTo(start, tiles) {
+  const group = new Set([start.index]);
+  for (const tile of group) {
+    for (const other of TILES[tile].neighbours) if (tiles[other].terrain === start.terrain) group.add(other);
+  }
+  return group.size;
+}
+
+/** The rules of balance that a layout breaks, worked out apart from the generator's own checks. */
+function imbalances({ tiles }) {
+  const at = (site) => site.tiles.map((tile) => tiles[tile]);
+  const shares = PRODUCING.map((terrain) => tiles.filter((tile) => tile.terrain === terrain));
+  const broken = {
+    twins: EDGES.map(at).some(([a, b]) => a.number === b?.number),
+    clump: tiles.some((tile) => joinedTo(tile, tiles) > 2),
+    richVertex: VERTICES.some((vertex) => pipsOn(at(vertex)) > 12),
+    starved: shares.some((share) => pipsOn(share) < 2.5 * share.length),
+    glutted: shares.some((share) => pipsOn(share) > 4 * share.length),
+    threeReds: shares.some((share) => share.filter((tile) => tile.pips === 5).length > 2),
+  };
+  return Object.keys(broken).filter((rule) => broken[rule]);
+}
+
+function assertObeys(options, layout) {
+  assert.deepEqual(boardMismatches(layout), []);
+  assert.ok(ALLOWED[options.desert].includes(desertOf(layout)));
+  if (!options.allowAdjacent68) assert.deepEqual(touchingReds(layout), []);
+  if (options.balanced) assert.deepEqual(imbalances(layout), []);
+  if (!options.shuffleHarbors)
+    assert.deepEqual(
+      layout.harbors.map((harbor) => harbor.type),
+      BOX_HARBORS,
+    );
+}
 
 function sample(options, count) {
   const random = seededRandom(7);
@@ -40,32 +88,68 @@ function assertFair(draws, value, chance) {
   );
 }
 
-for (const desert of DESERT_RULES) {
-  for (const shuffleHarbors of [false, true]) {
-    for (const allowAdjacent68 of [false, true]) {
-      const options = { desert, shuffleHarbors, allowAdjacent68 };
-      test(`every board is valid and obeys ${JSON.stringify(options)}`, () => {
-        const obeys = (seed) => {
-          const layout = generateLayout(options, seededRandom(seed));
-          assert.deepEqual(boardMismatches(layout), []);
-          assert.ok(ALLOWED[desert].includes(desertOf(layout)));
-          if (!allowAdjacent68) assert.deepEqual(touchingReds(layout), []);
-          if (!shuffleHarbors)
-            assert.deepEqual(
-              layout.harbors.map((harbor) => harbor.type),
-              BOX_HARBORS,
-            );
-        };
-        fc.assert(fc.property(fc.integer(), obeys), { seed: 1 });
-      });
-    }
-  }
+for (const options of EVERY_COMBINATION) {
+  const named = JSON.stringify(options);
 
-  test(`the desert is spread evenly over its places under "${desert}"`, () => {
-    const deserts = sample({ desert }, 4000).map(desertOf);
-    for (const place of ALLOWED[desert]) assertFair(deserts, place, 1 / ALLOWED[desert].length);
+  test(`every board is valid and obeys ${named}`, () => {
+    const obeys = (seed) => assertObeys(options, generateLayout(options, seededRandom(seed)));
+    fc.assert(fc.property(fc.integer(), obeys), { seed: 1 });
+  });
+
+  test(`a source that repeats a few values breaks no rule of ${named}`, () => {
+    const draw = fc.oneof(
+      fc.constantFrom(0, 0.5, 1 - Number.EPSILON),
+      fc.nat(999).map((value) => value / 1000),
+    );
+    const obeys = (values) => {
+      let draws = 0;
+      assertObeys(
+        options,
+        generateLayout(options, () => values[draws++ % values.length]),
+      );
+    };
+    fc.assert(fc.property(fc.array(draw, { minLength: 1, maxLength: 4 }), obeys), { seed: 1, numRuns: 40 });
+  });
+
+  test(`deserts, terrains and numbers reach every tile that ${named} allows`, () => {
+    const layouts = sample(options, 1000);
+    const deserts = layouts.map(desertOf);
+    const places = ALLOWED[options.desert];
+    for (const place of places) assertFair(deserts, place, 1 / places.length);
+    for (const index of options.desert === "center" ? ALLOWED.notCenter : EVERY_TILE) {
+      const seen = layouts.map(({ tiles }) => tiles[index]).filter((tile) => tile.terrain !== "desert");
+      assert.deepEqual(new Set(seen.map((tile) => tile.terrain)), new Set(PRODUCING));
+      assert.deepEqual(new Set(seen.map((tile) => tile.number)), new Set(TOKEN_NUMBERS));
+    }
   });
 }
+
+test("balanced boards repeat neither their numbers nor their terrains, even from a tossed coin", () => {
+  const fair = seededRandom(3);
+  const coin = () => (fair() < 0.5 ? 0 : 0.5);
+  for (const random of [fair, coin]) {
+    const options = { ...DEFAULT_OPTIONS, desert: "center", balanced: true };
+    const layouts = Array.from({ length: 500 }, () => generateLayout(options, random));
+    for (const face of ["number", "terrain"]) {
+      assert.equal(new Set(layouts.map(({ tiles }) => tiles.map((tile) => tile[face]).join())).size, 500);
+    }
+  }
+});
+
+test("a balanced board uses all the room that its rules leave", () => {
+  const layouts = sample({ balanced: true, allowAdjacent68: true }, 300);
+  assert.deepEqual(new Set(layouts.flatMap(touchingReds)), new Set(["6-8"]));
+  assert.ok(layouts.some(({ tiles }) => joinedTo(tiles[0], tiles) === 2));
+  const forests = layouts.map(({ tiles }) => pipsOn(tiles.filter((tile) => tile.terrain === "forest")));
+  assert.deepEqual([Math.min(...forests), Math.max(...forests)], [10, 16]);
+});
+
+test("options without the field are plain, and plain boards break each rule of balance", () => {
+  const stored = { desert: "any", shuffleHarbors: false, allowAdjacent68: false };
+  const layouts = sample(boardOptionsSchema.parse(stored), 200);
+  assert.deepEqual(layouts, sample({ balanced: false }, 200));
+  assert.equal(new Set(layouts.flatMap(imbalances)).size, 6);
+});
 
 test("6-6, 6-8 and 8-8 all occur once reds may touch", () => {
   assert.deepEqual(

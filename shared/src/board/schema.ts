@@ -43,6 +43,8 @@ export const boardOptionsSchema = z.object({
   desert: z.enum(DESERT_RULES),
   shuffleHarbors: z.boolean(),
   allowAdjacent68: z.boolean(),
+  /** Off when absent. */
+  balanced: z.boolean().optional(),
 });
 
 /** Checks the shape alone, and orders the tiles by index. `boardMismatches` checks the rules. */
