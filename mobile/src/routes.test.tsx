@@ -17,6 +17,7 @@ const ROUTES = [
   ["analysis.tsx", "/analysis", "Explore pairs"],
   ["scan.tsx", "/scan", "Library"],
   ["dice.tsx", "/dice", "App roll"],
+  ["recent.tsx", "/recent", "Recent boards"],
   ["share.tsx", "/share", "Share picture"],
   ["open.tsx", "/open", "Open code"],
   ["b/[code].tsx", "/b/ABCDEFGH", "Code not found"],

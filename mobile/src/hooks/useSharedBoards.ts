@@ -4,8 +4,9 @@ import { goToBoard } from "@/services/navigation";
 import { api } from "@/store/api";
 import { replaceBoard } from "@/store/useBoardStore";
 
-export async function showSharedBoard(board: Board): Promise<void> {
-  if (await replaceBoard({ ...board, source: "code" })) goToBoard();
+export function showSharedBoard(board: Board): void {
+  replaceBoard({ ...board, source: "code" });
+  goToBoard();
 }
 
 async function fetchSharedBoard(typed: string): Promise<Board> {

@@ -12,3 +12,10 @@ export function salvage<Schema extends z.ZodObject>(
   });
   return Object.fromEntries(sound);
 }
+
+/** A stored list, in which one damaged item costs no other. */
+export function soundItems<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(z.unknown())
+    .transform((items) => items.flatMap((item) => itemSchema.safeParse(item).data ?? []));
+}

@@ -4,7 +4,8 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { salvage } from "@/lib/salvage";
 
-const FORMAT_VERSION = 1;
+/** Turns a store's state of one format version into the next one's. The store's schema checks the result. */
+export type Migration = (state: Record<string, unknown>) => Record<string, unknown>;
 
 // All values are read once at launch. A store whose route loads later then starts with its state in place.
 const stored = new Map<string, string | null>();
@@ -35,11 +36,16 @@ export function createPersistedStore<Schema extends z.ZodObject>(
   subject: string,
   schema: Schema,
   defaults: z.output<Schema>,
+  migrations: Migration[] = [],
 ): UseBoundStore<StoreApi<z.output<Schema>>> {
   const store = create(
     persist(() => defaults, {
       name: `island-setup/${subject}`,
-      version: FORMAT_VERSION,
+      version: migrations.length + 1,
+      migrate: (saved, version) =>
+        migrations
+          .slice(version - 1)
+          .reduce((state, migrate) => migrate(state), saved as Record<string, unknown>),
       storage: createJSONStorage(() => storage),
       merge: (saved, current) => ({ ...current, ...salvage(schema, saved) }),
     }),

@@ -1,42 +1,55 @@
 import {
-  boardMismatches,
   boardOptionsSchema,
-  boardSchema,
   DEFAULT_OPTIONS,
   generateLayout,
-  placementSchema,
-  playersSchema,
   type Board,
   type BoardOptions,
+  type Layout,
 } from "@island/shared";
 import { z } from "zod";
-import { replacementQuestion } from "@/lib/board/replacement";
+import {
+  droppedPhotos,
+  layoutKey,
+  tableSchema,
+  withBoard,
+  withTable,
+  type BoardPhoto,
+  type Table,
+  type Tables,
+} from "@/lib/recent/tables";
+import { soundItems } from "@/lib/salvage";
 import { newId } from "@/services/newId";
-import { createPersistedStore } from "./persistedStore";
-import { ask } from "./useQuestionStore";
-
-const tableSchema = z.object({
-  board: boardSchema.refine((board) => boardMismatches(board).length === 0),
-  placements: z.array(placementSchema),
-  players: playersSchema,
-});
+import { removePhoto } from "@/services/photoFiles";
+import { createPersistedStore, type Migration } from "./persistedStore";
 
 function generateBoard(options: BoardOptions): Board {
   const layout = generateLayout(options, Math.random);
   return { ...layout, id: newId(), source: "generated", options, createdAt: new Date().toISOString() };
 }
 
+const listPreviousBoard: Migration = ({ previous, ...state }) => ({
+  ...state,
+  recent: previous ? [{ ...previous, photo: null, chosen: false }] : [],
+});
+
 /** There is always a board: a first launch starts with a generated one. */
 export const useBoardStore = createPersistedStore(
   "board",
-  tableSchema.extend({ options: boardOptionsSchema, previous: tableSchema.nullable() }),
+  tableSchema.extend({
+    options: boardOptionsSchema,
+    recent: soundItems(tableSchema),
+    previous: z.undefined().optional(),
+  }),
   {
     board: generateBoard(DEFAULT_OPTIONS),
     placements: [],
     players: 4,
+    photo: null,
+    chosen: false,
     options: DEFAULT_OPTIONS,
-    previous: null,
+    recent: [],
   },
+  [listPreviousBoard],
 );
 
 /** A store is written when it changes, but a first launch's board must outlast a restart as it is. */
@@ -44,28 +57,40 @@ export function saveBoard(): void {
   useBoardStore.setState({});
 }
 
-function putOnTable(next: Partial<z.output<typeof tableSchema>>): void {
-  useBoardStore.setState(({ board, placements, players }) => ({
-    ...next,
-    previous: { board, placements, players },
-  }));
+function changeTables(change: (tables: Tables) => Partial<Tables>): void {
+  const before = useBoardStore.getState();
+  useBoardStore.setState(change);
+  // A photo left behind only takes up room, which is no reason to disturb the player.
+  for (const name of droppedPhotos(before, useBoardStore.getState()))
+    removePhoto(name).catch(() => undefined);
 }
 
-/** Asks first when a scanned board or a setup would go. Resolves to whether the board was replaced. */
-export async function replaceBoard(next: Board): Promise<boolean> {
-  const { board, placements } = useBoardStore.getState();
-  const question = replacementQuestion(board, placements);
-  if (question && !(await ask(question))) return false;
-  putOnTable({ board: next, placements: [] });
+/** The present board goes to Recent boards. The photo's file is the new board's from now on. */
+export function replaceBoard(board: Board, photo: BoardPhoto | null = null): true {
+  changeTables((tables) => withBoard(tables, board, photo));
   return true;
 }
 
-export async function regenerate(options: BoardOptions = useBoardStore.getState().options): Promise<void> {
-  if (await replaceBoard(generateBoard(options))) useBoardStore.setState({ options });
+export function regenerate(options: BoardOptions = useBoardStore.getState().options): void {
+  changeTables((tables) => ({ ...withBoard(tables, generateBoard(options), null), options }));
 }
 
-/** Swaps the board and its setup with the previous ones, so that doing it twice loses nothing. */
+/** Changes the present board's pieces, and keeps its setup and its photo. */
+export function correctBoard({ tiles, harbors }: Layout): void {
+  const { board } = useBoardStore.getState();
+  if (layoutKey(board) !== layoutKey({ tiles, harbors }))
+    useBoardStore.setState({ board: { ...board, tiles, harbors, id: newId(), source: "scan" } });
+}
+
+/** Swaps the present table with the one before it, so that doing it twice changes nothing. */
 export function restorePreviousBoard(): void {
-  const { previous } = useBoardStore.getState();
-  if (previous) putOnTable(previous);
+  changeTables((tables) => (tables.recent.length > 0 ? withTable(tables, tables.recent[0]) : tables));
+}
+
+export function reopenRecent(table: Table): void {
+  changeTables((tables) => ({ ...withTable(tables, table), chosen: true }));
+}
+
+export function removeRecent(table: Table): void {
+  changeTables(({ recent }) => ({ recent: recent.filter((other) => other !== table) }));
 }

@@ -1,0 +1,84 @@
+import {
+  boardMismatches,
+  boardSchema,
+  coastOf,
+  cornersSchema,
+  placementSchema,
+  playersSchema,
+  type Board,
+  type Layout,
+} from "@island/shared";
+import { z } from "zod";
+
+/** Each kind has its own limit, so that generating never pushes out a board that was used. */
+export const RECENT_LIMITS = { used: 30, unused: 20 };
+
+/** The upright, stored photo of a scanned board, with the fitted handles as fractions of it. */
+const boardPhotoSchema = z.object({
+  name: z.string(),
+  width: z.number(),
+  height: z.number(),
+  corners: cornersSchema,
+});
+
+/** A board, with all that goes wherever it goes. */
+export const tableSchema = z.object({
+  board: boardSchema.refine((board) => boardMismatches(board).length === 0),
+  placements: z.array(placementSchema),
+  players: playersSchema,
+  photo: boardPhotoSchema.nullable(),
+  /** The player shared the board or came back to it. */
+  chosen: z.boolean(),
+});
+
+export type BoardPhoto = z.output<typeof boardPhotoSchema>;
+export type Table = z.output<typeof tableSchema>;
+
+/** The present table, and the earlier ones from the latest back. */
+export interface Tables extends Table {
+  recent: Table[];
+}
+
+/** The same for any two boards with the same pieces in the same places. */
+export function layoutKey({ tiles, harbors }: Layout): string {
+  return [
+    ...tiles.map(({ terrain, number }) => `${terrain}${number ?? ""}`),
+    ...harbors.map((harbor) => `${coastOf(harbor)}${harbor.type}`).sort(),
+  ].join();
+}
+
+export function isUsed({ board, placements, chosen }: Table): boolean {
+  return chosen || board.source !== "generated" || placements.length > 0;
+}
+
+export function allTables({ board, placements, players, photo, chosen, recent }: Tables): Table[] {
+  return [{ board, placements, players, photo, chosen }, ...recent];
+}
+
+function withinLimits(tables: Table[]): Table[] {
+  const room = { ...RECENT_LIMITS };
+  return tables.filter((table) => room[isUsed(table) ? "used" : "unused"]-- > 0);
+}
+
+/** Makes a new or an earlier table the present one. */
+export function withTable(tables: Tables, next: Table): Tables {
+  return { ...next, recent: withinLimits(allTables(tables).filter((table) => table !== next)) };
+}
+
+/** A board that is here already keeps its setup and is never listed twice. Scanning it again renews its photo. */
+export function withBoard(tables: Tables, board: Board, photo: BoardPhoto | null): Tables {
+  const key = layoutKey(board);
+  const known = [tables, ...tables.recent].find((table) => layoutKey(table.board) === key);
+  if (!known)
+    return withTable(tables, { board, placements: [], players: tables.players, photo, chosen: false });
+  const opened = { ...(known === tables ? tables : withTable(tables, known)), chosen: true };
+  return board.source === "scan" ? { ...opened, board, photo: photo ?? known.photo } : opened;
+}
+
+/** The names of the photos that no board has any more. */
+export function droppedPhotos(before: Tables, after: Tables): string[] {
+  const [had, has] = [before, after].map((tables) =>
+    allTables(tables).flatMap(({ photo }) => photo?.name ?? []),
+  );
+  return had.filter((name) => !has.includes(name));
+}
