@@ -18,8 +18,8 @@ export interface UploadPlan {
 
 export const UPLOAD_LIMIT = { side: 1600, bytes: 500_000 };
 
-/** In tile radii beyond the coast: far enough to hold the harbors. */
-export const CROP_REACH = 1.4;
+/** In tile radii beyond the coast: far enough to hold the harbors, even those on whole sea tiles. */
+const CROP_REACH = 1.75;
 
 const MIN_CROP_SIDE = 32;
 
@@ -66,4 +66,13 @@ export function planUpload(photo: Size, corners: readonly Point[]): UploadPlan {
       y: y * (photo.height / crop.height) - crop.y / crop.height,
     })),
   };
+}
+
+/** Points in fractions of the crop that was uploaded for `corners`, as fractions of the whole photo. */
+export function cropToPhoto(photo: Size, corners: readonly Point[], points: readonly Point[]): Point[] {
+  const { crop } = planUpload(photo, corners);
+  return points.map(({ x, y }) => ({
+    x: (crop.x + x * crop.width) / photo.width,
+    y: (crop.y + y * crop.height) / photo.height,
+  }));
 }

@@ -4,5 +4,6 @@ export * from "./frame";
 export * from "./handles";
 export * from "./harborPlan";
 export * from "./homography";
+export * from "./moves";
 export * from "./schema";
 export * from "./tileEdits";
