@@ -1,9 +1,10 @@
 import type { Homography, Point } from "@island/shared";
 import type { SkImage } from "@shopify/react-native-skia";
+import { useQueries } from "@tanstack/react-query";
 import { useMemo } from "react";
-import type { ScanDraft } from "@/lib/scan/draft";
+import type { AlignedPhoto } from "@/lib/scan/draft";
 import { photoToBoard } from "@/lib/scan/straighten";
-import { useDraftImage } from "./useDraftImage";
+import { decodedPhotoQuery } from "@/store/scanPhoto";
 
 export interface StraightPhoto {
   image: SkImage;
@@ -11,12 +12,12 @@ export interface StraightPhoto {
   toBoard: Homography;
 }
 
-/** The draft's photo with its map to board space, or null until it is decoded. */
-export function useStraightPhoto(draft: ScanDraft): StraightPhoto | null {
-  const image = useDraftImage(draft);
-  const { corners } = draft;
+/** A stored photo with its map to board space. Null until it is decoded, and where there is none or it is lost. */
+export function useStraightPhoto(photo: AlignedPhoto | null): StraightPhoto | null {
+  const image = useQueries({ queries: (photo ? [photo] : []).map(decodedPhotoQuery) }).at(0)?.data;
+  const corners = photo?.corners;
   return useMemo(() => {
-    if (!image) return null;
+    if (!image || !corners) return null;
     const toBoard = photoToBoard(corners, { width: image.width(), height: image.height() });
     return toBoard && { image, corners, toBoard };
   }, [image, corners]);

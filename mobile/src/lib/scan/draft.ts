@@ -30,6 +30,8 @@ export const scanDraftSchema = z.object({
 
 export type ScanDraft = z.infer<typeof scanDraftSchema>;
 export type DraftPhoto = ScanDraft["photo"];
+/** A stored photo with the handles that straighten it. */
+export type AlignedPhoto = DraftPhoto & Pick<ScanDraft, "corners">;
 
 /** A regular hexagon in the middle of the photo, with room around it for the harbors. */
 export function centredHandles({ width, height }: Size): Point[] {

@@ -14,7 +14,7 @@ import { PortsPanel } from "./PortsPanel";
 
 export function PortsStep({ draft }: { draft: ScanDraft }): ReactElement {
   const chooser = useHarborChooser();
-  const photo = useStraightPhoto(draft);
+  const photo = useStraightPhoto({ ...draft.photo, corners: draft.corners });
   const complete = draftHarborMismatches(chooser.harbors).length === 0;
   const footer = (
     <UndoRow canUndo={chooser.canUndo} onUndo={chooser.undo}>

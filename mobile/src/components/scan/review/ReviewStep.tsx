@@ -37,7 +37,7 @@ function ReviewActions({ review }: { review: TileReview }): ReactElement {
 
 export function ReviewStep({ draft }: { draft: ScanDraft }): ReactElement {
   const review = useTileReview();
-  const photo = useStraightPhoto(draft);
+  const photo = useStraightPhoto({ ...draft.photo, corners: draft.corners });
   const [showPhoto, setShowPhoto] = useState(false);
   const status = review.swap ? swapPrompt(review.tiles, review.swap) : reviewStatus(review.tiles);
   const title = draft.job?.status === "review" ? "Check the tiles" : "Enter the tiles";
