@@ -3,15 +3,13 @@ import type { Nets } from "../src/recognition/nets";
 import { softmax, sum } from "../src/recognition/statistics";
 import { regressionLogits, type TerrainWeights } from "../src/recognition/terrain";
 import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
+import { descend } from "./descent";
 import { drawHardPhoto } from "./drawBoard";
 import { drawLabelledPhotos, type LabelledPhoto } from "./labelledPhotos";
 
 const DRAWN = { firstSeed: 900_000, count: 150 };
 export const LESSON_SEED = 1;
-const STEPS = 150;
-const LEARNING_RATE = 1;
-const MOMENTUM = 0.9;
-const DECAY = 0.001;
+const SCHEDULE = { steps: 150, learningRate: 1, decay: 0.001 };
 
 /** What the regression learns from: the photos in every condition, and drawn boards for the editions they lack. */
 export async function gatherLessons(
@@ -39,21 +37,13 @@ export function fitTerrainWeights(lessons: readonly Sighting[]): TerrainWeights 
   });
   const total = sum(rows.map(({ share }) => share));
   const bias = rows[0].features.length;
-  const weights = TERRAINS.map(() => Array<number>(bias + 1).fill(0));
-  let velocity = weights.map((row) => [...row]);
-  for (let step = 0; step < STEPS; step++) {
-    velocity = velocity.map((row, terrain) =>
-      row.map((speed, at) => MOMENTUM * speed + DECAY * weights[terrain][at]),
-    );
+  const start = TERRAINS.map(() => Array<number>(bias + 1).fill(0));
+  return descend(start, SCHEDULE, (weights, gradient) => {
     for (const { features, share, label } of rows)
       softmax(regressionLogits(weights, features)).forEach((chance, terrain) => {
         const error = ((chance - Number(terrain === label)) * share) / total;
-        for (let at = 0; at < bias; at++) velocity[terrain][at] += error * features[at];
-        velocity[terrain][bias] += error;
+        for (let at = 0; at < bias; at++) gradient[terrain][at] += error * features[at];
+        gradient[terrain][bias] += error;
       });
-    velocity.forEach((row, terrain) =>
-      row.forEach((speed, at) => (weights[terrain][at] -= LEARNING_RATE * speed)),
-    );
-  }
-  return weights;
+  });
 }
