@@ -4,26 +4,28 @@ import { loadStores } from "./persistedStore";
 import { useBoardStore } from "./useBoardStore";
 import { useDiceStore } from "./useDiceStore";
 import { usePrefsStore } from "./usePrefsStore";
-import { useScanDraftStore } from "./useScanDraftStore";
-import { useScanEditsStore } from "./useScanEditsStore";
 import { useSeatStore } from "./useSeatStore";
 import { useSessionStore } from "./useSessionStore";
 
-const STORES = {
-  "island-setup/board": useBoardStore,
-  "island-setup/dice": useDiceStore,
-  "island-setup/prefs": usePrefsStore,
-  "island-setup/scan-draft": useScanDraftStore,
-  "island-setup/scan-edits": useScanEditsStore,
-  "island-setup/seat": useSeatStore,
-  "island-setup/session": useSessionStore,
-};
+const savedState = (subject) => versionOne[`island-setup/${subject}`].state;
 
 // The fixture is what phones hold, so it is never edited: a new format needs a migration.
-test("what format version 1 stored opens whole", async () => {
-  const saved = Object.entries(versionOne);
-  await AsyncStorage.multiSet(saved.map(([key, value]) => [key, JSON.stringify(value)]));
+// Its unfinished scan is opened in scanMigration.test.tsx.
+beforeAll(async () => {
+  await AsyncStorage.multiSet(Object.entries(versionOne).map(([key, value]) => [key, JSON.stringify(value)]));
   await loadStores();
-  expect(saved.map(([key]) => key)).toEqual(Object.keys(STORES));
-  for (const [key, { state }] of saved) expect(STORES[key].getState()).toMatchObject(state);
+});
+
+test.each([
+  ["dice", useDiceStore],
+  ["prefs", usePrefsStore],
+  ["seat", useSeatStore],
+  ["session", useSessionStore],
+])("version 1 of %s opens whole", (subject, store) => {
+  expect(store.getState()).toMatchObject(savedState(subject));
+});
+
+test("version 1 of the board opens whole, with its previous board among the recent ones", () => {
+  const { previous, ...present } = savedState("board");
+  expect(useBoardStore.getState()).toMatchObject({ ...present, recent: [previous] });
 });

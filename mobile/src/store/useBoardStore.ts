@@ -2,6 +2,7 @@ import {
   boardOptionsSchema,
   DEFAULT_OPTIONS,
   generateLayout,
+  layoutKey,
   type Board,
   type BoardOptions,
   type Layout,
@@ -9,7 +10,6 @@ import {
 import { z } from "zod";
 import {
   droppedPhotos,
-  layoutKey,
   tableSchema,
   withBoard,
   withTable,

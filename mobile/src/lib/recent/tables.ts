@@ -1,12 +1,11 @@
 import {
   boardMismatches,
   boardSchema,
-  coastOf,
   cornersSchema,
+  layoutKey,
   placementSchema,
   playersSchema,
   type Board,
-  type Layout,
 } from "@island/shared";
 import { z } from "zod";
 
@@ -37,14 +36,6 @@ export type Table = z.output<typeof tableSchema>;
 /** The present table, and the earlier ones from the latest back. */
 export interface Tables extends Table {
   recent: Table[];
-}
-
-/** The same for any two boards with the same pieces in the same places. */
-export function layoutKey({ tiles, harbors }: Layout): string {
-  return [
-    ...tiles.map(({ terrain, number }) => `${terrain}${number ?? ""}`),
-    ...harbors.map((harbor) => `${coastOf(harbor)}${harbor.type}`).sort(),
-  ].join();
 }
 
 export function isUsed({ board, placements, chosen }: Table): boolean {
