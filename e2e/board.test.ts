@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { boardMismatches, EDGES, isRed } from "@island/shared";
 import { setUpApp } from "./support/app";
 import { assertAccessible, button, radio, stored } from "./support/phone";
+import { watchServerCalls } from "./support/screens";
 import { centreOf, spokenBoard, swipe } from "./support/touch";
 
 const app = setUpApp();
@@ -26,8 +27,7 @@ async function tileSpacing(page) {
 
 test("acceptance 1: a fresh install without a network finishes the guide and generates a full board", async () => {
   const page = await app.open("/", { fresh: true, offline: true });
-  const calls = [];
-  page.on("request", (request) => request.resourceType() === "xhr" && calls.push(request.url()));
+  const calls = watchServerCalls(page);
   for (let step = 1; step < 5; step++) await button(page, "Next").tap();
   await button(page, "Go to the board").tap();
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import axe from "axe-core";
 import { chromium, type Browser, type Page } from "playwright-core";
 import { installedChromium } from "./chromium";
+import { PAUSE_BEFORE_EACH_TOUCH } from "./touch";
 
 const SCREENS = {
   small: { width: 360, height: 640 },
@@ -16,6 +17,8 @@ export interface PhoneOptions {
   /** The server cannot be reached from the first moment. */
   offline?: boolean;
   pixelRatio?: number;
+  /** The browser's text size setting: 2 is 200%. The app follows it as it does a phone's. */
+  textScale?: number;
 }
 
 const API_CALL = /^\/(auth|quota|analysis|codes|me|scans|account)\b/;
@@ -29,7 +32,7 @@ export function launchBrowser() {
 
 export async function newPhone(
   browser: Browser,
-  { screen = "small", fresh, offline, pixelRatio = 1 }: PhoneOptions = {},
+  { screen = "small", fresh, offline, pixelRatio = 1, textScale }: PhoneOptions = {},
 ) {
   const context = await browser.newContext({
     viewport: SCREENS[screen],
@@ -39,11 +42,16 @@ export async function newPhone(
     permissions: ["clipboard-read", "clipboard-write"],
   });
   context.setDefaultTimeout(60_000);
+  await context.addInitScript(PAUSE_BEFORE_EACH_TOUCH);
   if (!fresh) {
     await context.addInitScript(`if (location.protocol === "http:" && !localStorage.getItem("island-setup/prefs"))
       localStorage.setItem("island-setup/prefs", '{"state":{"guideSeen":true},"version":1}')`);
   }
   const page = await context.newPage();
+  if (textScale) {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
+  }
   if (offline) await goOffline(page);
   return page;
 }

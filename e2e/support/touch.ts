@@ -2,6 +2,18 @@ import { TILES, type Point } from "@island/shared";
 import type { Locator, Page } from "playwright-core";
 
 const STEPS = 8;
+const PRESS_MS = 60;
+
+/**
+ * A player looks before each tap, while a test taps so soon that two steps would make a double tap. This page
+ * script puts that pause on the events' clock, so that no test waits it out.
+ */
+export const PAUSE_BEFORE_EACH_TOUCH = `{
+  const { get } = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp");
+  let paused = 0;
+  addEventListener("pointerdown", (event) => event.isPrimary && !window.hurrying && (paused += 1000), true);
+  Object.defineProperty(Event.prototype, "timeStamp", { get() { return get.call(this) + paused; } });
+}`;
 
 export async function centreOf(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
@@ -25,6 +37,38 @@ export async function swipe(page: Page, ...fingers: [Point, Point][]) {
   }
   await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await devtools.detach();
+}
+
+/**
+ * Taps each place, `apart` ms after the last by the touches' own times, however busy the machine is. Each
+ * arrives once the screen has answered the one before, so that it lands on whatever has appeared.
+ */
+export async function quickTaps(page: Page, places: Point[], apart = 180) {
+  const devtools = await page.context().newCDPSession(page);
+  const start = Date.now() - PRESS_MS;
+  for (const [index, place] of places.entries()) {
+    const down = start + index * apart;
+    const touch = (type: "touchStart" | "touchEnd", touchPoints: Point[], time: number) =>
+      devtools.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: time / 1000 });
+    await Promise.all([touch("touchStart", [place], down), touch("touchEnd", [], down + PRESS_MS)]);
+    await page.evaluate(`window.hurrying = ${index < places.length - 1};
+      new Promise((drawn) => setTimeout(() => requestAnimationFrame(() => requestAnimationFrame(drawn)), ${apart}))`);
+  }
+  await devtools.detach();
+}
+
+/** Two taps on a control or a place on screen, the second a little off the first. */
+export async function doubleTap(page: Page, target: Locator | Point, apart?: number) {
+  if ("tap" in target) await target.tap({ trial: true });
+  const { x, y } = "tap" in target ? await centreOf(target) : target;
+  await quickTaps(
+    page,
+    [
+      { x, y },
+      { x: x + 3, y: y + 4 },
+    ],
+    apart,
+  );
 }
 
 /** Where a point of board space lies on screen, at the visible board's present zoom. */

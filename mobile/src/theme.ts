@@ -71,6 +71,17 @@ export const seatColor: Record<number, { name: string; fill: string; ink: string
   4: { name: "White", fill: paint.white, ink: paint.night },
 };
 
+/** The players' wooden pieces. `ink` is text on one. */
+export const pieceColor = {
+  Red: { fill: "#D3261F", ink: paint.white },
+  Blue: { fill: "#1B4FD1", ink: paint.white },
+  Orange: { fill: "#FF9419", ink: paint.night },
+  White: { fill: paint.white, ink: paint.night },
+  Green: { fill: "#11803F", ink: paint.white },
+  Brown: { fill: "#74451F", ink: paint.white },
+  Purple: { fill: "#7B3FBF", ink: paint.white },
+} as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { sm: 10, md: 16, lg: 22, xl: 28, round: 999 } as const;
 export const size = { touch: 44, column: 840 } as const;
@@ -102,5 +113,17 @@ export const textStyle = {
     textTransform: "uppercase",
   },
 } as const satisfies Record<string, TextStyle>;
+
+/** How many times larger each kind may grow with the player's text size. As on both phones, titles grow least. */
+export const textGrowth: Record<keyof typeof textStyle, number> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.9,
+  body: 2,
+  strong: 2,
+  caption: 2,
+  label: 2,
+  overline: 1.6,
+};
 
 export const spring = { damping: 18, stiffness: 320, mass: 0.7 } as const;

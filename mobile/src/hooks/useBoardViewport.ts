@@ -1,9 +1,9 @@
 import type { Point, Size } from "@island/shared";
-import { useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { panned, toBoardSpace, WHOLE_BOARD, zoomed, type Viewport } from "@/lib/board/viewport";
+import { panned, revealing, toBoardSpace, WHOLE_BOARD, zoomed, type Viewport } from "@/lib/board/viewport";
 
 const TAP_SLOP = 10;
 
@@ -15,7 +15,11 @@ interface BoardViewport {
 }
 
 /** Pinch, pan and tap on the UI thread. React hears only of taps, and of leaving or regaining the whole view. */
-export function useBoardViewport(view: Size, onTap?: (point: Point) => void): BoardViewport {
+export function useBoardViewport(
+  view: Size,
+  onTap: (point: Point) => void,
+  reveal: readonly Point[],
+): BoardViewport {
   const viewport = useSharedValue(WHOLE_BOARD);
   const mostFingers = useSharedValue(0);
   const [isZoomed, setZoomed] = useState(false);
@@ -26,6 +30,14 @@ export function useBoardViewport(view: Size, onTap?: (point: Point) => void): Bo
       if (now !== (before ?? false)) scheduleOnRN(setZoomed, now);
     },
   );
+
+  const bringIntoView = useEffectEvent(() => {
+    if (isZoomed && reveal.length > 0)
+      viewport.set(withTiming({ ...revealing(viewport.get(), reveal, view) }));
+  });
+  // By value, so that a render with the same points does not undo the player's own pan.
+  const revealed = reveal.map(({ x, y }) => `${x} ${y}`).join();
+  useEffect(() => bringIntoView(), [revealed]);
 
   const gesture = useMemo(() => {
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -44,7 +56,7 @@ export function useBoardViewport(view: Size, onTap?: (point: Point) => void): Bo
         mostFingers.set(numberOfTouches);
       })
       .onEnd((touch, completed) => {
-        if (completed && onTap && mostFingers.get() <= 1)
+        if (completed && mostFingers.get() <= 1)
           scheduleOnRN(onTap, toBoardSpace(viewport.get(), touch, view));
       });
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);

@@ -1,9 +1,10 @@
 import type { Point, Size } from "@island/shared";
 import { Canvas, Group } from "@shopify/react-native-skia";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type GestureResponderEvent, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
+import { useBoardTap } from "@/hooks/useBoardTap";
 import { useBoardViewport } from "@/hooks/useBoardViewport";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { spokenParts, type SpokenPart } from "@/lib/board/spoken";
@@ -20,15 +21,12 @@ interface BoardViewProps extends BoardArtProps {
   children?: ReactNode;
   /** A tap, in board space. A pan or a pinch is never one. */
   onTap?: (point: Point) => void;
+  /** Points in board space that a zoomed view moves to show, whenever they change. */
+  reveal?: readonly Point[];
   /** What a screen reader finds on the board, in place of its tiles and harbors. */
   spoken?: SpokenPart[];
   /** It fills its parent unless this sizes it. */
   style?: StyleProp<ViewStyle>;
-}
-
-/** A browser follows a tap with a click, which would land on the sheet that the tap has just opened. */
-function withholdClick(touch: GestureResponderEvent): void {
-  if (touch.cancelable) touch.preventDefault();
 }
 
 function SizedBoard({
@@ -38,9 +36,11 @@ function SizedBoard({
   backdrop,
   children,
   onTap,
+  reveal = [],
   spoken = spokenParts(tiles, harbors),
 }: BoardViewProps & { view: Size }): ReactElement {
-  const { viewport, gesture, isZoomed, reset } = useBoardViewport(view, onTap);
+  const { tap, listeners } = useBoardTap(onTap);
+  const { viewport, gesture, isZoomed, reset } = useBoardViewport(view, tap, reveal);
   const transform = useDerivedValue(() => {
     const { x, y, zoom } = viewport.get();
     return [
@@ -52,7 +52,7 @@ function SizedBoard({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} onTouchEnd={onTap && withholdClick} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} {...listeners} style={StyleSheet.absoluteFill}>
           <Canvas style={view}>
             <Group transform={transform}>
               {backdrop ?? <BoardArt tiles={tiles} harbors={harbors} />}
@@ -69,7 +69,7 @@ function SizedBoard({
   );
 }
 
-/** The one board of every screen: the island on its sea, with pinch, pan and tap. */
+/** The island on its sea, with pinch, pan and tap. */
 export function BoardView({ style, ...board }: BoardViewProps): ReactElement {
   const [view, measure] = useMeasuredSize();
   return (

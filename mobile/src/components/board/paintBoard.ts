@@ -53,7 +53,7 @@ export function paintText(
   );
 }
 
-function paintIcon(canvas: SkCanvas, terrain: Terrain, y: number, size: number): void {
+export function paintIcon(canvas: SkCanvas, terrain: Terrain, y: number, size: number): void {
   placed(canvas, { x: -size / 2, y: y - size / 2 }, size / ICON_BOX, () =>
     drawShape(canvas, TERRAIN_ICONS[terrain], paintOf(terrainColor[terrain].ink)),
   );

@@ -1,6 +1,7 @@
 import { rollDice, type Roll } from "@island/shared";
 import { useState, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { announce } from "@/services/announce";
 import { secureRandomByte } from "@/services/secureRandom";
 import { recordRoll, undoRoll } from "@/store/useDiceStore";
 import { boardColor, color, corner, space } from "@/theme";
@@ -19,7 +20,7 @@ export function AppRoll({ rolls }: { rolls: readonly Roll[] }): ReactElement {
     const dice = rollDice(secureRandomByte);
     recordRoll(dice);
     setThrows((before) => before + 1);
-    AccessibilityInfo.announceForAccessibility(`Rolled ${dice[0] + dice[1]}`);
+    announce(`Rolled ${dice[0] + dice[1]}`);
   }
 
   return (
@@ -37,8 +38,15 @@ export function AppRoll({ rolls }: { rolls: readonly Roll[] }): ReactElement {
         </View>
       </View>
       <View style={styles.actions}>
-        <Button label="Undo" icon="arrow-undo-outline" look="secondary" disabled={!last} onPress={undoRoll} />
-        <Button label="Roll" icon="dice-outline" onPress={roll} style={styles.roll} />
+        <Button
+          repeatable
+          label="Undo"
+          icon="arrow-undo-outline"
+          look="secondary"
+          disabled={!last}
+          onPress={undoRoll}
+        />
+        <Button repeatable label="Roll" icon="dice-outline" onPress={roll} style={styles.roll} />
       </View>
     </>
   );

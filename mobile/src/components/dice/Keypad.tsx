@@ -22,13 +22,20 @@ export function Keypad({ rolls }: { rolls: readonly Roll[] }): ReactElement {
       </Txt>
       <View style={styles.keys}>
         {DICE_TOTALS.map((total) => (
-          <Touch key={total} label={String(total)} onPress={() => recordRoll(total)} style={styles.key}>
+          <Touch
+            repeatable
+            key={total}
+            label={String(total)}
+            onPress={() => recordRoll(total)}
+            style={styles.key}
+          >
             <Txt kind="title" tone={isRed(total) ? boardColor.red : color.ink}>
               {total}
             </Txt>
           </Touch>
         ))}
         <Touch
+          repeatable
           label="Undo"
           disabled={last === undefined}
           onPress={undoRoll}

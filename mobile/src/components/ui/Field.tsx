@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { color, corner, face, space } from "@/theme";
+import { color, corner, face, space, textGrowth } from "@/theme";
+import { enlarged } from "./enlarged";
+import { Status } from "./Status";
 import { Txt } from "./Txt";
 
 interface FieldProps extends TextInputProps {
@@ -10,6 +12,7 @@ interface FieldProps extends TextInputProps {
 }
 
 export function Field({ label, error, style, ...input }: FieldProps): ReactElement {
+  const growth = input.maxFontSizeMultiplier ?? textGrowth.body;
   return (
     <View style={styles.field}>
       <Txt kind="label">{label}</Txt>
@@ -17,12 +20,15 @@ export function Field({ label, error, style, ...input }: FieldProps): ReactEleme
         aria-label={label}
         placeholderTextColor={color.muted}
         {...input}
-        style={[styles.input, error ? styles.wrong : null, style]}
+        maxFontSizeMultiplier={growth}
+        style={enlarged([styles.input, error ? styles.wrong : null, style], growth)}
       />
       {error ? (
-        <Txt kind="label" tone={color.danger} role="alert">
-          {error}
-        </Txt>
+        <Status role="alert" says={error}>
+          <Txt kind="label" tone={color.danger}>
+            {error}
+          </Txt>
+        </Status>
       ) : null}
     </View>
   );

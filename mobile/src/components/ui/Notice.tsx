@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { color, corner, space } from "@/theme";
 import { Icon, type IconName } from "./Icon";
+import { Status } from "./Status";
 import { Txt } from "./Txt";
 
 const MOODS = {
@@ -24,9 +25,9 @@ interface NoticeProps {
 export function Notice({ mood = "info", icon, title, message, action, children }: NoticeProps): ReactElement {
   const { tint, ink, icon: moodIcon } = MOODS[mood];
   return (
-    <View
+    <Status
       role={mood === "danger" ? "alert" : "status"}
-      aria-live="polite"
+      says={message ? `${title}. ${message}` : title}
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon name={icon ?? moodIcon} tone={ink} size={22} />
@@ -42,7 +43,7 @@ export function Notice({ mood = "info", icon, title, message, action, children }
         {children}
       </View>
       {action}
-    </View>
+    </Status>
   );
 }
 

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
+import { acceptTap, contactOf } from "@/services/taps";
 import { color, corner, shadow, size, space, spring } from "@/theme";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
@@ -35,7 +36,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => acceptTap(contactOf(event), "control") && onClose()}
+        style={styles.scrim}
+      />
       <Animated.View
         onLayout={settle}
         style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }, dropStyle]}

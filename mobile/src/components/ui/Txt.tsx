@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
-import { color, textStyle } from "@/theme";
+import { color, textGrowth, textStyle } from "@/theme";
+import { enlarged } from "./enlarged";
 
 interface TxtProps extends TextProps {
   kind?: keyof typeof textStyle;
@@ -10,16 +11,20 @@ interface TxtProps extends TextProps {
 
 export function Txt({ kind = "body", tone, centred, style, ...rest }: TxtProps): ReactElement {
   const quiet = kind === "caption" || kind === "overline";
+  const growth = rest.maxFontSizeMultiplier ?? textGrowth[kind];
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
       {...rest}
-      style={[
-        textStyle[kind],
-        { color: tone ?? (quiet ? color.muted : color.ink) },
-        centred && { textAlign: "center" },
-        style,
-      ]}
+      maxFontSizeMultiplier={growth}
+      style={enlarged(
+        [
+          textStyle[kind],
+          { color: tone ?? (quiet ? color.muted : color.ink) },
+          centred && { textAlign: "center" },
+          style,
+        ],
+        growth,
+      )}
     />
   );
 }

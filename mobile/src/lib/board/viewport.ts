@@ -1,6 +1,8 @@
 import type { Point, Size } from "@island/shared";
 
 const MAX_ZOOM = 4;
+/** Room around a point that is brought into view, in tile radii: enough for a corner's three roads. */
+const REVEAL_MARGIN = 1;
 
 /** The island with its harbors, in tile radii. */
 export const BOARD_EXTENT = { width: 11.1, height: 9.9 };
@@ -41,6 +43,25 @@ export function zoomed(viewport: Viewport, factor: number, focus: Point, view: S
     y: (viewport.y + view.height / 2 - focus.y) * growth,
   };
   return panned({ zoom, x: viewport.x, y: viewport.y }, by, view);
+}
+
+/** The least move that shows all these points of the board, zooming out only if they do not fit. */
+export function revealing(viewport: Viewport, points: readonly Point[], view: Size): Viewport {
+  const span = (axis: keyof Point): [number, number] => {
+    const places = points.map((point) => point[axis]);
+    return [Math.min(...places) - REVEAL_MARGIN, Math.max(...places) + REVEAL_MARGIN];
+  };
+  const [[left, right], [top, bottom]] = [span("x"), span("y")];
+  const closest = Math.min(view.width / (right - left), view.height / (bottom - top)) / fittedUnit(view);
+  const zoom = Math.max(1, Math.min(viewport.zoom, closest));
+  const unit = fittedUnit(view) * zoom;
+  const nearest = (offset: number, from: number, to: number, length: number): number =>
+    Math.min(length / 2 - to * unit, Math.max(-length / 2 - from * unit, offset));
+  const place = {
+    x: nearest(viewport.x, left, right, view.width),
+    y: nearest(viewport.y, top, bottom, view.height),
+  };
+  return panned({ ...WHOLE_BOARD, zoom }, place, view);
 }
 
 export function toBoardSpace(viewport: Viewport, touch: Point, view: Size): Point {

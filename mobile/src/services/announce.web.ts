@@ -1,0 +1,2 @@
+/** A browser's screen reader follows `role="status"` by itself. */
+export function announce(): void {}
