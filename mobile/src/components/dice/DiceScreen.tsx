@@ -1,5 +1,5 @@
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { resetDice, useDiceStore } from "@/store/useDiceStore";
 import { Button } from "../ui/Button";
 import { Page } from "../ui/Page";
@@ -15,8 +15,7 @@ const MODES = [
 
 export function DiceScreen(): ReactElement {
   const { mode, rolls } = useDiceStore();
-  // Releasing throws where the lock was refused, as it is in a browser without https.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   return (
     <Page
       title="Dice"

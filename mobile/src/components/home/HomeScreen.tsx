@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { restorePreviousBoard, saveBoard, useBoardStore } from "@/store/useBoardStore";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { restorePreviousBoard, useBoardStore } from "@/store/useBoardStore";
 import { space } from "@/theme";
 import { BoardView } from "../board/BoardView";
 import { IconButton } from "../ui/IconButton";
@@ -14,11 +15,11 @@ const SOURCE_NAMES = { generated: "Generated board", code: "Shared board", scan:
 
 export function HomeScreen(): ReactElement {
   const board = useBoardStore((state) => state.board);
-  const hasPrevious = useBoardStore((state) => state.previous !== null);
+  const hasPrevious = useBoardStore((state) => state.recent.length > 0);
   const [sheet, setSheet] = useState<"options" | "menu" | null>(null);
   const closeSheet = (): void => setSheet(null);
 
-  useEffect(saveBoard, []);
+  useScreenAwake();
 
   return (
     <Page

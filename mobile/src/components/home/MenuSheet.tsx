@@ -8,6 +8,8 @@ import { Touch } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 
 const DESTINATIONS = [
+  { href: "/recent", icon: "time-outline", label: "Recent boards" },
+  { href: "/correct", icon: "create-outline", label: "Correct this board" },
   { href: "/open", icon: "keypad-outline", label: "Open code" },
   { href: "/account", icon: "person-outline", label: "Account" },
   { href: "/about", icon: "information-circle-outline", label: "About" },

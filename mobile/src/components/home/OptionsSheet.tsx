@@ -27,7 +27,7 @@ export function OptionsSheet({ onClose }: { onClose: () => void }): ReactElement
   const change = (changed: Partial<BoardOptions>): void => setOptions({ ...options, ...changed });
   const save = (): void => {
     onClose();
-    void regenerate(options);
+    regenerate(options);
   };
 
   return (

@@ -43,12 +43,7 @@ export function Toolbar({ onOptions, onMenu }: { onOptions: () => void; onMenu: 
       <Tool label="Options" icon="options-outline" onPress={onOptions} />
       <Tool label="Scan" icon="camera-outline" onPress={() => router.navigate("/scan")} />
       <Tool label="Analyze" icon="bulb-outline" onPress={() => router.navigate("/analysis")} />
-      <Touch
-        repeatable
-        label="Generate"
-        onPress={() => void regenerate()}
-        style={[styles.tool, styles.centre]}
-      >
+      <Touch repeatable label="Generate" onPress={() => regenerate()} style={[styles.tool, styles.centre]}>
         <View style={styles.disc}>
           <Icon name="shuffle" size={27} tone={color.onAccent} />
         </View>
