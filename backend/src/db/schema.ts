@@ -13,6 +13,7 @@ import {
   timestamp,
   unique,
   uuid,
+  type AnyPgColumn,
 } from "drizzle-orm/pg-core";
 
 const bytea = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
@@ -27,8 +28,16 @@ export const owners = pgTable(
     email: text("email").unique(),
     passwordHash: text("password_hash"),
     createdAt: timestamp("created_at", WITH_ZONE).notNull(),
+    /** A keyed hash of the address from which an account last signed in. */
+    addressHash: text("address_hash"),
+    /** The account that a guest last signed in to, and how often it has signed in to any. */
+    adoptedBy: uuid("adopted_by").references((): AnyPgColumn => owners.id, { onDelete: "set null" }),
+    adoptions: integer("adoptions").notNull().default(0),
   },
-  (table) => [check("guest_or_account", sql`(${table.deviceHash} is null) <> (${table.email} is null)`)],
+  (table) => [
+    check("guest_or_account", sql`(${table.deviceHash} is null) <> (${table.email} is null)`),
+    index("guests_by_account").on(table.adoptedBy),
+  ],
 );
 
 const owned = {
@@ -38,14 +47,24 @@ const owned = {
   createdAt: timestamp("created_at", WITH_ZONE).notNull(),
 };
 
-export const tokens = pgTable("tokens", { hash: text("hash").primaryKey(), ...owned }, (table) => [
-  index("tokens_by_owner").on(table.ownerId),
-]);
+export const tokens = pgTable(
+  "tokens",
+  {
+    hash: text("hash").primaryKey(),
+    /** Right to within a day. */
+    usedAt: timestamp("used_at", WITH_ZONE).notNull().defaultNow(),
+    ...owned,
+  },
+  (table) => [index("tokens_by_owner").on(table.ownerId), index("tokens_to_expire").on(table.usedAt)],
+);
 
 export const codes = pgTable(
   "codes",
   { code: text("code").primaryKey(), board: jsonb("board").$type<Board>().notNull(), ...owned },
-  (table) => [index("codes_by_owner").on(table.ownerId, table.createdAt)],
+  (table) => [
+    index("codes_by_owner").on(table.ownerId, table.createdAt),
+    index("codes_by_board").on(table.ownerId, sql`(${table.board} ->> 'id')`),
+  ],
 );
 
 export const scans = pgTable(
@@ -55,6 +74,7 @@ export const scans = pgTable(
     idempotencyKey: text("idempotency_key"),
     status: text("status").$type<ScanJob["status"]>().notNull(),
     corners: jsonb("corners").$type<Point[]>().notNull(),
+    fittedCorners: jsonb("fitted_corners").$type<Point[]>(),
     suggestions: jsonb("suggestions").$type<TileSuggestion[]>().notNull().default([]),
     harborSuggestions: jsonb("harbor_suggestions").$type<HarborSuggestion[]>().notNull().default([]),
     reason: text("reason"),

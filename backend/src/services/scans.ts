@@ -24,9 +24,18 @@ export interface ScanUpload extends RecognitionTask {
 const scanIdSchema = z.uuid();
 
 function toJob(scan: ScanRow, now: Date): ScanJob {
-  const { id, corners, status, suggestions, harborSuggestions, reason } = scan;
+  const { id, corners, fittedCorners, status, suggestions, harborSuggestions, reason } = scan;
   const imageUrl = scan.hasPhoto && scan.createdAt > photoCutoff(now) ? `/scans/${id}/image` : null;
-  return { id, imageUrl, corners, status, suggestions, harborSuggestions, reason: reason ?? undefined };
+  return {
+    id,
+    imageUrl,
+    corners,
+    fittedCorners: fittedCorners ?? undefined,
+    status,
+    suggestions,
+    harborSuggestions,
+    reason: reason ?? undefined,
+  };
 }
 
 /** `abandoned` fires when the caller has gone. A scan whose result nobody would see is not charged. */
