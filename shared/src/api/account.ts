@@ -1,24 +1,18 @@
 import { z } from "zod";
+import { knownEmailSchema, newEmailSchema } from "./email";
 
 export const SCAN_ALLOWANCE = { guest: 1, account: 5 };
 export const MIN_PASSWORD_LENGTH = 8;
 
-const emailSchema = z
-  .string("Enter your email address.")
-  .trim()
-  .toLowerCase()
-  .max(254, "That email address is too long.")
-  .regex(z.regexes.html5Email, "Enter an email address, such as name@example.com.");
-
 const passwordSchema = z.string("Enter your password.").max(256, "Use a password of at most 256 characters.");
 
 export const signInSchema = z.object({
-  email: emailSchema,
+  email: knownEmailSchema,
   password: passwordSchema.min(1, "Enter your password."),
 });
 
 export const signUpSchema = z.object({
-  email: emailSchema,
+  email: newEmailSchema,
   password: passwordSchema.min(
     MIN_PASSWORD_LENGTH,
     `Use a password of at least ${MIN_PASSWORD_LENGTH} characters.`,
