@@ -1,6 +1,8 @@
 export * from "./analyse";
+export * from "./cornerReport";
+export * from "./names";
 export * from "./placements";
-export { farEnd } from "./roads";
 export * from "./schema";
 export * from "./spots";
+export { farEnd } from "./ways";
 export * from "./wording";

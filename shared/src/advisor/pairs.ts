@@ -1,5 +1,5 @@
-import { VERTICES } from "../board/geometry";
-import { MAX_VARIETY_BONUS, varietyBonus, type Site } from "./spots";
+import { tooClose } from "./placements";
+import { MAX_VARIETY_BONUS, newResourceCount, POINTS, type Site } from "./spots";
 
 export interface SitePair {
   a: Site;
@@ -17,8 +17,8 @@ export function bestPairs(free: readonly Site[], count: number): SitePair[] {
     for (let second = first + 1; second < free.length; second++) {
       const b = free[second];
       if (a.score + b.score + MAX_VARIETY_BONUS <= toBeat) break;
-      const score = a.score + b.score + varietyBonus(a.resourceBits, b);
-      if (score <= toBeat || VERTICES[a.vertexId].neighbours.includes(b.vertexId)) continue;
+      const score = a.score + b.score + POINTS.newResource * newResourceCount(a.resourceBits, b);
+      if (score <= toBeat || tooClose(a.vertexId, b.vertexId)) continue;
       let place = Math.min(best.length, count - 1);
       for (; place > 0 && best[place - 1].score < score; place--) best[place] = best[place - 1];
       best[place] = { a, b, score };

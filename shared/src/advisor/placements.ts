@@ -10,16 +10,35 @@ export const SNAKE_ORDER: Record<Players, readonly number[]> = {
 /** By vertex id: 1 where no settlement may go. */
 export type Blocked = Uint8Array;
 
-/** The distance rule: a settlement takes its vertex and the neighbouring ones. */
+/** The distance rule: a settlement claims its vertex and the neighbouring ones. */
+const CLAIMS = VERTICES.map(({ neighbours }, vertexId) => [vertexId, ...neighbours]);
+
+/** Whether two vertices cannot both be settled. */
+export function tooClose(a: number, b: number): boolean {
+  return CLAIMS[a].includes(b);
+}
+
 export function block(blocked: Blocked, vertexId: number): void {
-  blocked[vertexId] = 1;
-  for (const neighbour of VERTICES[vertexId].neighbours) blocked[neighbour] = 1;
+  for (const claimed of CLAIMS[vertexId]) blocked[claimed] = 1;
 }
 
 export function blockedBy(placements: readonly Pick<Placement, "vertexId">[]): Blocked {
   const blocked = new Uint8Array(VERTICES.length);
   for (const { vertexId } of placements) block(blocked, vertexId);
   return blocked;
+}
+
+export function freeVertices(placements: readonly Placement[]): number[] {
+  const blocked = blockedBy(placements);
+  return [...VERTICES.keys()].filter((vertexId) => !blocked[vertexId]);
+}
+
+/** The settlement on or beside a vertex, which forbids another there. */
+export function settlementInTheWay(
+  placements: readonly Placement[],
+  vertexId: number,
+): Placement | undefined {
+  return placements.find((placed) => tooClose(placed.vertexId, vertexId));
 }
 
 export function inTurnOrder(placements: readonly Placement[]): Placement[] {
@@ -34,10 +53,10 @@ function turnMismatches(turns: readonly Placement[], index: number, players: Pla
     faults.push(`belongs to seat ${seat}, expected seat ${expectedSeat}`);
   }
   for (const earlier of turns.slice(0, index)) {
-    if (earlier.vertexId === vertexId) faults.push(`is on the same corner as settlement ${earlier.order}`);
-    if (VERTICES[vertexId].neighbours.includes(earlier.vertexId)) {
-      faults.push(`is next to settlement ${earlier.order}`);
-    }
+    if (!tooClose(earlier.vertexId, vertexId)) continue;
+    faults.push(
+      `is ${earlier.vertexId === vertexId ? "on the same corner as" : "next to"} settlement ${earlier.order}`,
+    );
   }
   if (edgeId === null && index < turns.length - 1) faults.push("needs its road before the next turn");
   if (edgeId !== null && !EDGES[edgeId].vertices.includes(vertexId)) {

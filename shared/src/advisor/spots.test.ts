@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { rankedHarbors, SLOT_COASTS } from "../board/harbors";
 import { boardMismatches } from "../board/mismatches";
-import { productionOf, surveySites } from "./spots";
+import { productionOf } from "../board/production";
+import { surveySites } from "./spots";
 import { EXAMPLE_BOARD } from "./testing/examples";
 
 const sites = surveySites(EXAMPLE_BOARD);

@@ -1,8 +1,9 @@
 import { COAST, VERTICES } from "../board/geometry";
 import { coastOf } from "../board/harbors";
-import { pipsOf, RESOURCE_OF, RESOURCES, type HarborType, type Resource } from "../board/pieces";
+import { isRed, RESOURCES, type HarborType, type Resource } from "../board/pieces";
+import { productionOf, yieldOf, type Production, type Yield } from "../board/production";
 import type { Layout } from "../board/schema";
-import type { Spot } from "./schema";
+import type { ScoreParts, Spot } from "./schema";
 
 /** What each part of a score is worth. A pip is worth 1. */
 export const POINTS = {
@@ -13,17 +14,14 @@ export const POINTS = {
   newResource: 2,
 } as const;
 
-/** A producing tile beside a spot. */
-interface Yield {
-  number: number;
-  pips: number;
-  resource: Resource;
-}
-
 /** A spot with all that its score and its name are made of. */
 export interface Site extends Spot {
   /** The likeliest number first. */
   yields: Yield[];
+  production: Production;
+  /** How many of its numbers are a 6 or an 8. */
+  reds: number;
+  scoreParts: ScoreParts;
   besideDesert: boolean;
   harborPoints: number;
   /** One bit for each of `resources`. */
@@ -35,33 +33,57 @@ function harborPointsOf(harbor: HarborType | null, resources: readonly Resource[
   return harbor !== null && resources.includes(harbor) ? POINTS.matchingHarbor : 0;
 }
 
-function surveyVertex({ tiles }: Layout, vertexId: number, harbor: HarborType | null): Site {
+export function totalScore(parts: ScoreParts): number {
+  return parts.reduce((sum, points) => sum + points);
+}
+
+function surveyVertex(tiles: readonly (Yield | null)[], vertexId: number, harbor: HarborType | null): Site {
   const yields: Yield[] = [];
   let besideDesert = false;
   for (const index of VERTICES[vertexId].tiles) {
-    const { terrain, number } = tiles[index];
-    const resource = RESOURCE_OF[terrain];
-    if (resource === null || number === null) {
+    const tile = tiles[index];
+    if (tile === null) {
       besideDesert = true;
       continue;
     }
-    const pips = pipsOf(number);
     let place = yields.length;
-    for (; place > 0 && yields[place - 1].pips < pips; place--) yields[place] = yields[place - 1];
-    yields[place] = { number, pips, resource };
+    for (; place > 0 && yields[place - 1].pips < tile.pips; place--) yields[place] = yields[place - 1];
+    yields[place] = tile;
   }
 
   const resources: Resource[] = [];
   let resourceBits = 0;
   let pips = 0;
+  let reds = 0;
   for (const tile of yields) {
     if (!resources.includes(tile.resource)) resources.push(tile.resource);
     resourceBits |= 1 << RESOURCES.indexOf(tile.resource);
     pips += tile.pips;
+    if (isRed(tile.number)) reds++;
   }
   const harborPoints = harborPointsOf(harbor, resources);
-  const score = pips + POINTS.resource * resources.length + harborPoints + (besideDesert ? POINTS.desert : 0);
-  return { vertexId, score, pips, resources, harbor, yields, besideDesert, harborPoints, resourceBits };
+  const scoreParts: ScoreParts = [
+    pips,
+    POINTS.resource * resources.length,
+    harborPoints,
+    besideDesert ? POINTS.desert : 0,
+  ];
+  const score = totalScore(scoreParts);
+  const production = productionOf([{ yields }]);
+  return {
+    vertexId,
+    score,
+    pips,
+    resources,
+    harbor,
+    yields,
+    production,
+    reds,
+    scoreParts,
+    besideDesert,
+    harborPoints,
+    resourceBits,
+  };
 }
 
 /** All 54 spots of a valid layout, by vertex id. */
@@ -70,7 +92,8 @@ export function surveySites(layout: Layout): Site[] {
   for (const harbor of layout.harbors) {
     for (const vertexId of COAST[coastOf(harbor)].vertices) harborAt[vertexId] = harbor.type;
   }
-  return harborAt.map((harbor, vertexId) => surveyVertex(layout, vertexId, harbor));
+  const tiles = layout.tiles.map(yieldOf);
+  return harborAt.map((harbor, vertexId) => surveyVertex(tiles, vertexId, harbor));
 }
 
 export function rankSites(sites: readonly Site[]): Site[] {
@@ -86,17 +109,9 @@ export function rankSites(sites: readonly Site[]): Site[] {
 /** The most that one spot can earn for new resources: it touches three tiles. */
 export const MAX_VARIETY_BONUS = 3 * POINTS.newResource;
 
-/** The points for the resources that `site` adds to those in `heldBits`. */
-export function varietyBonus(heldBits: number, site: Site): number {
-  let bonus = 0;
-  for (let added = site.resourceBits & ~heldBits; added !== 0; added &= added - 1)
-    bonus += POINTS.newResource;
-  return bonus;
-}
-
-/** Pips of each resource that the spots give together. */
-export function productionOf(sites: readonly Site[]): Record<Resource, number> {
-  const production = { wood: 0, sheep: 0, wheat: 0, brick: 0, ore: 0 };
-  for (const site of sites) for (const { resource, pips } of site.yields) production[resource] += pips;
-  return production;
+/** How many resources `site` adds to those in `heldBits`. */
+export function newResourceCount(heldBits: number, site: Site): number {
+  let count = 0;
+  for (let added = site.resourceBits & ~heldBits; added !== 0; added &= added - 1) count++;
+  return count;
 }

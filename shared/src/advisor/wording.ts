@@ -1,9 +1,11 @@
-import { VERTICES } from "../board/geometry";
 import { harborName } from "../board/harbors";
-import { RESOURCES } from "../board/pieces";
-import type { Outlook } from "./draft";
-import { farEnd, type Road } from "./roads";
-import { productionOf, type Site } from "./spots";
+import { countOf, RESOURCES, type Resource } from "../board/pieces";
+import { productionOf } from "../board/production";
+import type { Placement, Reason, Road, SeatPlan, Weakness } from "./schema";
+import type { Site } from "./spots";
+import { wayAlong } from "./ways";
+
+export const NO_TARGET_TEXT = "No free spot that way";
 
 /** "a", "a and b", "a, b and c". */
 export function listed(words: readonly string[], last = "and"): string {
@@ -15,19 +17,12 @@ export function siteNumbers(site: Site): string {
   return site.yields.length === 0 ? "desert coast" : site.yields.map(({ number }) => number).join("-");
 }
 
-/** "the 6-9-3 on ore, wheat and wood". */
-function siteName(site: Site): string {
-  const resources = site.yields.length === 0 ? "" : ` on ${listed(site.resources)}`;
-  const harbor = site.harbor === null ? "" : ` at the ${harborName(site.harbor)} harbor`;
-  return `the ${siteNumbers(site)}${resources}${harbor}`;
+export function pipCount(pips: number): string {
+  return `${pips} ${pips === 1 ? "pip" : "pips"}`;
 }
 
-/** Where a road leaves its settlement, with north at the top of the board. */
-export function roadHeading(vertexId: number, edgeId: number): string {
-  const from = VERTICES[vertexId];
-  const to = VERTICES[farEnd(vertexId, edgeId)];
-  const upOrDown = to.y < from.y ? "north" : "south";
-  return Math.abs(to.x - from.x) < 0.5 ? upOrDown : `${upOrDown}-${to.x < from.x ? "west" : "east"}`;
+function capitalised(text: string): string {
+  return text[0].toUpperCase() + text.slice(1);
 }
 
 /** "Gives wood, wheat and ore, but no sheep or brick. 22 pips, strongest in ore." */
@@ -45,44 +40,83 @@ export function openingNote(sites: readonly Site[]): string {
       ? "Gives all five resources."
       : `Gives ${listed(given)}, but no ${listed(lacking, "or")}.`;
   const harbors = sites.flatMap(({ harbor }) => (harbor === null ? [] : [`a ${harborName(harbor)} harbor`]));
-  return `${range} ${pips} ${pips === 1 ? "pip" : "pips"}, ${lead}${harbors.length > 0 ? `, with ${listed(harbors)}` : ""}.`;
+  return `${range} ${pipCount(pips)}, ${lead}${harbors.length > 0 ? `, with ${listed(harbors)}` : ""}.`;
 }
 
-function roadAdvice(site: Site, { edgeId, toward }: Road): string {
-  return `${roadHeading(site.vertexId, edgeId)}, toward ${siteName(toward)}`;
-}
-
-function additions(first: Site, second: Site): string {
-  const added = second.resources.filter((resource) => !first.resources.includes(resource));
-  return added.length === 0 ? "adds no new resource but scores best" : `adds ${listed(added)}`;
-}
-
-export function seatAdviceText({ held, takenBefore, moves, owedRoad }: Outlook): string {
-  const sentences: string[] = [];
-  const [next, later] = moves;
-  const gone =
-    takenBefore.length === 0
-      ? []
-      : [`Expect ${listed(takenBefore.map((site) => `the ${siteNumbers(site)}`))} to go before your turn.`];
-  if (owedRoad) sentences.push(`Point your road ${roadAdvice(held[held.length - 1], owedRoad)}.`);
-
-  if (moves.length === 2) {
-    sentences.push(
-      ...gone,
-      `Take ${siteName(next.site)}.`,
-      `Point its road ${roadAdvice(next.site, next.road)}.`,
-      `Your second spot is likely ${siteName(later.site)}, which ${additions(next.site, later.site)}.`,
-    );
-  } else if (moves.length === 1) {
-    sentences.push(
-      `Complete your ${siteNumbers(held[0])} with ${siteName(next.site)}, which ${additions(held[0], next.site)}.`,
-      `Point its road ${roadAdvice(next.site, next.road)}.`,
-      ...gone,
-    );
-  } else {
-    sentences.push("Both of your settlements are placed.", openingNote(held));
+export function reasonText(reason: Reason): string {
+  switch (reason.kind) {
+    case "production":
+      return `${pipCount(reason.pips)} in all`;
+    case "spread":
+      return "All five resources";
+    case "roads":
+      return "Wood and brick for early roads";
+    case "cities":
+      return "Ore and wheat for cities";
+    case "genericHarbor":
+      return "Trades 3:1 from the start";
+    case "matchingHarbor":
+      return `A 2:1 harbor for ${pipCount(reason.pips)} of ${reason.resource}`;
+    case "neededTarget":
+      return `Its road leads to ${pipCount(reason.pips)} of ${reason.resource}`;
+    case "harborTarget":
+      return `Its road leads to a ${harborName(reason.harbor)} harbor`;
+    case "richTarget":
+      return `Its road leads to another ${pipCount(reason.pips)}`;
   }
-  return sentences.join(" ");
+}
+
+/** "No brick or ore, only 1 pip of wheat". */
+function shortageText(scarce: readonly { resource: Resource; pips: number }[]): string {
+  const none = scarce.filter(({ pips }) => pips === 0).map(({ resource }) => resource);
+  const few = scarce
+    .filter(({ pips }) => pips > 0)
+    .map(({ resource, pips }, place) => `${place === 0 ? pipCount(pips) : pips} of ${resource}`);
+  const parts = [none.length > 0 && `no ${listed(none, "or")}`, few.length > 0 && `only ${listed(few)}`];
+  return capitalised(parts.filter(Boolean).join(", "));
+}
+
+export function weaknessText(weakness: Weakness): string {
+  switch (weakness.kind) {
+    case "shortage":
+      return shortageText(weakness.of);
+    case "lowProduction":
+      return `Only ${pipCount(weakness.pips)} in all`;
+    case "boxedIn":
+      return "Little room to expand";
+  }
+}
+
+/** "Starts with 2 ore and 1 wheat". */
+export function startingCardsText(cards: readonly Resource[]): string {
+  const counted = [...new Set(cards)].map((resource) => `${countOf(cards, resource)} ${resource}`);
+  return `Starts with ${listed(counted) || "no cards"}`;
+}
+
+/** Says whose road also reaches a road's target, and whether that is on the table or only expected. */
+export function contestText(
+  { target, contestedBy }: Road,
+  placements: readonly Placement[],
+  nameSeat = (seat: number): string => `seat ${seat}`,
+): string | null {
+  if (target === null || contestedBy.length === 0) return null;
+  const built = contestedBy.filter((rival) =>
+    placements.some(
+      ({ seat, vertexId, edgeId }) =>
+        seat === rival && edgeId !== null && wayAlong(vertexId, edgeId).targets.includes(target),
+    ),
+  );
+  if (built.length === 0)
+    return capitalised(`${listed(contestedBy.map((seat) => nameSeat(seat)))} may head there too`);
+  const owners = listed(built.map((seat) => `${nameSeat(seat)}’s`));
+  return capitalised(`${owners} ${built.length === 1 ? "road also reaches" : "roads also reach"} it`);
+}
+
+/** Whether a seat can expect the pair at `index` of the result's pairs. Null once it has both settlements. */
+export function pairReachText({ picks, pairReach }: SeatPlan, index: number): string | null {
+  if (picks.length === 0) return null;
+  const one = picks.length === 1 ? "You can take only one of them" : "Expect to get only one of them";
+  return ["Expect both to go before your turn", one, "You can expect to get both"][pairReach[index].length];
 }
 
 export interface AdviceStep {
