@@ -1,11 +1,10 @@
-import { analysisRequestSchema } from "@island/shared";
+import { analyseOrRefuse, analysisRequestSchema } from "@island/shared";
 import { Router } from "express";
 import type { Guards } from "../middleware/guards";
 import { jsonBody } from "../middleware/input";
-import { adviseOpening } from "../services/boards";
 
 export function analysisRoutes({ requireOwner }: Guards): Router {
   return Router().post("/analysis", requireOwner, jsonBody(analysisRequestSchema), (request, response) => {
-    response.json(adviseOpening(request.body));
+    response.json(analyseOrRefuse(request.body));
   });
 }
