@@ -5,10 +5,12 @@ import { after, before, describe, test } from "node:test";
 import {
   allowanceMonth,
   analyse,
+  CODES_PER_PAGE,
   DEFAULT_OPTIONS,
   generateLayout,
   makeTile,
   mapCodeSchema,
+  nextCodesCursor,
   quotaSchema,
   readCode,
   scanJobSchema,
@@ -56,16 +58,21 @@ async function listedCodes(api: IslandApi) {
 
 for (const [subject, createApi] of Object.entries(SUBJECTS)) {
   const newPhone = () => {
-    const sessions: Sessions = { guest: null, account: null };
-    return {
-      sessions,
-      api: createApi({ getState: () => sessions, setState: (change) => Object.assign(sessions, change) }),
-    };
+    const sessions: Sessions = { guest: null, account: null, ended: null };
+    const api = createApi({
+      getState: () => sessions,
+      setState: (change) => Object.assign(sessions, change),
+    });
+    async function signOut() {
+      await api.signOut(sessions.account.token);
+      sessions.account = null;
+    }
+    return { sessions, api, signOut };
   };
 
   describe(subject, () => {
     test("a guest has one scan, an account five a month, and signing out returns to the guest", async () => {
-      const { api, sessions } = newPhone();
+      const { api, sessions, signOut } = newPhone();
       const guest = quotaSchema.parse(await api.quota());
       assert.deepEqual([guest.isGuest, guest.limit, guest.remaining, guest.resetsAt], [true, 1, 1, null]);
 
@@ -81,14 +88,14 @@ for (const [subject, createApi] of Object.entries(SUBJECTS)) {
         ...allowanceMonth(new Date()),
       });
 
-      await api.signOut();
+      await signOut();
       assert.deepEqual(await api.quota(), guest);
     });
 
     test("a saved code opens in any case, is listed newest first, and is gone once deleted", async () => {
       const { api } = newPhone();
       const first = await api.saveCode(BOARD);
-      const second = await api.saveCode(BOARD);
+      const second = await api.saveCode({ ...BOARD, id: "another" });
       assert.equal(readCode(first.url), first.code);
       assert.deepEqual(await api.openCode(first.code.toLowerCase()), { ...BOARD, source: "code" });
       assert.deepEqual(await listedCodes(api), [second.code, first.code]);
@@ -99,12 +106,39 @@ for (const [subject, createApi] of Object.entries(SUBJECTS)) {
       await assert.rejects(api.deleteCode(first.code), { code: "not_found" });
     });
 
+    test("a board keeps its code for as long as that exists", async () => {
+      const { api } = newPhone();
+      const first = await api.saveCode(BOARD);
+      assert.deepEqual(await api.saveCode(await api.openCode(first.code)), first);
+      await api.deleteCode(first.code);
+      assert.notEqual((await api.saveCode(BOARD)).code, first.code);
+    });
+
+    test("every code is reached page by page, also when a page's last one is deleted", async () => {
+      const { api } = newPhone();
+      const saved = [];
+      for (let index = 0; index < CODES_PER_PAGE + 2; index++)
+        saved.push((await api.saveCode({ ...BOARD, id: `board ${index}` })).code);
+      const newer = await api.myCodes();
+      await api.deleteCode(newer.at(-1).code);
+      const older = await api.myCodes(nextCodesCursor(newer));
+      assert.deepEqual([older.length, nextCodesCursor(older)], [2, undefined]);
+      assert.deepEqual([...newer, ...older].map(({ code }) => code).sort(), saved.sort());
+    });
+
+    test("with nobody signed in, deleting the account leaves the guest's codes", async () => {
+      const { api } = newPhone();
+      const { code } = await api.saveCode(BOARD);
+      await api.deleteAccount();
+      assert.deepEqual(await listedCodes(api), [code]);
+    });
+
     test("an account adopts the guest's codes, keeps them to itself, and takes them along when deleted", async () => {
-      const { api, sessions } = newPhone();
+      const { api, sessions, signOut } = newPhone();
       const credentials = newCredentials();
       const { code } = await api.saveCode(BOARD);
       await api.signUp(credentials);
-      await api.signOut();
+      await signOut();
       assert.deepEqual(await listedCodes(api), []);
       await assert.rejects(api.deleteCode(code), { code: "not_found" });
 
@@ -158,7 +192,7 @@ for (const [subject, createApi] of Object.entries(SUBJECTS)) {
 test("the stand-in alone accepts any credentials, with one fixed token", async () => {
   const tokens = new Set();
   const api = createStandInApi({
-    getState: () => ({ guest: null, account: null }),
+    getState: () => ({ guest: null, account: null, ended: null }),
     setState: ({ account }) => tokens.add(account?.token),
   });
   await api.signIn(newCredentials());

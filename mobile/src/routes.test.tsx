@@ -1,5 +1,8 @@
 import { readdirSync } from "node:fs";
-import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
+import { ScreenStackItem } from "react-native-screens";
+import { api } from "@/store/api";
 import { usePrefsStore } from "@/store/usePrefsStore";
 
 // The stand-in answers in place of a server.
@@ -48,4 +51,18 @@ test("Board draws its tiles once measured, and opens the Options sheet", async (
   expect(await screen.findAllByLabelText(/^Tile \d+:/)).toHaveLength(19);
   fireEvent.press(screen.getByLabelText("Options"));
   expect(await screen.findByText("Save and generate")).toBeOnTheScreen();
+});
+
+test("only a swipe from the screen's edge goes back", async () => {
+  await open("/about", "Replay guide");
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.fullScreenSwipeEnabled).toBe(false);
+});
+
+test("returning to the foreground fetches what is on screen again", async () => {
+  const listening = jest.mocked(AppState.addEventListener).mockClear();
+  await open("/account", "1 scan left");
+  const quota = jest.spyOn(api, "quota");
+  for (const state of ["background", "active"])
+    await act(async () => listening.mock.calls.forEach(([, listener]) => listener(state)));
+  expect(quota).toHaveBeenCalledTimes(1);
 });

@@ -6,7 +6,7 @@ import { useFont } from "@shopify/react-native-skia";
 import { useFonts } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
-import { loadStores, useStorageStatus } from "@/store/persistedStore";
+import { loadStores, useStorageStatus } from "@/store/storage";
 import { useBoardFontStore } from "@/store/useBoardFontStore";
 
 /** Glyphs are laid out large and scaled down, since metrics at a fraction of a pixel are too coarse. */
@@ -14,7 +14,7 @@ const BOARD_FONT_SIZE = 100;
 
 void preventAutoHideAsync();
 
-/** Loads the fonts and stored state behind the splash screen. True once screens may show. */
+/** Loads the fonts and stored state behind the splash screen. True once there is something to show. */
 export function useLaunch(): boolean {
   const [fontsLoaded, fontError] = useFonts({
     Sora_700Bold,
@@ -23,8 +23,8 @@ export function useLaunch(): boolean {
     ...Ionicons.font,
   });
   const font = useFont(Sora_700Bold, BOARD_FONT_SIZE);
-  const storesLoaded = useStorageStatus((status) => status.loaded);
-  const ready = storesLoaded && (fontsLoaded || fontError !== null);
+  const storageTried = useStorageStatus(({ opened, fault }) => opened || fault !== null);
+  const ready = storageTried && (fontsLoaded || fontError !== null);
 
   useEffect(() => void loadStores(), []);
   useEffect(() => useBoardFontStore.setState({ font }), [font]);

@@ -1,21 +1,53 @@
-import type { MapCode } from "@island/shared";
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { nextCodesCursor, type MapCode } from "@island/shared";
+import {
+  useInfiniteQuery,
+  useMutation,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { isRefusal } from "@/lib/failure";
 import { api, queryClient } from "@/store/api";
 
 const CODES_KEY = ["codes"];
 
-export function useSavedCodes(): UseQueryResult<MapCode[]> {
-  return useQuery({ queryKey: CODES_KEY, queryFn: () => api.myCodes() });
+interface CodesPage {
+  codes: MapCode[];
+  next: string | undefined;
+}
+
+export function useSavedCodes(enabled = true): UseInfiniteQueryResult<MapCode[]> {
+  return useInfiniteQuery({
+    queryKey: CODES_KEY,
+    enabled,
+    initialPageParam: undefined as CodesPage["next"],
+    async queryFn({ pageParam }): Promise<CodesPage> {
+      const codes = await api.myCodes(pageParam);
+      return { codes, next: nextCodesCursor(codes) };
+    },
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ codes }) => codes),
+  });
 }
 
 export function useCodeDeletion(): UseMutationResult<void, Error, string> {
   return useMutation({
-    mutationFn: (code: string) => api.deleteCode(code),
+    mutationFn: (code: string) =>
+      api.deleteCode(code).catch((error) => {
+        // It has gone already: from another phone, or with its reply lost.
+        if (!isRefusal(error, "not_found")) throw error;
+      }),
     onSuccess: (_, deleted) =>
-      queryClient.setQueryData<MapCode[]>(CODES_KEY, (codes) =>
-        codes?.filter(({ code }) => code !== deleted),
+      queryClient.setQueryData<InfiniteData<CodesPage>>(
+        CODES_KEY,
+        (list) =>
+          list && {
+            ...list,
+            pages: list.pages.map(({ codes, next }) => ({
+              codes: codes.filter(({ code }) => code !== deleted),
+              next,
+            })),
+          },
       ),
-    // The code may have gone already, from another phone or with its reply lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey: CODES_KEY }),
   });
 }

@@ -1,4 +1,4 @@
-import { ApiError, CODE_NOT_FOUND, readCode, type Board } from "@island/shared";
+import { codeNotFound, readCode, type Board } from "@island/shared";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { goToBoard } from "@/services/navigation";
 import { api } from "@/store/api";
@@ -11,11 +11,11 @@ export function showSharedBoard(board: Board): void {
 
 async function fetchSharedBoard(typed: string): Promise<Board> {
   const code = readCode(typed);
-  if (!code) throw new ApiError("not_found", CODE_NOT_FOUND);
+  if (!code) throw codeNotFound();
   return api.openCode(code);
 }
 
-/** Looks up whatever was typed or pasted. Text that cannot be a code is refused without a connection. */
+/** Looks up whatever was typed or pasted. Text without exactly one code is refused without a connection. */
 export function useCodeLookup(): UseMutationResult<Board, Error, string> {
   return useMutation({ mutationFn: fetchSharedBoard });
 }

@@ -1,26 +1,23 @@
-import { ApiError } from "@island/shared";
+import { ApiError, ERROR_STATUS, type ErrorCode } from "@island/shared";
 
 /** The server gave no answer of its own: no network, a timeout, or something else in its place. */
 export class ConnectionError extends Error {}
 
-export interface FailureView {
-  title: string;
-  message: string;
-  remedy: "retry" | "signIn";
+export function isRefusal(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
 }
 
-export function describeFailure(error: unknown): FailureView {
-  if (error instanceof ConnectionError) {
-    return {
-      title: "Needs a connection",
-      message: "Check your wifi or mobile data. Nothing is lost.",
-      remedy: "retry",
-    };
-  }
-  if (error instanceof ApiError && error.code === "unauthorized") {
-    return { title: "Sign in again", message: "You were signed out of your account.", remedy: "signIn" };
-  }
-  const message =
-    error instanceof ApiError ? error.message : "Something went wrong on this phone. Try again.";
-  return { title: "That didn't work", message, remedy: "retry" };
+/** Whether the same call may work later. */
+export function isPassing(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return error instanceof ConnectionError;
+  return error.code === "rate_limited" || ERROR_STATUS[error.code] >= 500;
+}
+
+export function describeFailure(error: unknown): { title: string; message: string } {
+  if (error instanceof ConnectionError)
+    return { title: "Needs a connection", message: "Check your wifi or mobile data. Nothing is lost." };
+  if (!(error instanceof ApiError))
+    return { title: "That didn't work", message: "Something went wrong on this phone. Try again." };
+  const title = ERROR_STATUS[error.code] >= 500 ? "The server is in trouble" : "That didn't work";
+  return { title, message: error.message };
 }

@@ -4,13 +4,14 @@ import { z } from "zod";
 export function salvage<Schema extends z.ZodObject>(
   schema: Schema,
   stored: unknown,
-): Partial<z.output<Schema>> {
+): { sound: Partial<z.output<Schema>>; damaged: boolean } {
   const fields = z.record(z.string(), z.unknown()).safeParse(stored).data ?? {};
-  const sound = Object.entries(schema.shape).flatMap(([key, fieldSchema]) => {
+  const entries = Object.entries(schema.shape).flatMap(([key, fieldSchema]) => {
     const field = z.safeParse(fieldSchema, fields[key]);
     return field.success ? [[key, field.data]] : [];
   });
-  return Object.fromEntries(sound);
+  const sound = Object.fromEntries(entries);
+  return { sound, damaged: Object.keys(fields).some((key) => key in schema.shape && !(key in sound)) };
 }
 
 /** A stored list, in which one damaged item costs no other. */

@@ -1,8 +1,6 @@
 import {
   analysisResultSchema,
-  ApiError,
   boardSchema,
-  errorBodySchema,
   guestSessionSchema,
   mapCodeSchema,
   quotaSchema,
@@ -11,36 +9,14 @@ import {
   sessionSchema,
   type Credentials,
 } from "@island/shared";
-import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from "axios";
 import { z } from "zod";
-import { ConnectionError } from "../lib/failure";
-import type { IslandApi, SessionKeeper } from "./islandApi";
-
-const TIMEOUT_MS = 15_000;
-const noBody = z.unknown().transform((): void => undefined);
-
-function asAppError(error: unknown): unknown {
-  if (isCancel(error) || !isAxiosError(error)) return error;
-  const refusal = errorBodySchema.safeParse(error.response?.data).data?.error;
-  return refusal
-    ? new ApiError(refusal.code, refusal.message, refusal.details)
-    : new ConnectionError(error.message);
-}
+import { isRefusal } from "../lib/failure";
+import { createSender, noBody, type ApiRequest } from "./httpSender";
+import type { Account, IslandApi, SessionKeeper, Sessions } from "./islandApi";
 
 export function createHttpApi(baseURL: string, sessions: SessionKeeper): IslandApi {
-  const http = axios.create({ baseURL, timeout: TIMEOUT_MS });
+  const send = createSender(baseURL);
   let renewal: Promise<string> | null = null;
-
-  async function send<T>(schema: z.ZodType<T>, request: AxiosRequestConfig, token?: string): Promise<T> {
-    const headers = { ...request.headers, Authorization: token && `Bearer ${token}` };
-    const { data } = await http
-      .request({ ...request, headers })
-      .catch((error) => Promise.reject(asAppError(error)));
-    const reply = schema.safeParse(data);
-    // A wifi login page answers 200 with something else.
-    if (!reply.success) throw new ConnectionError("The reply did not come from the server");
-    return reply.data;
-  }
 
   /** Calls made at the same time share one renewal, so that a device never becomes two guests. */
   function renewGuest(): Promise<string> {
@@ -54,47 +30,76 @@ export function createHttpApi(baseURL: string, sessions: SessionKeeper): IslandA
     return renewal;
   }
 
-  async function sendAsGuest<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
+  async function sendAsGuest<T>(schema: z.ZodType<T>, request: ApiRequest): Promise<T> {
     const token = sessions.getState().guest?.token ?? (await renewGuest());
     try {
       return await send(schema, request, token);
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === "unauthorized")) throw error;
+      if (!isRefusal(error, "unauthorized")) throw error;
       return send(schema, request, await renewGuest());
     }
   }
 
-  function sendAsOwner<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
+  /** A late reply must not touch whoever has signed in since. */
+  function whileSignedIn({ token }: Account, change: Partial<Sessions>): void {
+    if (sessions.getState().account?.token === token) sessions.setState(change);
+  }
+
+  /** An account whose token has died is dropped, and its call goes on as the guest's. */
+  async function sendAsOwner<T>(schema: z.ZodType<T>, request: ApiRequest): Promise<T> {
     const { account } = sessions.getState();
-    return account ? send(schema, request, account.token) : sendAsGuest(schema, request);
+    if (!account) return sendAsGuest(schema, request);
+    try {
+      const reply = await send(schema, request, account.token);
+      if (account.deleting) whileSignedIn(account, { account: { ...account, deleting: false } });
+      return reply;
+    } catch (error) {
+      if (!isRefusal(error, "unauthorized")) throw error;
+      drop(account);
+      return sendAsOwner(schema, request);
+    }
+  }
+
+  function drop(account: Account): void {
+    whileSignedIn(account, {
+      account: null,
+      ended: account.deleting ? { cause: "deleted" } : { cause: "revoked", email: account.email },
+    });
+  }
+
+  /** Never sent as the guest, whose own codes it would delete. */
+  async function deleteAccount(): Promise<void> {
+    const { account } = sessions.getState();
+    if (!account) return;
+    const leaving = { ...account, deleting: true };
+    sessions.setState({ account: leaving });
+    try {
+      await send(noBody, { method: "DELETE", url: "/account" }, account.token);
+      drop(leaving);
+    } catch (error) {
+      if (!isRefusal(error, "unauthorized")) throw error;
+      drop(account);
+    }
   }
 
   /** The guest's token goes along so that the account adopts its codes and scans. */
   async function enter(url: string, credentials: Credentials): Promise<void> {
     const guestToken = sessions.getState().guest ? await renewGuest() : undefined;
     const session = await send(sessionSchema, { method: "POST", url, data: credentials }, guestToken);
-    sessions.setState({ account: { ...session, email: credentials.email } });
+    sessions.setState({ account: { ...session, email: credentials.email }, ended: null });
   }
 
   return {
     signUp: (credentials) => enter("/auth/signup", credentials),
     signIn: (credentials) => enter("/auth/signin", credentials),
-    async signOut() {
-      const token = sessions.getState().account?.token;
-      sessions.setState({ account: null });
-      // The phone has forgotten the token, so signing out holds without a connection too.
-      if (token) await send(noBody, { method: "POST", url: "/auth/signout" }, token).catch(() => undefined);
-    },
-    async deleteAccount() {
-      await sendAsOwner(noBody, { method: "DELETE", url: "/account" });
-      sessions.setState({ account: null });
-    },
+    signOut: (token) => send(noBody, { method: "POST", url: "/auth/signout" }, token),
+    deleteAccount,
     quota: () => sendAsOwner(quotaSchema, { url: "/quota" }),
     analyse: (data, signal) =>
       sendAsOwner(analysisResultSchema, { method: "POST", url: "/analysis", data, signal }),
     saveCode: (data) => sendAsOwner(savedCodeSchema, { method: "POST", url: "/codes", data }),
     openCode: (code) => send(boardSchema, { url: `/codes/${encodeURIComponent(code)}` }),
-    myCodes: () => sendAsOwner(z.array(mapCodeSchema), { url: "/me/codes" }),
+    myCodes: (before) => sendAsOwner(z.array(mapCodeSchema), { url: "/me/codes", params: { before } }),
     deleteCode: (code) =>
       sendAsOwner(noBody, { method: "DELETE", url: `/codes/${encodeURIComponent(code)}` }),
     uploadScan({ image, corners, idempotencyKey, onProgress, signal }) {
@@ -108,11 +113,13 @@ export function createHttpApi(baseURL: string, sessions: SessionKeeper): IslandA
         signal,
         // Left unset, axios labels a phone's form as URL-encoded, which Android refuses to send.
         headers: { "Content-Type": "multipart/form-data", "Idempotency-Key": idempotencyKey },
-        onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+        onProgress,
       });
     },
     readScan: (id) => sendAsOwner(scanJobSchema, { url: `/scans/${id}` }),
-    confirmScan: (id, data) =>
-      sendAsOwner(boardSchema, { method: "POST", url: `/scans/${id}/confirm`, data }),
+    confirmScan(id, data, token) {
+      const request = { method: "POST", url: `/scans/${id}/confirm`, data };
+      return token ? send(boardSchema, request, token) : sendAsOwner(boardSchema, request);
+    },
   };
 }

@@ -12,9 +12,17 @@ import type {
   Session,
 } from "@island/shared";
 
+export interface Account extends Session {
+  email: string;
+  /** A deletion was sent and has had no answer. */
+  deleting?: boolean;
+}
+
 export interface Sessions {
   guest: GuestSession | null;
-  account: (Session & { email: string }) | null;
+  account: Account | null;
+  /** Why the account has gone, until the player has been told. */
+  ended: { cause: "deleted" | "revoked"; email?: string } | null;
 }
 
 /** Where an API keeps who is signed in. */
@@ -36,15 +44,18 @@ export interface ScanUpload {
 export interface IslandApi {
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
-  signOut(): Promise<void>;
+  /** Ends a token that the phone has stopped using. */
+  signOut(token: string): Promise<void>;
   deleteAccount(): Promise<void>;
   quota(): Promise<Quota>;
   analyse(request: AnalysisRequest, signal?: AbortSignal): Promise<AnalysisResult>;
   saveCode(board: Board): Promise<SavedCode>;
   openCode(code: string): Promise<Board>;
-  myCodes(): Promise<MapCode[]>;
+  /** One page of them. `before` is the `nextCodesCursor` of the page before. */
+  myCodes(before?: string): Promise<MapCode[]>;
   deleteCode(code: string): Promise<void>;
   uploadScan(upload: ScanUpload): Promise<ScanJob>;
   readScan(id: string): Promise<ScanJob>;
-  confirmScan(id: string, board: Board): Promise<Board>;
+  /** With a token, it is sent as that account, which may have signed out since. */
+  confirmScan(id: string, board: Board, token?: string): Promise<Board>;
 }

@@ -1,55 +1,55 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { salvage } from "@/lib/salvage";
+import { KEY_PREFIX, lockAsNewer, storage, whenRead } from "./storage";
+
+export { loadStores } from "./storage";
+
+type StoredState = Record<string, unknown>;
 
 /** Turns a store's state of one format version into the next one's. The store's schema checks the result. */
-export type Migration = (state: Record<string, unknown>) => Record<string, unknown>;
+export type Migration = (state: StoredState) => StoredState;
 
-// All values are read once at launch. A store whose route loads later then starts with its state in place.
-const stored = new Map<string, string | null>();
-const rehydrators: (() => unknown)[] = [];
+class NewerFormat extends Error {}
 
-export const useStorageStatus = create(() => ({ loaded: false, saveFailed: false }));
-
-const storage = {
-  getItem: (key: string): string | null => stored.get(key) ?? null,
-  setItem(key: string, value: string): void {
-    if (!useStorageStatus.getState().loaded || stored.get(key) === value) return;
-    stored.set(key, value);
-    AsyncStorage.setItem(key, value).catch(() => useStorageStatus.setState({ saveFailed: true }));
-  },
-  removeItem: AsyncStorage.removeItem,
-};
-
-/** The hydration gate: no screen is shown before this has finished. */
-export async function loadStores(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys().catch(() => []);
-  await Promise.allSettled(keys.map(async (key) => stored.set(key, await AsyncStorage.getItem(key))));
-  rehydrators.forEach((rehydrate) => rehydrate());
-  useStorageStatus.setState({ loaded: true });
+/** The next change writes over a damaged value, so a copy is kept beside it. */
+function setAside(key: string): void {
+  storage.setItem(`${key}/damaged`, storage.getItem(key) ?? "");
 }
 
-/** A store of plain data that survives a restart. Its actions are functions beside it that call `setState`. */
+/**
+ * A store of plain data that survives a restart. Its actions are functions beside it that call `setState`.
+ * Its format starts at version 1, and each migration adds one.
+ */
 export function createPersistedStore<Schema extends z.ZodObject>(
   subject: string,
   schema: Schema,
   defaults: z.output<Schema>,
   migrations: Migration[] = [],
 ): UseBoundStore<StoreApi<z.output<Schema>>> {
+  const key = KEY_PREFIX + subject;
+  const version = migrations.length + 1;
   const store = create(
     persist(() => defaults, {
-      name: `island-setup/${subject}`,
-      version: migrations.length + 1,
-      migrate: (saved, version) =>
-        migrations
-          .slice(version - 1)
-          .reduce((state, migrate) => migrate(state), saved as Record<string, unknown>),
+      name: key,
+      version,
       storage: createJSONStorage(() => storage),
-      merge: (saved, current) => ({ ...current, ...salvage(schema, saved) }),
+      migrate(saved, savedVersion) {
+        if (savedVersion > version) throw new NewerFormat();
+        return migrations.slice(savedVersion - 1).reduce((state, step) => step(state), saved as StoredState);
+      },
+      merge(saved, current) {
+        const { sound, damaged } = salvage(schema, saved);
+        if (damaged) setAside(key);
+        return { ...current, ...sound };
+      },
+      onRehydrateStorage: () => (_, error) => {
+        if (error instanceof NewerFormat) lockAsNewer(key);
+        else if (error) setAside(key);
+      },
     }),
   );
-  rehydrators.push(store.persist.rehydrate);
+  whenRead(key, store.persist.rehydrate);
   return store;
 }

@@ -7,7 +7,6 @@ import {
   type BoardOptions,
   type Layout,
 } from "@island/shared";
-import { z } from "zod";
 import {
   droppedPhotos,
   tableSchema,
@@ -38,7 +37,6 @@ export const useBoardStore = createPersistedStore(
   tableSchema.extend({
     options: boardOptionsSchema,
     recent: soundItems(tableSchema),
-    previous: z.undefined().optional(),
   }),
   {
     board: generateBoard(DEFAULT_OPTIONS),
@@ -85,6 +83,11 @@ export function correctBoard({ tiles, harbors }: Layout): void {
 /** Swaps the present table with the one before it, so that doing it twice changes nothing. */
 export function restorePreviousBoard(): void {
   changeTables((tables) => (tables.recent.length > 0 ? withTable(tables, tables.recent[0]) : tables));
+}
+
+/** Generating will no longer push the present board out of Recent boards. */
+export function markBoardChosen(): void {
+  useBoardStore.setState({ chosen: true });
 }
 
 export function reopenRecent(table: Table): void {

@@ -7,7 +7,12 @@ export const useSessionStore = createPersistedStore(
   "session",
   z.object({
     guest: guestSessionSchema.nullable(),
-    account: sessionSchema.extend({ email: z.string() }).nullable(),
+    account: sessionSchema.extend({ email: z.string(), deleting: z.boolean().optional() }).nullable(),
+    ended: z.object({ cause: z.enum(["deleted", "revoked"]), email: z.string().optional() }).nullable(),
   }),
-  { guest: null, account: null },
+  { guest: null, account: null, ended: null },
 );
+
+export function forgetEndedAccount(): void {
+  useSessionStore.setState({ ended: null });
+}

@@ -14,7 +14,7 @@ export function codeFromBytes(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join("");
 }
 
-/** The same for any two boards with the same pieces in the same places. Such boards share a code. */
+/** The same for any two boards with the same pieces in the same places. */
 export function layoutKey({ tiles, harbors }: Layout): string {
   return [
     ...tiles.map(({ terrain, number }) => `${terrain}${number ?? ""}`),

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { useQuota } from "@/hooks/useQuota";
 import { useSavedCodes } from "@/hooks/useSavedCodes";
-import { useSessionStore } from "@/store/useSessionStore";
+import { forgetEndedAccount, useSessionStore } from "@/store/useSessionStore";
 import { color } from "@/theme";
+import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { FailureNotice } from "../ui/FailureNotice";
 import { Notice } from "../ui/Notice";
@@ -16,11 +17,13 @@ import { SavedCodeRow } from "./SavedCodeRow";
 
 export function AccountScreen(): ReactElement {
   const email = useSessionStore((sessions) => sessions.account?.email);
-  const [justDeleted, setJustDeleted] = useState(false);
+  const justDeleted = useSessionStore((sessions) => sessions.ended?.cause === "deleted");
   const quota = useQuota();
   const codes = useSavedCodes();
-  const failure = quota.error ?? codes.error;
-  if (justDeleted && email) setJustDeleted(false);
+  const failure = quota.error ?? (codes.isFetchNextPageError ? null : codes.error);
+  const showOlder = (): void => void codes.fetchNextPage();
+
+  useEffect(() => (justDeleted ? forgetEndedAccount : undefined), [justDeleted]);
 
   function reload(): void {
     void quota.refetch();
@@ -42,12 +45,22 @@ export function AccountScreen(): ReactElement {
           {codes.data.map((saved) => (
             <SavedCodeRow key={saved.code} saved={saved} />
           ))}
+          {codes.isFetchNextPageError && <FailureNotice error={codes.error} onRetry={showOlder} />}
+          {codes.hasNextPage && (
+            <Button
+              label="Show older codes"
+              look="secondary"
+              compact
+              busy={codes.isFetchingNextPage}
+              onPress={showOlder}
+            />
+          )}
         </Card>
       )}
       {(quota.isPending || codes.isPending) && (
         <ActivityIndicator aria-label="Loading" color={color.accent} />
       )}
-      {email && <DeleteAccount onDeleted={() => setJustDeleted(true)} />}
+      {email && <DeleteAccount />}
     </Page>
   );
 }

@@ -5,14 +5,14 @@ import { ask } from "@/store/useQuestionStore";
 import { Button } from "../ui/Button";
 import { FailureNotice } from "../ui/FailureNotice";
 
-export function DeleteAccount({ onDeleted }: { onDeleted: () => void }): ReactElement {
-  const deletion = useMutation({ mutationFn: () => api.deleteAccount(), onSuccess: onDeleted });
+export function DeleteAccount(): ReactElement {
+  const deletion = useMutation({ mutationFn: () => api.deleteAccount() });
 
   async function confirmDeletion(): Promise<void> {
     const agreed = await ask({
       title: "Delete your account?",
       message:
-        "This removes your account, its saved codes and its scans for good. Links that you shared will stop working.",
+        "This removes your account, its saved codes and its scans for good, an unfinished one too. Links that you shared will stop working. Recent boards stay on this phone.",
       confirm: "Delete for good",
       destructive: true,
     });
@@ -21,7 +21,7 @@ export function DeleteAccount({ onDeleted }: { onDeleted: () => void }): ReactEl
 
   return (
     <>
-      {deletion.error && <FailureNotice error={deletion.error} onRetry={confirmDeletion} />}
+      {deletion.error && <FailureNotice error={deletion.error} onRetry={deletion.mutate} />}
       <Button
         label="Delete account"
         look="danger"

@@ -3,20 +3,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCodeDeletion } from "@/hooks/useSavedCodes";
 import { showSharedBoard } from "@/hooks/useSharedBoards";
+import { dayAndTime } from "@/lib/dates";
 import { ask } from "@/store/useQuestionStore";
 import { color, space } from "@/theme";
-import { Button } from "../ui/Button";
+import { Thumbnail } from "../recent/Thumbnail";
 import { FailureNotice } from "../ui/FailureNotice";
 import { IconButton } from "../ui/IconButton";
+import { Touch } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 
-const SAVED_AT = {
-  year: "numeric",
-  month: "short",
-  day: "numeric",
-  hour: "numeric",
-  minute: "2-digit",
-} as const;
+const THUMBNAIL_WIDTH = 88;
 
 export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved: MapCode }): ReactElement {
   const deletion = useCodeDeletion();
@@ -34,19 +30,15 @@ export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved:
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.words}>
-          <Txt kind="heading" selectable>
-            {code}
-          </Txt>
-          <Txt kind="caption">{new Date(createdAt).toLocaleString(undefined, SAVED_AT)}</Txt>
-        </View>
-        <Button
-          label="Open"
-          aria-label={`Open ${code}`}
-          look="secondary"
-          compact
-          onPress={() => showSharedBoard(boardJson)}
-        />
+        <Touch label={`Open ${code}`} onPress={() => showSharedBoard(boardJson)} style={styles.opener}>
+          <Thumbnail layout={boardJson} width={THUMBNAIL_WIDTH} />
+          <View style={styles.words}>
+            <Txt kind="heading" tone={color.accent}>
+              {code}
+            </Txt>
+            <Txt kind="caption">{dayAndTime(createdAt)}</Txt>
+          </View>
+        </Touch>
         <IconButton
           label={`Delete ${code}`}
           icon="trash-outline"
@@ -63,6 +55,7 @@ export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved:
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.xs },
-  words: { flex: 1 },
+  opener: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
+  words: { flexShrink: 1 },
   bin: { boxShadow: "none" },
 });

@@ -1,11 +1,11 @@
 import { MIN_PASSWORD_LENGTH, SCAN_ALLOWANCE, type Credentials } from "@island/shared";
 import { useMutation } from "@tanstack/react-query";
-import { useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { checkEntry, refusedField, type EntryMode, type FieldErrors } from "@/lib/account/form";
 import { goBack } from "@/services/navigation";
 import { api } from "@/store/api";
-import { useSessionStore } from "@/store/useSessionStore";
+import { forgetEndedAccount, useSessionStore } from "@/store/useSessionStore";
 import { color, space } from "@/theme";
 import { Button } from "../ui/Button";
 import { FailureNotice } from "../ui/FailureNotice";
@@ -13,6 +13,7 @@ import { Field } from "../ui/Field";
 import { Page } from "../ui/Page";
 import { Segmented } from "../ui/Segmented";
 import { Txt } from "../ui/Txt";
+import { AdoptionNotice } from "./AdoptionNotice";
 
 const MODES = [
   { value: "signin", label: "I have an account" },
@@ -20,7 +21,7 @@ const MODES = [
 ] as const;
 
 export function SignInScreen({ firstMode }: { firstMode: EntryMode }): ReactElement {
-  const knownEmail = useSessionStore((sessions) => sessions.account?.email);
+  const knownEmail = useSessionStore((sessions) => sessions.ended?.email);
   const [mode, setMode] = useState(firstMode);
   const [typed, setTyped] = useState<Credentials>({ email: knownEmail ?? "", password: "" });
   const [errors, setErrors] = useState<FieldErrors>({});
@@ -34,6 +35,8 @@ export function SignInScreen({ firstMode }: { firstMode: EntryMode }): ReactElem
     // The password is among its variables.
     gcTime: 0,
   });
+
+  useEffect(forgetEndedAccount, []);
 
   function submit(): void {
     const checked = checkEntry(mode, typed);
@@ -99,6 +102,7 @@ export function SignInScreen({ firstMode }: { firstMode: EntryMode }): ReactElem
         onPress={() => setPasswordShown(!passwordShown)}
         style={styles.reveal}
       />
+      <AdoptionNotice />
       <Txt tone={color.muted}>
         An account is free. It gets {SCAN_ALLOWANCE.account} photo scans a month and keeps your codes on any
         phone.

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { color, space, type textStyle } from "@/theme";
 import { Button } from "../ui/Button";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
 
 const CONFIRMATION_MS = 2000;
@@ -35,19 +36,22 @@ export function CopyRow({ name, text, kind }: CopyRowProps): ReactElement {
           {text}
         </Txt>
         {(isError || copied === false) && (
-          <Txt kind="label" tone={color.danger} role="alert">
-            Not copied. Hold the {name} to select it.
-          </Txt>
+          <Status says="Not copied">
+            <Txt kind="label" tone={color.danger}>
+              Not copied. Hold the {name} to select it.
+            </Txt>
+          </Status>
         )}
       </View>
-      <Button
-        label={copied ? "Copied" : `Copy ${name}`}
-        look="secondary"
-        compact
-        aria-live="polite"
-        onPress={() => copy()}
-        style={styles.button}
-      />
+      <Status says={copied ? "Copied" : ""}>
+        <Button
+          label={copied ? "Copied" : `Copy ${name}`}
+          look="secondary"
+          compact
+          onPress={() => copy()}
+          style={styles.button}
+        />
+      </Status>
     </View>
   );
 }

@@ -22,10 +22,11 @@ export function OpenCodeScreen({ linkedCode }: { linkedCode?: string }): ReactEl
     if (linkedCode) lookUp(linkedCode, WHILE_OPEN);
   }, [linkedCode, lookUp]);
 
-  function open(): void {
-    // The keyboard would cover the question that may follow.
+  function open(text = typed): void {
+    // The keyboard would cover the choices or the failure that may follow.
     Keyboard.dismiss();
-    lookUp(typed, WHILE_OPEN);
+    setTyped(text);
+    lookUp(text, WHILE_OPEN);
   }
 
   return (
@@ -41,7 +42,7 @@ export function OpenCodeScreen({ linkedCode }: { linkedCode?: string }): ReactEl
       <Field
         label="Map code"
         value={typed}
-        error={fault}
+        error={fault?.message}
         onChangeText={(text) => {
           setTyped(text);
           reset();
@@ -51,9 +52,12 @@ export function OpenCodeScreen({ linkedCode }: { linkedCode?: string }): ReactEl
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={open}
+        onSubmitEditing={() => open()}
         style={styles.code}
       />
+      {fault?.choices.map((code) => (
+        <Button key={code} label={`Open ${code}`} look="secondary" compact onPress={() => open(code)} />
+      ))}
       <Txt tone={color.muted}>{CODE_HINT}</Txt>
     </Page>
   );

@@ -5,12 +5,14 @@ import { StyleSheet } from "react-native";
 import { exportPicture } from "@/services/pictureExport";
 import { api } from "@/store/api";
 import { useBoardFontStore } from "@/store/useBoardFontStore";
+import { markBoardChosen } from "@/store/useBoardStore";
 import { BoardArt } from "../board/BoardArt";
 import { StillBoard } from "../board/StillBoard";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { FailureNotice } from "../ui/FailureNotice";
 import { Page } from "../ui/Page";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
 import { CopyRow } from "./CopyRow";
 import { drawBoardPng } from "./drawBoardPng";
@@ -19,8 +21,9 @@ export function ShareScreen({ board }: { board: Board }): ReactElement {
   const canDraw = useBoardFontStore((state) => state.font !== null);
   const picture = useMutation({
     mutationFn: async () => exportPicture(await drawBoardPng(board), "island-setup.png"),
+    onMutate: markBoardChosen,
   });
-  const link = useMutation({ mutationFn: () => api.saveCode(board) });
+  const link = useMutation({ mutationFn: () => api.saveCode(board), onMutate: markBoardChosen });
 
   return (
     <Page
@@ -53,7 +56,9 @@ export function ShareScreen({ board }: { board: Board }): ReactElement {
       </StillBoard>
       {link.data ? (
         <Card>
-          <CopyRow name="code" text={link.data.code} kind="title" />
+          <Status says={`The code is ${[...link.data.code].join(" ")}`}>
+            <CopyRow name="code" text={link.data.code} kind="title" />
+          </Status>
           <CopyRow name="link" text={link.data.url} kind="caption" />
           <Txt kind="caption">Friends tap the link, or type the code under Menu, Open code.</Txt>
         </Card>

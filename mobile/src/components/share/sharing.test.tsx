@@ -24,13 +24,13 @@ async function tap(name: string) {
 
 afterEach(() => queryClient.clear());
 
-test("a first launch by link shows the guide, and then the linked board", async () => {
+test("a first launch by link shows the linked board, and leaves the guide for later", async () => {
   const { code } = await api.saveCode(SAMPLE_BOARD);
   usePrefsStore.setState({ guideSeen: false });
   renderRouter("./app", { initialUrl: `/b/${code.toLowerCase()}` });
-  await tap("Skip");
   await screen.findByText("Shared board");
   expect(useBoardStore.getState().board.tiles).toEqual(SAMPLE_BOARD.tiles);
+  expect(usePrefsStore.getState().guideSeen).toBe(false);
 });
 
 test("the picture reaches the share sheet as a PNG file, a second time too", async () => {

@@ -62,8 +62,13 @@ export function withBoard(tables: Tables, board: Board, photo: BoardPhoto | null
   const known = [tables, ...tables.recent].find((table) => layoutKey(table.board) === key);
   if (!known)
     return withTable(tables, { board, placements: [], players: tables.players, photo, chosen: false });
-  const opened = { ...(known === tables ? tables : withTable(tables, known)), chosen: true };
-  return board.source === "scan" ? { ...opened, board, photo: photo ?? known.photo } : opened;
+  const opened = {
+    ...(known === tables ? tables : withTable(tables, known)),
+    chosen: known.board.source === "generated",
+  };
+  return board.source === "scan"
+    ? { ...opened, board: { ...known.board, source: "scan" }, photo: photo ?? known.photo }
+    : opened;
 }
 
 /** The names of the photos that no board has any more. */
