@@ -1,8 +1,12 @@
 export * from "./analyse";
 export * from "./cornerReport";
+export { otherTurn, startDraft, type Draft } from "./draft";
 export * from "./names";
+export { pairScore } from "./pairs";
 export * from "./placements";
+export { layRoads } from "./roads";
 export * from "./schema";
 export * from "./spots";
+export { TERMS, termsFrom, termsOf, type Terms } from "./value";
 export { farEnd } from "./ways";
 export * from "./wording";

@@ -7,6 +7,10 @@ export interface SitePair {
   score: number;
 }
 
+export function pairScore(a: Site, b: Site): number {
+  return a.score + b.score + POINTS.newResource * newResourceCount(a.resourceBits, b);
+}
+
 /** The `count` best pairs among free spots, which come in rank order. */
 export function bestPairs(free: readonly Site[], count: number): SitePair[] {
   const best: SitePair[] = [];
@@ -17,7 +21,7 @@ export function bestPairs(free: readonly Site[], count: number): SitePair[] {
     for (let second = first + 1; second < free.length; second++) {
       const b = free[second];
       if (a.score + b.score + MAX_VARIETY_BONUS <= toBeat) break;
-      const score = a.score + b.score + POINTS.newResource * newResourceCount(a.resourceBits, b);
+      const score = pairScore(a, b);
       if (score <= toBeat || tooClose(a.vertexId, b.vertexId)) continue;
       let place = Math.min(best.length, count - 1);
       for (; place > 0 && best[place - 1].score < score; place--) best[place] = best[place - 1];
