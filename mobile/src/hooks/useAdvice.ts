@@ -1,10 +1,10 @@
 import type { AnalysisRequest } from "@island/shared";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { bridgingAdvice, freshAdvice, NO_ADVICE, type Advice, type Reply } from "@/lib/advisor/advice";
+import { survivingAdvice, type Advice, type Reply } from "@/lib/advisor/advice";
 import { api } from "@/store/api";
 
-interface AdviceState {
+export interface AdviceState {
   advice: Advice;
   /** Nothing has come yet for the latest placement. */
   waiting: boolean;
@@ -13,19 +13,22 @@ interface AdviceState {
 }
 
 /** Asks the server after every change. Each reply is filed under its own request, so a late one replaces nothing. */
-export function useAdvice(request: AnalysisRequest): AdviceState {
-  const { board, placements, players } = request;
-  const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
-    queryKey: ["analysis", board.id, board, placements, players],
+export function useAdvice({ board, placements, players }: AnalysisRequest): AdviceState {
+  const client = useQueryClient();
+  const { data, error, isPending, refetch } = useQuery({
+    queryKey: ["analysis", board, players, placements],
     queryFn: async ({ signal }): Promise<Reply> => ({
       asked: { placements, players },
       result: await api.analyse({ board, placements, players }, signal),
     }),
-    placeholderData: (previous, query) => (query?.queryKey[1] === board.id ? previous : undefined),
+    // Earlier replies must outlast a setup that goes on without a connection.
+    gcTime: Infinity,
   });
   const advice = useMemo(() => {
-    if (!data) return NO_ADVICE;
-    return isPlaceholderData ? bridgingAdvice(data, { placements, players }) : freshAdvice(data.result);
-  }, [data, isPlaceholderData, placements, players]);
-  return { advice, waiting: isPending || isPlaceholderData, error, retry: () => void refetch() };
+    if (data) return data.result;
+    const filed = client.getQueriesData<Reply>({ queryKey: ["analysis", board] });
+    const replies = filed.flatMap(([, reply]) => reply ?? []);
+    return survivingAdvice(replies, { placements, players }, !isPending);
+  }, [client, data, isPending, board, placements, players]);
+  return { advice, waiting: isPending, error, retry: () => void refetch() };
 }

@@ -1,31 +1,33 @@
-import { advisedRoad, surveySites, type AnalysisRequest, type Site } from "@island/shared";
+import { surveySites, type Board, type Placement, type Site } from "@island/shared";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { AccessibilityInfo } from "react-native";
-import { currentTurn, type Outcome, type Turn } from "@/lib/advisor/setup";
+import { refusalCaption } from "@/lib/advisor/captions";
+import { seatingFor } from "@/lib/advisor/seats";
+import { currentTurn, type Outcome, type Refusal, type Setup } from "@/lib/advisor/setup";
+import type { Situation } from "@/lib/advisor/situation";
 import { haptics } from "@/services/haptics";
 import { useBoardStore } from "@/store/useBoardStore";
-import { useAdvice } from "./useAdvice";
+import { useSeatStore } from "@/store/useSeatStore";
+import { useAdvice, type AdviceState } from "./useAdvice";
 
 const REFUSAL_MS = 4000;
 
-export interface Advisor extends AnalysisRequest, ReturnType<typeof useAdvice> {
-  /** By vertex id, for names and score breakdowns. */
+export interface Advisor extends Situation, AdviceState {
+  board: Board;
+  /** By vertex id, for the spots' names. */
   sites: Site[];
-  turn: Turn;
-  road: number | null;
   /** Why the latest action was not allowed, for a few seconds. */
   refusal: string | null;
   /** Runs a rule on the latest placements, which two quick taps may have moved past the rendered ones. */
-  act: (rule: (table: AnalysisRequest) => Outcome) => void;
+  act: (rule: (setup: Setup) => Outcome) => void;
 }
 
 /** The board on the table, its setup so far, and the server's advice on it. */
 export function useAdvisor(): Advisor {
   const table = useBoardStore();
   const { board, placements, players } = table;
+  const seating = seatingFor(players, useSeatStore());
   const sites = useMemo(() => surveySites(board), [board]);
-  const road = useMemo(() => advisedRoad({ board, placements, players }), [board, placements, players]);
-  const [refused, setRefused] = useState<{ refusal: string; at: AnalysisRequest["placements"] } | null>(null);
+  const [refused, setRefused] = useState<{ refusal: Refusal; at: Placement[] } | null>(null);
 
   useEffect(() => {
     if (!refused) return;
@@ -36,10 +38,9 @@ export function useAdvisor(): Advisor {
   const act = useCallback<Advisor["act"]>((rule) => {
     const latest = useBoardStore.getState();
     const outcome = rule(latest);
-    if ("refusal" in outcome) {
+    if ("why" in outcome) {
       haptics.refusal();
-      AccessibilityInfo.announceForAccessibility(outcome.refusal);
-      setRefused({ ...outcome, at: latest.placements });
+      setRefused({ refusal: outcome, at: latest.placements });
     } else {
       haptics.tick();
       useBoardStore.setState(outcome);
@@ -51,10 +52,10 @@ export function useAdvisor(): Advisor {
     board,
     placements,
     players,
+    seating,
     sites,
-    road,
     turn: currentTurn(placements, players),
-    refusal: refused?.at === placements ? refused.refusal : null,
+    refusal: refused?.at === placements ? refusalCaption(refused.refusal, seating) : null,
     act,
   };
 }

@@ -1,39 +1,75 @@
-import type { ReactElement, ReactNode, Ref } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
+import type { Focus } from "@/lib/advisor/situation";
 import { space } from "@/theme";
 import { FailureNotice } from "../ui/FailureNotice";
 import { Txt } from "../ui/Txt";
+
+/** What each tab's panel is given. */
+export interface PanelProps {
+  advisor: Advisor;
+  focus: Focus;
+  onFocus: (focus: Focus) => void;
+}
+
+type BringIntoView = (rowLayout: LayoutChangeEvent) => void;
+
+const Scroller = createContext<BringIntoView>(() => undefined);
+
+/** For a row's `onLayout`: a row grows as it opens, and the list then scrolls no more than it must to show it. */
+export function useBringIntoView(): BringIntoView {
+  return use(Scroller);
+}
 
 interface AdviceListProps {
   advisor: Advisor;
   /** Whether the list has nothing to show until the server answers. */
   empty?: boolean;
-  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-/** The panel's scrolling part, with the connection's state. */
+/** A panel's scrolling part. A failure is shown below it, where it moves no row. */
 export function AdviceList({
   advisor: { error, retry, waiting },
   empty,
-  ref,
   children,
 }: AdviceListProps): ReactElement {
+  const list = useRef<ScrollView>(null);
+  const window = useRef({ top: 0, height: 0 });
+  const bringIntoView = useCallback<BringIntoView>(({ nativeEvent: { layout: row } }) => {
+    const { top, height } = window.current;
+    list.current?.scrollTo({ y: Math.min(row.y, Math.max(top, row.y + row.height + space.sm - height)) });
+  }, []);
   return (
-    <ScrollView ref={ref} tabIndex={0} contentContainerStyle={styles.list}>
-      {error && <FailureNotice error={error} onRetry={retry} />}
-      {children}
-      {waiting && empty && (
-        <Txt kind="caption" centred style={styles.waiting}>
-          Weighing up the island…
-        </Txt>
+    <>
+      <ScrollView
+        ref={list}
+        testID="advice-list"
+        tabIndex={0}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => (window.current.top = nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => (window.current.height = nativeEvent.layout.height)}
+        contentContainerStyle={styles.list}
+      >
+        <Scroller value={bringIntoView}>{children}</Scroller>
+        {waiting && empty && (
+          <Txt kind="caption" centred style={styles.waiting}>
+            Weighing up the island…
+          </Txt>
+        )}
+      </ScrollView>
+      {error && (
+        <View style={styles.failure}>
+          <FailureNotice error={error} onRetry={retry} />
+        </View>
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 6, paddingBottom: space.lg },
+  list: { gap: space.xs, paddingBottom: space.sm },
   waiting: { padding: space.xl },
+  failure: { paddingBottom: space.sm },
 });

@@ -1,70 +1,76 @@
-import type { Point } from "@island/shared";
-import { type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import type { Advisor } from "@/hooks/useAdvisor";
-import { pieceMarks, type Mark } from "@/lib/advisor/marks";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTextScale } from "@/hooks/useTextScale";
 import { BOARD_EXTENT } from "@/lib/board/viewport";
 import { boardColor, color, corner, shadow, size, space } from "@/theme";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
-import { MarkedBoard } from "./MarkedBoard";
 
-/** The most of the window's height that the board takes, so that the panel always has room for its list. */
-const BOARD_SHARE = 0.48;
+/** Holds the tabs, the turn and three choices. */
+const SHEET_HEIGHT = 340;
+const SMALLEST_MAP = 240;
 
 interface AdvisorLayoutProps {
-  advisor: Advisor;
-  marks: Mark[];
-  onTap: (point: Point) => void;
+  /** The board, and whatever floats over it. */
+  map: ReactNode;
+  /** Why the latest tap did nothing. */
+  refusal: string | null;
   children: ReactNode;
 }
 
-/** The island on a full-width sea, with a panel over its lower edge. Only the panel scrolls. */
-export function AdvisorLayout({
-  advisor: { board, placements, refusal },
-  marks,
-  onTap,
-  children,
-}: AdvisorLayoutProps): ReactElement {
+/** The island on a sea that fills the top of the screen, with a sheet over its lower edge. Only the sheet scrolls. */
+export function AdvisorLayout({ map, refusal, children }: AdvisorLayoutProps): ReactElement {
   const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const fitted = (Math.min(window.width, size.column) * BOARD_EXTENT.height) / BOARD_EXTENT.width;
-  const height = Math.round(Math.min(fitted + space.lg, window.height * BOARD_SHARE));
+  const room = window.height - top - bottom - SHEET_HEIGHT * Math.max(1, useTextScale());
+  const height = Math.round(Math.min(fitted + space.xxl, Math.max(room, SMALLEST_MAP, window.height * 0.38)));
   return (
-    <View style={styles.sea}>
-      <View style={{ height }}>
-        <MarkedBoard board={board} marks={[...marks, ...pieceMarks(placements)]} onTap={onTap} />
+    <View role="main" style={[styles.sea, { paddingTop: top }]}>
+      <Txt role="heading" style={styles.spokenOnly}>
+        Analysis
+      </Txt>
+      <View style={{ height }}>{map}</View>
+      <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        {children}
         {refusal && (
-          <View role="alert" style={styles.refusal}>
+          <Status role="alert" says={refusal} style={styles.refusal}>
             <Txt kind="label" tone={color.onAccent} centred>
               {refusal}
             </Txt>
-          </View>
+          </Status>
         )}
       </View>
-      <View style={styles.panel}>{children}</View>
     </View>
   );
 }
 
-const sheetTop = { borderTopLeftRadius: corner.xl, borderTopRightRadius: corner.xl };
-
 const styles = StyleSheet.create({
-  sea: { flex: 1, backgroundColor: boardColor.sea, ...sheetTop },
-  panel: {
+  sea: { flex: 1, backgroundColor: boardColor.sea },
+  spokenOnly: { position: "absolute", color: "transparent", pointerEvents: "none" },
+  sheet: {
     flex: 1,
-    gap: space.sm,
-    paddingTop: space.md,
-    paddingHorizontal: space.md,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: size.column,
+    gap: space.xs,
+    paddingTop: space.sm,
+    paddingHorizontal: space.sm,
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
     backgroundColor: color.page,
-    ...sheetTop,
   },
   refusal: {
     position: "absolute",
-    // Over the page's title, so that it hides no corner of the island.
-    top: -space.xxl - space.sm,
-    alignSelf: "center",
-    maxWidth: "92%",
+    // Over the tabs, so that it hides no corner of the island and no row.
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    minHeight: size.touch,
+    justifyContent: "center",
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: corner.md,
     backgroundColor: color.ink,
     pointerEvents: "none",

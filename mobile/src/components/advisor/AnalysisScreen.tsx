@@ -1,83 +1,77 @@
-import type { Point } from "@island/shared";
+import type { Placement, Point } from "@island/shared";
 import { useCallback, useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
 import { useAdvisor } from "@/hooks/useAdvisor";
-import { pairMarks, planMarks, roadArrow, spotMarks, turnMarks, type Mark } from "@/lib/advisor/marks";
-import { placeAt, spotAt } from "@/lib/advisor/setup";
-import { useSeatStore } from "@/store/useSeatStore";
-import { color } from "@/theme";
-import { Page } from "../ui/Page";
+import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { useStraightPhoto } from "@/hooks/useStraightPhoto";
+import { sceneOf } from "@/lib/advisor/marks";
+import { ADVISOR_TABS, type AdvisorTab, type Focus } from "@/lib/advisor/situation";
+import { cornerAt, placeAt } from "@/lib/advisor/taps";
+import { useBoardStore } from "@/store/useBoardStore";
 import { Segmented } from "../ui/Segmented";
 import { AdvisorLayout } from "./AdvisorLayout";
-import { PairsPanel, SeatPanel, SetupPanel, SpotsPanel, type SpotChoice } from "./Panels";
+import { MapControls } from "./MapControls";
+import { MarkedBoard } from "./MarkedBoard";
+import { PairsPanel } from "./PairsPanel";
+import { SeatPanel } from "./SeatPanel";
+import { SetupPanel } from "./SetupPanel";
+import { SpotsPanel } from "./SpotsPanel";
 
-const TABS = [
-  { value: "spots", label: "Spots" },
-  { value: "pairs", label: "Explore pairs" },
-  { value: "seat", label: "Your seat" },
-  { value: "setup", label: "Setup" },
-] as const;
+const PANELS = { spots: SpotsPanel, pairs: PairsPanel, seat: SeatPanel, setup: SetupPanel };
 
-type Tab = (typeof TABS)[number]["value"];
-
-export function AnalysisScreen(): ReactElement {
+/** Opens on Setup when asked to, or while a setup is under way. */
+export function AnalysisScreen({ startsOnSetup }: { startsOnSetup: boolean }): ReactElement {
+  useScreenAwake();
   const advisor = useAdvisor();
-  const { advice, placements, players, turn, road, act } = advisor;
-  const seat = Math.min(
-    players,
-    useSeatStore((state) => state.seat),
-  );
-  const [tab, setTab] = useState<Tab>(placements.length > 0 ? "setup" : "spots");
-  const [spot, setSpot] = useState<SpotChoice>(null);
-  const [pair, setPair] = useState(0);
+  const { board, placements, turn, act } = advisor;
+  const underWay = placements.length > 0 && turn.step !== "complete";
+  const [tab, setTab] = useState<AdvisorTab>(startsOnSetup || underWay ? "setup" : "spots");
+  const [looking, setLooking] = useState<{ focus: Focus; at: Placement[] } | null>(null);
+  const [showsPhoto, setShowsPhoto] = useState(false);
+  const photo = useStraightPhoto(useBoardStore((state) => state.photo));
 
-  const views: Record<Tab, () => { marks: Mark[]; panel: ReactElement }> = {
-    spots: () => ({
-      marks: spot === "pair" ? pairMarks(advice.pairs[0]) : spotMarks(advice, spot),
-      panel: <SpotsPanel advisor={advisor} chosen={spot} onChoose={setSpot} />,
-    }),
-    pairs: () => ({
-      marks: pairMarks(advice.pairs[pair]),
-      panel: <PairsPanel advisor={advisor} chosen={pair} onChoose={setPair} />,
-    }),
-    seat: () => ({
-      marks: [
-        ...roadArrow(turn, placements.at(-1)?.seat === seat ? road : null),
-        ...planMarks(advice.plans[seat]),
-      ],
-      panel: <SeatPanel advisor={advisor} seat={seat} />,
-    }),
-    setup: () => ({
-      marks: turnMarks(advice, placements, turn, road),
-      panel: <SetupPanel advisor={advisor} />,
-    }),
-  };
-  const { marks, panel } = views[tab]();
-
-  const place = useCallback(
-    (point: Point) => act((table) => placeAt(table.placements, table.players, point)),
-    [act],
+  // What the player looks at lasts until the next placement, or the next tab.
+  const focus = looking?.at === placements ? looking.focus : {};
+  const lookAt = useCallback(
+    (at: Focus) => setLooking({ focus: at, at: useBoardStore.getState().placements }),
+    [],
   );
-  const choose = (point: Point): void => {
-    if (tab === "spots")
-      setSpot(
-        spotAt(
-          advice.spots.map(({ vertexId }) => vertexId),
-          point,
-        ),
-      );
+  const turnTo = (next: AdvisorTab): void => {
+    setTab(next);
+    setLooking(null);
   };
 
+  const placing = tab === "setup";
+  const tap = useCallback(
+    (point: Point) => {
+      if (placing) return act((setup) => placeAt(setup, point));
+      const corner = cornerAt(point);
+      if ("why" in corner) return setLooking(null);
+      setTab("spots");
+      lookAt({ spot: corner.vertexId });
+    },
+    [placing, act, lookAt],
+  );
+
+  const Panel = PANELS[tab];
+  const map = (
+    <>
+      <MarkedBoard
+        board={board}
+        photo={showsPhoto ? photo : null}
+        scene={sceneOf(tab, advisor, focus)}
+        onTap={tap}
+      />
+      <MapControls
+        advisor={advisor}
+        showsPhoto={showsPhoto}
+        onSwitchPhoto={photo ? () => setShowsPhoto(!showsPhoto) : undefined}
+      />
+    </>
+  );
   return (
-    <Page
-      fixed
-      title="Analysis"
-      aside={advisor.waiting && <ActivityIndicator color={color.accent} aria-label="Updating the advice" />}
-    >
-      <AdvisorLayout advisor={advisor} marks={marks} onTap={tab === "setup" ? place : choose}>
-        <Segmented<Tab> label="View" choices={TABS} value={tab} onChange={setTab} />
-        {panel}
-      </AdvisorLayout>
-    </Page>
+    <AdvisorLayout map={map} refusal={placing ? advisor.refusal : null}>
+      <Segmented<AdvisorTab> label="View" choices={ADVISOR_TABS} value={tab} onChange={turnTo} />
+      <Panel advisor={advisor} focus={focus} onFocus={lookAt} />
+    </AdvisorLayout>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SUGGESTED, type PinLook } from "@/lib/advisor/marks";
-import { color, corner, seatColor } from "@/theme";
+import { HOUSE, STAR, type PinLook } from "@/lib/advisor/marks";
+import type { PieceColour } from "@/lib/advisor/seats";
+import { color, corner, pieceColor } from "@/theme";
 import { Icon, type IconName } from "../ui/Icon";
 import { Txt } from "../ui/Txt";
 
-interface Paint {
+export interface Paint {
   fill: string;
   ink: string;
   rim: string;
@@ -13,15 +14,16 @@ interface Paint {
 
 /** Shared by the board's pins and the list's badges, so that one is the key to the other. */
 export const PIN_PAINT: Record<PinLook, Paint> = {
-  rank: { fill: color.ink, ink: color.onAccent, rim: color.card },
   lead: { fill: color.accent, ink: color.onAccent, rim: color.card },
+  other: { fill: color.accentTint, ink: color.accent, rim: color.accent },
   later: { fill: color.card, ink: color.accent, rim: color.accent },
-  gone: { fill: color.muted, ink: color.onAccent, rim: color.card },
 };
 
-export function seatPaint(seat: number): Paint {
-  return { ...seatColor[seat], rim: color.ink };
+export function seatPaint(colours: readonly PieceColour[], seat: number): Paint {
+  return { ...pieceColor[colours[seat - 1]], rim: color.ink };
 }
+
+const SIGNS: Partial<Record<string, IconName>> = { [STAR]: "star", [HOUSE]: "home" };
 
 interface BadgeProps {
   paint: Paint;
@@ -30,12 +32,7 @@ interface BadgeProps {
   size?: number;
 }
 
-export function Badge({
-  paint,
-  label,
-  icon = label === SUGGESTED ? "star" : undefined,
-  size = 28,
-}: BadgeProps): ReactElement {
+export function Badge({ paint, label = "", icon = SIGNS[label], size = 26 }: BadgeProps): ReactElement {
   return (
     <View
       aria-hidden
@@ -45,9 +42,9 @@ export function Badge({
       ]}
     >
       {icon ? (
-        <Icon name={icon} size={size / 2} tone={paint.ink} />
+        <Icon name={icon} size={Math.round(size * 0.55)} tone={paint.ink} />
       ) : (
-        <Txt kind={size > 30 ? "heading" : "label"} tone={paint.ink} allowFontScaling={false}>
+        <Txt kind={size > 30 ? "heading" : "label"} tone={paint.ink} maxFontSizeMultiplier={1}>
           {label}
         </Txt>
       )}

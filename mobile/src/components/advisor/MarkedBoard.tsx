@@ -1,25 +1,43 @@
-import type { Board, Point } from "@island/shared";
+import { VERTICES, type Board, type Point } from "@island/shared";
 import { memo, type ReactElement } from "react";
-import type { Mark } from "@/lib/advisor/marks";
+import { StyleSheet } from "react-native";
+import type { StraightPhoto } from "@/hooks/useStraightPhoto";
+import type { Scene } from "@/lib/advisor/marks";
 import { BoardView } from "../board/BoardView";
+import { PhotoLayer } from "../scan/edit/PhotoLayer";
 import { BoardMarks } from "./BoardMarks";
 
 interface MarkedBoardProps {
   board: Board;
-  marks: Mark[];
+  /** Shown in place of the drawn island. */
+  photo: StraightPhoto | null;
+  scene: Scene;
   onTap: (point: Point) => void;
 }
 
-function Marked({ board, marks, onTap }: MarkedBoardProps): ReactElement {
+function Marked({ board, photo, scene, onTap }: MarkedBoardProps): ReactElement {
   return (
-    <BoardView tiles={board.tiles} harbors={board.harbors} onTap={onTap}>
-      <BoardMarks marks={marks} />
+    <BoardView
+      tiles={board.tiles}
+      harbors={board.harbors}
+      backdrop={photo && <PhotoLayer photo={photo} />}
+      reveal={scene.reveal.map((vertexId) => VERTICES[vertexId])}
+      onTap={onTap}
+      style={styles.board}
+    >
+      <BoardMarks marks={scene.marks} />
     </BoardView>
   );
 }
 
-/** Every render repaints the canvas, and most replies change no mark, so marks are compared by value. */
+/** Every render repaints the canvas, and many replies change no mark, so scenes are compared by value. */
 export const MarkedBoard = memo(
   Marked,
-  (a, b) => a.board === b.board && a.onTap === b.onTap && JSON.stringify(a.marks) === JSON.stringify(b.marks),
+  (a, b) =>
+    a.board === b.board &&
+    a.photo === b.photo &&
+    a.onTap === b.onTap &&
+    JSON.stringify(a.scene) === JSON.stringify(b.scene),
 );
+
+const styles = StyleSheet.create({ board: { borderRadius: 0 } });

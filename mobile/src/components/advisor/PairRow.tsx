@@ -1,37 +1,52 @@
-import { siteNumbers, type OpeningPair, type Site } from "@island/shared";
+import { pairReachText, spotLabel } from "@island/shared";
 import type { ReactElement } from "react";
-import { Badge, PIN_PAINT } from "./Badge";
-import { Row, type RowProps } from "./Row";
+import { StyleSheet } from "react-native";
+import type { Advisor } from "@/hooks/useAdvisor";
+import { ownPlan } from "@/lib/advisor/situation";
+import { color, space } from "@/theme";
+import { Txt } from "../ui/Txt";
+import { Line, Row, type RowProps } from "./Row";
+import { Score } from "./Score";
+import { SpotName } from "./SpotName";
 
-interface PairRowProps extends Pick<RowProps, "onPress" | "testID"> {
-  pair: OpeningPair;
-  sites: readonly Site[];
-  rank: number;
-  chosen: boolean;
-  /** Leaves the note out until the pair is chosen. */
+interface PairRowProps extends Pick<RowProps, "onPress" | "testID" | "chosen"> {
+  advisor: Advisor;
+  /** In the list of pairs, from 0. */
+  place: number;
+  /** Leaves out what the pair gives. */
   brief?: boolean;
 }
 
-export function PairRow({ pair, sites, rank, chosen, brief, ...row }: PairRowProps): ReactElement {
-  const [a, b] = [sites[pair.a], sites[pair.b]];
-  const name = rank === 1 ? "Recommended pair" : `Pair ${rank}`;
-  const note = rank === 1 ? `${name}. ${pair.note}` : pair.note;
+export function PairRow({ advisor, place, brief, ...row }: PairRowProps): ReactElement {
+  const { advice, sites } = advisor;
+  const { a, b, score, note } = advice.pairs[place];
+  const name = place === 0 ? "Recommended pair" : `Pair ${place + 1}`;
+  const plan = ownPlan(advisor);
+  const reach = plan?.pairReach.at(place);
+  const outlook = plan && reach && pairReachText(plan, place);
   return (
     <Row
       {...row}
-      name={name}
-      aria-expanded={chosen}
-      chosen={chosen}
-      badge={
-        <Badge
-          paint={PIN_PAINT[chosen ? "lead" : "later"]}
-          label={`${rank}`}
-          icon={rank === 1 ? "link" : undefined}
-        />
-      }
-      title={`${siteNumbers(a)} + ${siteNumbers(b)}`}
-      caption={brief && !chosen ? name : note}
-      trailing={pair.score}
-    />
+      label={`${name}: ${spotLabel(sites, a)} with ${spotLabel(sites, b)}. Score ${score}. ${note} ${outlook ?? ""}`}
+      style={styles.pair}
+    >
+      <Line>
+        <Txt kind="overline">{name}</Txt>
+        <Score points={score} />
+      </Line>
+      <Line>
+        <SpotName sites={sites} vertexId={a} />
+        <Txt kind="label">+</Txt>
+        <SpotName sites={sites} vertexId={b} />
+      </Line>
+      {!brief && <Txt kind="caption">{note}</Txt>}
+      {outlook && (
+        <Txt kind="label" tone={reach.length === 2 ? color.good : color.caution}>
+          {outlook}
+        </Txt>
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ pair: { paddingLeft: space.xs, paddingBottom: space.xs } });

@@ -1,16 +1,20 @@
-import { productionOf, RESOURCES, SNAKE_ORDER } from "@island/shared";
+import { pipCount, productionOf, RESOURCES } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
-import { pipCount } from "@/lib/advisor/captions";
-import { color, seatColor, space } from "@/theme";
+import { colourOf, heldBy, seatsOf } from "@/lib/advisor/seats";
+import { color, corner, space } from "@/theme";
 import { ResourceIcon } from "../board/ResourceIcon";
 import { Card } from "../ui/Card";
 import { Txt } from "../ui/Txt";
 import { Badge, seatPaint } from "./Badge";
 
 /** Each seat's pips of each resource. */
-export function Production({ advisor: { placements, players, sites } }: { advisor: Advisor }): ReactElement {
+export function Production({
+  advisor: { placements, players, seating, sites },
+}: {
+  advisor: Advisor;
+}): ReactElement {
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.line}>
@@ -26,10 +30,8 @@ export function Production({ advisor: { placements, players, sites } }: { adviso
           All
         </Txt>
       </View>
-      {SNAKE_ORDER[players].slice(0, players).map((seat) => {
-        const pips = productionOf(
-          placements.flatMap((placed) => (placed.seat === seat ? [sites[placed.vertexId]] : [])),
-        );
+      {seatsOf(players).map((seat) => {
+        const pips = productionOf(heldBy(seat, placements).map((vertexId) => sites[vertexId]));
         const total = RESOURCES.reduce((sum, resource) => sum + pips[resource], 0);
         const shares = RESOURCES.map((resource) => `${resource} ${pips[resource]}`).join(", ");
         return (
@@ -38,11 +40,11 @@ export function Production({ advisor: { placements, players, sites } }: { adviso
             testID="production-row"
             accessible
             role="img"
-            aria-label={`Seat ${seat}, ${seatColor[seat].name}: ${pipCount(total)}; ${shares}`}
-            style={styles.line}
+            aria-label={`Seat ${seat}, ${colourOf(seating, seat)}: ${pipCount(total)}; ${shares}`}
+            style={[styles.line, seat === seating.seat && styles.own]}
           >
             <View style={styles.seat}>
-              <Badge paint={seatPaint(seat)} label={`${seat}`} size={24} />
+              <Badge paint={seatPaint(seating.colours, seat)} label={`${seat}`} size={24} />
             </View>
             {RESOURCES.map((resource) => (
               <Txt
@@ -66,8 +68,9 @@ export function Production({ advisor: { placements, players, sites } }: { adviso
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
-  line: { flexDirection: "row", alignItems: "center" },
+  card: { gap: 0, padding: space.xs },
+  line: { flexDirection: "row", alignItems: "center", paddingHorizontal: space.sm, paddingVertical: 1 },
+  own: { borderRadius: corner.round, backgroundColor: color.accentTint },
   seat: { flex: 1 },
   cell: { flex: 1, alignItems: "center" },
 });

@@ -1,33 +1,38 @@
-import { siteNumbers, type Site } from "@island/shared";
+import { cornerReport, pipCount, spotLabel } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { scoreLines, siteCaption } from "@/lib/advisor/captions";
+import type { Advisor } from "@/hooks/useAdvisor";
+import { refusalCaption } from "@/lib/advisor/captions";
+import { cornerRefusal } from "@/lib/advisor/setup";
 import { color, space } from "@/theme";
-import { ResourceIcon } from "../board/ResourceIcon";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
 import { Badge, PIN_PAINT } from "./Badge";
-import { Row, type RowProps } from "./Row";
+import { Line, Row, type RowProps } from "./Row";
+import { Score } from "./Score";
+import { SpotName } from "./SpotName";
 
-/** A row about one corner of the island, with an icon for each of its numbers. */
-export function SiteRow({
-  site,
-  ...row
-}: { site: Site; caption?: string } & Omit<RowProps, "title" | "caption">): ReactElement {
-  const icons = (
-    <View style={styles.icons}>
-      {site.yields.map(({ resource }, place) => (
-        <ResourceIcon key={place} resource={resource} size={18} />
-      ))}
-    </View>
-  );
-  return <Row title={siteNumbers(site)} icons={icons} caption={siteCaption(site)} {...row} />;
+interface SpotRowProps extends Pick<RowProps, "onPress" | "onLayout" | "testID"> {
+  advisor: Advisor;
+  vertexId: number;
+  open: boolean;
 }
 
-function Breakdown({ site }: { site: Site }): ReactElement {
-  return (
+/** Any corner with its score. It opens to show how that compares and adds up. */
+export function SpotRow({ advisor, vertexId, open, ...row }: SpotRowProps): ReactElement {
+  const { advice, sites, placements, seating } = advisor;
+  const site = sites[vertexId];
+  const { score, rank, lines, comparison } = cornerReport(advice, site);
+  const refusal = cornerRefusal(placements, vertexId);
+  const standing = refusal ? refusalCaption(refusal, seating) : comparison;
+  const caption = [pipCount(site.pips), site.resources.join(", ")].filter(Boolean).join(" · ");
+  const breakdown = (
     <View testID="score-breakdown" style={styles.breakdown}>
-      {scoreLines(site).map(({ label, points }, place) => (
-        <View key={place} accessible style={styles.line}>
+      <Status says={standing}>
+        <Txt kind="label">{standing}</Txt>
+      </Status>
+      {lines.map(({ label, points }) => (
+        <View key={label} accessible style={styles.part}>
           <Txt kind="caption" style={styles.words}>
             {label}
           </Txt>
@@ -36,35 +41,25 @@ function Breakdown({ site }: { site: Site }): ReactElement {
       ))}
     </View>
   );
-}
-
-interface SpotRowProps extends Pick<RowProps, "onPress" | "onLayout"> {
-  site: Site;
-  rank: number;
-  score: number;
-  open: boolean;
-}
-
-/** A ranked spot, which opens to show how its score adds up. */
-export function SpotRow({ site, rank, score, open, ...row }: SpotRowProps): ReactElement {
   return (
-    <SiteRow
+    <Row
       {...row}
-      testID="spot-row"
-      site={site}
-      name={`Spot ${rank}`}
+      label={`${rank ? `Spot ${rank}` : "Blocked corner"}: ${spotLabel(sites, vertexId)}. Score ${score}. ${caption}`}
       aria-expanded={open}
       chosen={open}
-      badge={<Badge paint={PIN_PAINT[open ? "lead" : "rank"]} label={`${rank}`} />}
-      trailing={score}
+      badge={<Badge paint={PIN_PAINT[open ? "lead" : "other"]} label={`${rank ?? "×"}`} />}
+      beside={open && breakdown}
     >
-      {open && <Breakdown site={site} />}
-    </SiteRow>
+      <Line>
+        <SpotName sites={sites} vertexId={vertexId} />
+        <Score points={score} />
+      </Line>
+      <Txt kind="caption">{caption}</Txt>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  icons: { flexDirection: "row", gap: 2 },
   breakdown: {
     gap: 2,
     marginHorizontal: space.md,
@@ -72,6 +67,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: color.line,
   },
-  line: { flexDirection: "row", gap: space.sm },
+  part: { flexDirection: "row", gap: space.sm },
   words: { flex: 1 },
 });

@@ -1,13 +1,16 @@
-import { SNAKE_ORDER, type Players } from "@island/shared";
+import type { Players } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import type { Advisor } from "@/hooks/useAdvisor";
+import { colourOf, PIECE_COLOURS, seatsOf, type Seating } from "@/lib/advisor/seats";
 import { changePlayers } from "@/store/setupActions";
-import { useSeatStore } from "@/store/useSeatStore";
-import { color, corner, seatColor, space } from "@/theme";
+import { colourSeat, takeSeat } from "@/store/useSeatStore";
+import { color, corner, pieceColor, space } from "@/theme";
 import { Segmented } from "../ui/Segmented";
-import { Touch } from "../ui/Touch";
+import { Touch, type TouchProps } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 import { Badge, seatPaint } from "./Badge";
+import { Line } from "./Row";
 
 const PLAYER_CHOICES = [
   { value: 3, label: "3 players" },
@@ -25,53 +28,62 @@ export function PlayersPicker({ players }: { players: Players }): ReactElement {
   );
 }
 
-export function SeatPicker({ players, seat }: { players: Players; seat: number }): ReactElement {
+function RoundRadio({ chosen, ...touch }: TouchProps & { chosen: boolean }): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Your seat" style={styles.seats}>
-      {SNAKE_ORDER[players].slice(0, players).map((choice) => (
-        <Touch
-          key={choice}
-          role="radio"
-          label={`Seat ${choice}, ${seatColor[choice].name}`}
-          aria-checked={choice === seat}
-          onPress={() => useSeatStore.setState({ seat: choice })}
-          style={[styles.seat, choice === seat && styles.chosen]}
+    <Touch {...touch} role="radio" aria-checked={chosen} style={[styles.radio, chosen && styles.chosen]} />
+  );
+}
+
+export function SeatPicker({ players, seating }: { players: Players; seating: Seating }): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Your seat" style={styles.group}>
+      {seatsOf(players).map((seat) => (
+        <RoundRadio
+          key={seat}
+          label={`Seat ${seat}, ${colourOf(seating, seat)}`}
+          chosen={seat === seating.seat}
+          onPress={() => takeSeat(seat)}
         >
-          <Badge paint={seatPaint(choice)} label={`${choice}`} />
-        </Touch>
+          <Badge paint={seatPaint(seating.colours, seat)} label={`${seat}`} size={30} />
+        </RoundRadio>
       ))}
     </View>
   );
 }
 
-/** The snake of turns, with the one being played raised. */
-export function TurnOrder({ players, order }: { players: Players; order: number }): ReactElement {
-  const seats = SNAKE_ORDER[players];
+export function ColourPicker({ seat, seating }: { seat: number; seating: Seating }): ReactElement {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Turn ${order} of ${seats.length}. Seats play in the order ${seats.join(", ")}.`}
-      style={styles.snake}
-    >
-      <Txt kind="overline" style={styles.count}>{`Turn ${order} of ${seats.length}`}</Txt>
-      {seats.map((seat, turn) => (
-        <View key={turn} style={[styles.turn, turn + 1 === order && styles.now]}>
-          <Badge
-            paint={seatPaint(seat)}
-            label={`${seat}`}
-            icon={turn + 1 < order ? "checkmark" : undefined}
-            size={22}
-          />
-        </View>
-      ))}
+    <View role="radiogroup" aria-label={`Colour of seat ${seat}`} style={styles.group}>
+      {PIECE_COLOURS.map((colour) => {
+        const chosen = colour === colourOf(seating, seat);
+        return (
+          <RoundRadio key={colour} label={colour} chosen={chosen} onPress={() => colourSeat(seat, colour)}>
+            <Badge
+              paint={{ ...pieceColor[colour], rim: color.ink }}
+              icon={chosen ? "checkmark" : undefined}
+            />
+          </RoundRadio>
+        );
+      })}
     </View>
+  );
+}
+
+/** Shown until it is answered, and never in the way of recording a setup. */
+export function SeatQuestion({ advisor: { players, seating } }: { advisor: Advisor }): ReactElement {
+  return (
+    <Line style={styles.question}>
+      <Txt kind="label" tone={color.accent}>
+        Which seat is yours?
+      </Txt>
+      <SeatPicker players={players} seating={seating} />
+    </Line>
   );
 }
 
 const styles = StyleSheet.create({
-  seats: { flexDirection: "row" },
-  seat: {
+  group: { flexDirection: "row" },
+  radio: {
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.round,
@@ -79,8 +91,11 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
   },
   chosen: { borderColor: color.accent, backgroundColor: color.accentTint },
-  snake: { flexDirection: "row", alignItems: "center", paddingLeft: space.xs },
-  count: { flex: 1 },
-  turn: { padding: 1, borderRadius: corner.round, borderWidth: 2, borderColor: "transparent" },
-  now: { borderColor: color.accent },
+  question: {
+    justifyContent: "space-between",
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: corner.md,
+    backgroundColor: color.accentTint,
+  },
 });

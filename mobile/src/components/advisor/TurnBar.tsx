@@ -1,42 +1,83 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import type { Turn } from "@/lib/advisor/setup";
+import { SNAKE_ORDER } from "@island/shared";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Advisor } from "@/hooks/useAdvisor";
+import { turnCaption } from "@/lib/advisor/captions";
 import { undoPlacement } from "@/store/setupActions";
-import { color, seatColor, space } from "@/theme";
-import { Button } from "../ui/Button";
+import { color, corner, space } from "@/theme";
+import { IconButton } from "../ui/IconButton";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
 import { Badge, seatPaint } from "./Badge";
 
 const DONE = { fill: color.good, ink: color.onAccent, rim: color.good };
-const PROMPTS = {
-  settlement: "Tap a corner to settle",
-  road: "Tap an edge for the road",
-  complete: "Time for the first roll",
-};
+/** The bar does not scroll, so its text must leave the list some room. */
+const GROWTH = 1.3;
+
+/** The snake of turns in the seats' colours, with the one being played drawn large. */
+function TurnOrder({
+  advisor: { players, seating },
+  order,
+}: {
+  advisor: Advisor;
+  order: number;
+}): ReactElement {
+  const seats = SNAKE_ORDER[players];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Turn ${order} of ${seats.length}. Seats play in the order ${seats.join(", ")}.`}
+      style={styles.snake}
+    >
+      {seats.map((seat, turn) => (
+        <View
+          key={turn}
+          style={[
+            styles.turn,
+            { backgroundColor: seatPaint(seating.colours, seat).fill },
+            turn + 1 < order && styles.played,
+            turn + 1 === order && styles.now,
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
 
 /** Whose turn it is and what to tap, with Undo. */
-export function TurnBar({ turn, canUndo }: { turn: Turn; canUndo: boolean }): ReactElement {
-  const title =
-    turn.step === "complete" ? "Setup complete" : `Seat ${turn.seat} · ${seatColor[turn.seat].name}`;
-  const prompt = PROMPTS[turn.step];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${prompt}`), [title, prompt]);
+export function TurnBar({ advisor }: { advisor: Advisor }): ReactElement {
+  const { turn, seating, placements } = advisor;
+  const { title, prompt } = turnCaption(turn, seating);
+  const playing = turn.step !== "complete";
   return (
     <View style={styles.bar}>
-      {turn.step === "complete" ? (
-        <Badge paint={DONE} icon="checkmark" size={36} />
+      {playing ? (
+        <Badge paint={seatPaint(seating.colours, turn.seat)} label={`${turn.seat}`} size={34} />
       ) : (
-        <Badge paint={seatPaint(turn.seat)} label={`${turn.seat}`} size={36} />
+        <Badge paint={DONE} icon="checkmark" size={34} />
       )}
-      <View testID="turn" role="status" style={styles.words}>
-        <Txt kind="heading">{title}</Txt>
-        <Txt kind="caption">{prompt}</Txt>
-      </View>
-      <Button
-        compact
-        look="secondary"
+      <Status testID="turn" says={`${title}. ${prompt}`} style={styles.words}>
+        <View style={styles.title}>
+          <Txt
+            kind="heading"
+            tone={playing && turn.seat === seating.seat ? color.accent : color.ink}
+            maxFontSizeMultiplier={GROWTH}
+          >
+            {title}
+          </Txt>
+          {playing && <TurnOrder advisor={advisor} order={turn.order} />}
+        </View>
+        <Txt kind="caption" maxFontSizeMultiplier={GROWTH}>
+          {prompt}
+        </Txt>
+      </Status>
+      <IconButton
+        repeatable
         icon="arrow-undo"
         label="Undo"
-        disabled={!canUndo}
+        tone={color.accent}
+        disabled={placements.length === 0}
         onPress={undoPlacement}
       />
     </View>
@@ -46,4 +87,9 @@ export function TurnBar({ turn, canUndo }: { turn: Turn; canUndo: boolean }): Re
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flex: 1 },
+  title: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  snake: { flexDirection: "row", alignItems: "center", gap: 2 },
+  turn: { width: 7, height: 7, borderRadius: corner.round, borderWidth: 1, borderColor: color.muted },
+  played: { opacity: 0.3 },
+  now: { height: 15, borderColor: color.ink },
 });

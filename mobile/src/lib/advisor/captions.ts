@@ -1,48 +1,52 @@
-import { EDGES, harborName, listed, POINTS, TILES, VERTICES, type Site, type Tile } from "@island/shared";
+import { contestText, EDGES, listed, type Road, type Tile } from "@island/shared";
+import { colourOf, type Seating } from "./seats";
+import type { Refusal, Turn } from "./setup";
+import type { Situation } from "./situation";
 
-export interface ScoreLine {
-  label: string;
-  points: string;
+// What the screen says of taps and turns. The advice itself is worded in the shared rules.
+
+export function turnCaption(turn: Turn, seating: Seating): { title: string; prompt: string } {
+  if (turn.step === "complete") return { title: "Setup complete", prompt: "Time for the first roll" };
+  const road = turn.step === "road";
+  if (turn.seat === seating.seat)
+    return { title: "Your turn", prompt: road ? "Place your road" : "Place your settlement" };
+  return {
+    title: `Seat ${turn.seat} · ${colourOf(seating, turn.seat)}`,
+    prompt: road ? "Tap an edge for the road" : "Tap a corner to settle",
+  };
 }
 
-export function pipCount(pips: number): string {
-  return `${pips} ${pips === 1 ? "pip" : "pips"}`;
-}
-
-/** "9 pips · ore · 2:1 ore harbor". */
-export function siteCaption({ pips, resources, harbor }: Site): string {
-  const parts = [pipCount(pips), resources.join(", "), harbor && `${harborName(harbor)} harbor`];
-  return parts.filter(Boolean).join(" · ");
-}
-
-/** How a spot's score adds up. */
-export function scoreLines({ yields, resources, harbor, harborPoints, besideDesert }: Site): ScoreLine[] {
-  const parts = yields.map(({ number, resource, pips }) => ({
-    label: `Pips of the ${number} on ${resource}`,
-    points: pips,
-  }));
-  parts.push({
-    label: `${resources.length} ${resources.length === 1 ? "resource" : "different resources"} × ${POINTS.resource}`,
-    points: resources.length * POINTS.resource,
-  });
-  if (harbor) {
-    const unused = harborPoints === 0 ? `, with no ${harbor} here` : "";
-    parts.push({ label: `${harborName(harbor)} harbor${unused}`, points: harborPoints });
+export function refusalCaption(refusal: Refusal, seating: Seating): string {
+  const whose = (seat: number): string => (seat === seating.seat ? "your" : `${colourOf(seating, seat)}’s`);
+  switch (refusal.why) {
+    case "complete":
+      return "Setup is complete. Undo to change a piece.";
+    case "sea":
+      return "That is open sea. Tap a corner of a tile.";
+    case "tile":
+      return "That is a tile. Tap one of its corners.";
+    case "betweenCorners":
+      return "That is between two corners. Tap right on one.";
+    case "noDirection":
+      return "Which way? Tap the middle of an edge.";
+    case "detachedRoad":
+      return "A road must touch the settlement just placed.";
+    case "taken":
+      return `That corner has ${whose(refusal.seat)} settlement.`;
+    case "tooClose":
+      return `Too close to ${whose(refusal.seat)} settlement. Leave one corner between them.`;
+    case "roadFirst":
+      return `Place ${whose(refusal.seat)} road first.`;
   }
-  if (besideDesert) parts.push({ label: "Beside the desert", points: POINTS.desert });
-  return parts.map(({ label, points }) => ({ label, points: points < 0 ? `−${-points}` : `+${points}` }));
 }
 
-const CORNER_NAMES = ["North", "North-east", "South-east", "South", "South-west", "North-west"];
+/** Names rivals by their colours, as the table does. */
+export function contestCaption(road: Road, { placements, seating }: Situation): string | null {
+  return contestText(road, placements, (seat) => colourOf(seating, seat));
+}
 
 function tileName({ number, terrain }: Tile): string {
   return number === null ? "the desert" : `the ${number} ${terrain}`;
-}
-
-/** Tells apart corners that have the same numbers: "North corner of the 6 forest". */
-export function cornerCaption(tiles: readonly Tile[], vertexId: number): string {
-  const [tile] = VERTICES[vertexId].tiles;
-  return `${CORNER_NAMES[TILES[tile].vertices.indexOf(vertexId)]} corner of ${tileName(tiles[tile])}`;
 }
 
 /** "Between the 6 forest and the sea". */

@@ -1,53 +1,86 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { analyse, blockedBy, DEFAULT_OPTIONS, generateLayout, seededRandom, VERTICES } from "@island/shared";
-import { bridgingAdvice, freshAdvice } from "./advice";
-import { pairMarks, planMarks, SUGGESTED, turnMarks } from "./marks";
-import { currentTurn } from "./setup";
+import { analyse, DEFAULT_OPTIONS, generateLayout, seededRandom } from "@island/shared";
+import { sceneOf, STAR } from "./marks";
+import { FIRST_SEATING } from "./seats";
+import { currentTurn, placeRoad, placeSettlement } from "./setup";
 
-const board = generateLayout(DEFAULT_OPTIONS, seededRandom(1));
-const start = analyse({ board, placements: [], players: 4 });
+/** Seat 3's view of each step of a setup in which every seat follows its plan. */
+function* followed(seed: number) {
+  const board = generateLayout(DEFAULT_OPTIONS, seededRandom(seed));
+  for (let setup = { placements: [], players: seed % 2 ? 3 : 4 }; ;) {
+    const turn = currentTurn(setup.placements, setup.players);
+    if (turn.step === "complete") return;
+    const advice = analyse({ board, ...setup });
+    yield { ...setup, turn, advice, seating: { ...FIRST_SEATING, seat: 3 } };
+    const { picks, roads } = advice.seatPlans[turn.seat];
+    const outcome =
+      turn.step === "road" ? placeRoad(setup, roads[0].edgeId) : placeSettlement(setup, picks[0].vertexId);
+    setup = { ...setup, ...outcome };
+  }
+}
 
-test("an older result never marks a spot that has been blocked since, or a plan", () => {
-  for (const [vertexId, { edges }] of VERTICES.entries()) {
-    const placements = [{ order: 1, seat: 1, vertexId, edgeId: edges[0] }];
-    const advice = bridgingAdvice(
-      { asked: { placements: [], players: 4 }, result: start },
-      { placements, players: 4 },
-    );
-    const marks = [
-      ...turnMarks(advice, placements, currentTurn(placements, 4), null),
-      ...advice.pairs.flatMap(pairMarks),
-    ];
-    const blocked = blockedBy(placements);
+const marked = ({ marks }, wanted) => marks.filter(wanted).map(({ vertexId }) => vertexId);
+const starred = (scene) => marked(scene, ({ label }) => label === STAR);
+
+test("Spots opens with the ten ranks and the recommended pair", () => {
+  const [start] = followed(2);
+  const { spots, recommended } = start.advice;
+  const scene = sceneOf("spots", start, {});
+  for (const [place, { vertexId }] of spots.entries()) {
     assert.deepEqual(
-      marks.filter((mark) => blocked[mark.vertexId] || mark.label === SUGGESTED),
-      [],
+      marked(scene, ({ label }) => label === `${place + 1}`),
+      [vertexId],
     );
-    assert.ok(advice.spots.length >= 6);
+  }
+  assert.deepEqual(
+    marked(scene, ({ look }) => look === "lead"),
+    [recommended.a, recommended.b],
+  );
+  assert.deepEqual(scene.marks[0], { kind: "link", a: recommended.a, b: recommended.b });
+});
+
+test("a corner outside the ten is pinned with its own rank, and brought into view", () => {
+  const [start] = followed(2);
+  const spot = start.advice.ranking[29];
+  const { marks, reveal } = sceneOf("spots", start, { spot });
+  assert.deepEqual(
+    [marks.at(-1), reveal],
+    [{ kind: "pin", vertexId: spot, label: "30", look: "lead" }, [spot]],
+  );
+});
+
+test("the only star, on any tab, is the player's next pick", () => {
+  for (let seed = 0; seed < 10; seed++) {
+    for (const situation of followed(seed)) {
+      const { turn, advice } = situation;
+      const next = advice.seatPlans[3].picks.slice(0, 1).map(({ vertexId }) => vertexId);
+      const choosing = turn.step === "settlement" && turn.seat === 3;
+      const holdsOne = advice.seatPlans[3].picks.length === 1;
+      assert.deepEqual(starred(sceneOf("seat", situation, {})), next);
+      assert.deepEqual(starred(sceneOf("setup", situation, {})), choosing ? next : []);
+      assert.deepEqual(starred(sceneOf("pairs", situation, {})), holdsOne ? next : []);
+    }
   }
 });
 
-test("plans outlast a road, but not a change of players", () => {
-  const owing = [{ order: 1, seat: 1, vertexId: 12, edgeId: null }];
-  const asked = { placements: owing, players: 4 } as const;
-  const reply = { asked, result: analyse({ board, ...asked }) };
-  const placements = [{ ...owing[0], edgeId: VERTICES[12].edges[0] }];
-  const { plans, words } = bridgingAdvice(reply, { placements, players: 4 });
-  assert.deepEqual([plans, words], [analyse({ board, placements, players: 4 }).seatPlans, {}]);
-  assert.deepEqual(bridgingAdvice(reply, { placements, players: 3 }).plans, {});
+test("the spots expected to go bear the seats that then take them", () => {
+  const steps = [...followed(4)];
+  const { placements } = steps.at(-1);
+  for (const situation of steps) {
+    const expected = sceneOf("seat", situation, {}).marks.filter(({ kind }) => kind === "expected");
+    assert.equal(expected.length, situation.advice.seatPlans[3].takenBefore.length);
+    for (const { vertexId, seat } of expected) {
+      assert.equal(placements.find((placed) => placed.vertexId === vertexId).seat, seat);
+    }
+  }
 });
 
-test("a plan shows what goes, both picks and their roads", () => {
-  const plan = freshAdvice(start).plans[3];
-  assert.deepEqual(
-    planMarks(plan).map((mark) => [mark.label ?? mark.edgeId, mark.vertexId]),
-    [
-      ["×", plan.takenBefore[0]],
-      ["×", plan.takenBefore[1]],
-      ...plan.picks.map(({ edgeId, vertexId }) => [edgeId, vertexId]),
-      ["A", plan.picks[0].vertexId],
-      ["B", plan.picks[1].vertexId],
-    ],
-  );
+test("while a road is owed, the board marks where each one leads", () => {
+  const [, owing] = followed(2);
+  const targets = sceneOf("setup", owing, {}).marks.filter(({ kind }) => kind === "target");
+  const roads = owing.advice.seatPlans[1].roads.filter(({ target }) => target !== null);
+  const ways = (list) => new Set(list.map(({ edgeId, target }) => `${edgeId} to ${target}`));
+  assert.ok(roads.length > 0);
+  assert.deepEqual(ways(targets), ways(roads));
 });

@@ -1,21 +1,40 @@
-import { VERTICES, type OpeningPair, type Placement, type SeatPlan } from "@island/shared";
-import type { Advice } from "./advice";
-import { freeVertices, type Turn } from "./setup";
+import { freeVertices, SNAKE_ORDER, VERTICES, type Choice, type Placement, type Road } from "@island/shared";
+import {
+  choiceInFocus,
+  ownPlan,
+  pairInFocus,
+  type AdvisorTab,
+  type Focus,
+  type Situation,
+} from "./situation";
 
-/** `rank` is a listed spot, `lead` the one in focus, `later` a likely second spot and `gone` an opponent's. */
-export type PinLook = "rank" | "lead" | "later" | "gone";
+/** `lead` is the spot in focus, `other` one listed beside it, and `later` a likely second settlement. */
+export type PinLook = "lead" | "other" | "later";
 
-export const SUGGESTED = "★";
+/** The player's best choice, wherever it is shown. Nothing else has a star. */
+export const STAR = "★";
+export const HOUSE = "⌂";
 
 /** One thing drawn over the island. Lists of marks run from the bottom layer up. */
 export type Mark =
   | { kind: "free"; vertexId: number }
   | { kind: "link"; a: number; b: number }
-  | { kind: "roadChoice"; edgeId: number }
-  | { kind: "arrow"; vertexId: number; edgeId: number }
+  | { kind: "target"; vertexId: number; edgeId: number; target: number; lead: boolean }
+  | { kind: "roadChoice"; edgeId: number; lead: boolean }
+  | { kind: "expected"; vertexId: number; seat: number }
+  | { kind: "pin"; vertexId: number; label: string; look: PinLook }
   | { kind: "road"; edgeId: number; seat: number }
-  | { kind: "settlement"; vertexId: number; seat: number }
-  | { kind: "pin"; vertexId: number; label: string; look: PinLook };
+  | { kind: "settlement"; vertexId: number; seat: number };
+
+export interface Scene {
+  marks: Mark[];
+  /** The corners that a zoomed board should move to show. */
+  reveal: number[];
+}
+
+export function choiceSign(place: number): string {
+  return place === 0 ? STAR : `${place + 1}`;
+}
 
 function pin(vertexId: number, label: string, look: PinLook): Mark {
   return { kind: "pin", vertexId, label, look };
@@ -30,57 +49,105 @@ export function pieceMarks(placements: readonly Placement[]): Mark[] {
   ];
 }
 
-export function spotMarks({ spots }: Advice, chosen: number | null): Mark[] {
-  return spots.map(({ vertexId }, rank) =>
-    pin(vertexId, `${rank + 1}`, vertexId === chosen ? "lead" : "rank"),
-  );
+function roadMarks(vertexId: number, { edgeId, target }: Omit<Road, "contestedBy">, lead: boolean): Mark[] {
+  const road: Mark = { kind: "roadChoice", edgeId, lead };
+  return target === null ? [road] : [{ kind: "target", vertexId, edgeId, target, lead }, road];
 }
 
-export function pairMarks(pair: OpeningPair | undefined): Mark[] {
-  return pair
-    ? [{ kind: "link", a: pair.a, b: pair.b }, pin(pair.a, "A", "lead"), pin(pair.b, "B", "lead")]
-    : [];
-}
-
-/** A is the seat's next settlement and B the one after. */
-export function planMarks(plan: SeatPlan | undefined): Mark[] {
-  if (!plan) return [];
+/** All of the player's choices, and the whole opening of the one in focus. */
+function choiceMarks(situation: Situation, shown: Choice | undefined): Mark[] {
+  if (!shown) return [];
+  const choices = ownPlan(situation)?.choices ?? [];
+  const marked = [...situation.placements, ...choices].some(({ vertexId }) => vertexId === shown.partner);
   return [
-    ...plan.takenBefore.map((vertexId) => pin(vertexId, "×", "gone")),
-    ...plan.picks.map((pick): Mark => ({ kind: "arrow", ...pick })),
-    ...plan.picks.map(({ vertexId }, turn) =>
-      turn === 0 ? pin(vertexId, "A", "lead") : pin(vertexId, "B", "later"),
+    ...roadMarks(shown.vertexId, shown, true),
+    ...(marked ? [] : [pin(shown.partner, HOUSE, "later")]),
+    ...choices.map(({ vertexId }, place) =>
+      pin(
+        vertexId,
+        choiceSign(place),
+        vertexId === shown.vertexId ? "lead" : vertexId === shown.partner ? "later" : "other",
+      ),
     ),
   ];
 }
 
-/** Where the seat on turn is advised to settle. */
-export function suggestedSpot(advice: Advice, turn: Turn): number | null {
-  return turn.step === "settlement" ? (advice.plans[turn.seat]?.picks[0]?.vertexId ?? null) : null;
+function spotsScene({ advice: { spots, pairs, ranking } }: Situation, focus: Focus): Scene {
+  const pair = focus.spot === undefined ? pairs.at(0) : undefined;
+  const leads = [pair?.a, pair?.b, focus.spot].filter((vertexId) => vertexId !== undefined);
+  const ranked = (vertexId: number, look: PinLook): Mark =>
+    pin(vertexId, `${ranking.indexOf(vertexId) + 1 || "×"}`, look);
+  return {
+    marks: [
+      ...(pair ? [{ kind: "link", a: pair.a, b: pair.b } as const] : []),
+      ...spots.flatMap(({ vertexId }) => (leads.includes(vertexId) ? [] : ranked(vertexId, "other"))),
+      ...(ranking.length > 0 ? leads.map((vertexId) => ranked(vertexId, "lead")) : []),
+    ],
+    reveal: (focus.spot ?? focus.pair) === undefined ? [] : leads,
+  };
 }
 
-export function roadArrow(turn: Turn, advisedRoad: number | null): Mark[] {
-  return turn.step === "road" && advisedRoad !== null
-    ? [{ kind: "arrow", vertexId: turn.vertexId, edgeId: advisedRoad }]
-    : [];
-}
-
-/** Where the seat on turn may place, and where it is advised to. */
-export function turnMarks(
-  advice: Advice,
-  placements: readonly Placement[],
-  turn: Turn,
-  advisedRoad: number | null,
-): Mark[] {
-  if (turn.step === "complete") return [];
-  if (turn.step === "road") {
-    const choices = VERTICES[turn.vertexId].edges.map((edgeId): Mark => ({ kind: "roadChoice", edgeId }));
-    return [...choices, ...roadArrow(turn, advisedRoad)];
+function pairsScene(situation: Situation, focus: Focus): Scene {
+  const place = pairInFocus(situation, focus);
+  const choice = choiceInFocus(situation, focus);
+  if (place === null && choice) {
+    const [a, b] = [choice.partner, choice.vertexId];
+    return { marks: [{ kind: "link", a, b }, ...choiceMarks(situation, choice)], reveal: [b] };
   }
-  const suggested = suggestedSpot(advice, turn);
-  return [
-    ...freeVertices(placements).map((vertexId): Mark => ({ kind: "free", vertexId })),
-    ...spotMarks(advice, null),
-    ...(suggested === null ? [] : [pin(suggested, SUGGESTED, "lead")]),
-  ];
+  const pair = situation.advice.pairs.at(place ?? 0);
+  if (!pair) return { marks: [], reveal: [] };
+  const { a, b } = pair;
+  return { marks: [{ kind: "link", a, b }, pin(a, HOUSE, "lead"), pin(b, HOUSE, "lead")], reveal: [a, b] };
+}
+
+function seatScene(situation: Situation, focus: Focus): Scene {
+  const { placements, players, turn, seating } = situation;
+  const choice = choiceInFocus(situation, focus);
+  const plan = ownPlan(situation);
+  const owed = turn.step === "road" && turn.seat === seating.seat && plan?.roads.at(0);
+  const expected = (plan?.takenBefore ?? []).map((vertexId, wait): Mark => ({
+    kind: "expected",
+    vertexId,
+    seat: SNAKE_ORDER[players][placements.length + wait],
+  }));
+  return {
+    marks: [
+      ...(owed ? roadMarks(turn.vertexId, owed, true) : []),
+      ...expected,
+      ...choiceMarks(situation, choice),
+    ],
+    reveal: choice ? [choice.vertexId] : [],
+  };
+}
+
+function setupScene(situation: Situation, focus: Focus): Scene {
+  const { advice, placements, turn, seating } = situation;
+  if (turn.step === "complete") return { marks: [], reveal: [] };
+  const own = turn.seat === seating.seat;
+  const plan = advice.seatPlans[turn.seat];
+  if (turn.step === "road") {
+    const roads = plan?.roads ?? [];
+    const marks = VERTICES[turn.vertexId].edges.flatMap((edgeId) => {
+      const road = roads.find((option) => option.edgeId === edgeId) ?? { edgeId, target: null };
+      return roadMarks(turn.vertexId, road, own && road === roads[0]);
+    });
+    return { marks, reveal: [turn.vertexId] };
+  }
+  const free = freeVertices(placements).map((vertexId): Mark => ({ kind: "free", vertexId }));
+  if (own) {
+    const choice = choiceInFocus(situation, focus);
+    return { marks: [...free, ...choiceMarks(situation, choice)], reveal: choice ? [choice.vertexId] : [] };
+  }
+  const expected = (plan?.picks ?? [])
+    .slice(0, 1)
+    .map(({ vertexId }): Mark => ({ kind: "expected", vertexId, seat: turn.seat }));
+  return { marks: [...free, ...expected], reveal: [] };
+}
+
+const SCENES = { spots: spotsScene, pairs: pairsScene, seat: seatScene, setup: setupScene };
+
+/** All that a tab draws over the island. */
+export function sceneOf(tab: AdvisorTab, situation: Situation, focus: Focus): Scene {
+  const { marks, reveal } = SCENES[tab](situation, focus);
+  return { marks: [...marks, ...pieceMarks(situation.placements)], reveal };
 }

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import type { Advisor } from "@/hooks/useAdvisor";
+import { goBack } from "@/services/navigation";
+import { color, size, space } from "@/theme";
+import { IconButton } from "../ui/IconButton";
+import { TableSheet } from "./TableSheet";
+
+interface MapControlsProps {
+  advisor: Advisor;
+  showsPhoto: boolean;
+  /** Absent for a board that has no photo. */
+  onSwitchPhoto?: () => void;
+}
+
+/** What floats in the corners of the sea. */
+export function MapControls({ advisor, showsPhoto, onSwitchPhoto }: MapControlsProps): ReactElement {
+  const [tableOpen, setTableOpen] = useState(false);
+  return (
+    <>
+      <IconButton label="Back" icon="chevron-back" onPress={goBack} style={styles.back} />
+      <IconButton
+        label="Your table"
+        icon="people-outline"
+        onPress={() => setTableOpen(true)}
+        style={styles.table}
+      />
+      {onSwitchPhoto && (
+        <IconButton
+          label={showsPhoto ? "Show the drawn board" : "Show your photo"}
+          icon={showsPhoto ? "map-outline" : "image-outline"}
+          onPress={onSwitchPhoto}
+          style={styles.photo}
+        />
+      )}
+      {advisor.waiting && (
+        <ActivityIndicator color={color.accent} aria-label="Updating the advice" style={styles.waiting} />
+      )}
+      {tableOpen && <TableSheet advisor={advisor} onClose={() => setTableOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { position: "absolute", top: space.sm, left: space.sm },
+  table: { position: "absolute", top: space.sm, right: space.sm },
+  photo: { position: "absolute", bottom: space.sm, left: space.sm },
+  waiting: { position: "absolute", top: size.touch + space.lg, right: space.sm, width: size.touch },
+});
