@@ -52,7 +52,8 @@ export const PHOTO_FOLDERS: readonly string[] = (env.SCAN_PHOTOS_DIR ?? "").spli
 /** The options of a test that runs only where there are real photos. */
 export const NEEDS_PHOTOS = { skip: PHOTO_FOLDERS.length === 0 && "SCAN_PHOTOS_DIR is not set" };
 
-function parseTruth({ tiles = "", harbors = "", standard = true }: Label): Truth {
+export function parseTruth(label: Pick<Label, "tiles" | "harbors" | "standard">): Truth {
+  const { tiles = "", harbors = "", standard = true } = label;
   return {
     tiles: tiles.split(" ").map((word) => ({
       terrain: TERRAIN_OF[word[0]],
