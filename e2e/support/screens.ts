@@ -9,7 +9,7 @@ export function field(page: Page, label: string) {
   return page.getByLabel(label, { exact: true });
 }
 
-export async function openFromMenu(page: Page, screen: "Open code" | "Account" | "About") {
+export async function openFromMenu(page: Page, screen: string) {
   await button(page, "Menu").tap();
   await button(page, screen).tap();
 }

@@ -6,12 +6,13 @@ const PRESS_MS = 60;
 
 /**
  * A player looks before each tap, while a test taps so soon that two steps would make a double tap. This page
- * script puts that pause on the events' clock, so that no test waits it out.
+ * script puts that pause on the events' clock, so that no test waits it out. Time things by `trueTimeStamp`.
  */
 export const PAUSE_BEFORE_EACH_TOUCH = `{
   const { get } = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp");
   let paused = 0;
   addEventListener("pointerdown", (event) => event.isPrimary && !window.hurrying && (paused += 1000), true);
+  Object.defineProperty(Event.prototype, "trueTimeStamp", { get });
   Object.defineProperty(Event.prototype, "timeStamp", { get() { return get.call(this) + paused; } });
 }`;
 

@@ -64,13 +64,6 @@ export const terrainColor: Record<Terrain, { fill: string; ink: string }> = {
   desert: { fill: "#E6CF9A", ink: "#6B4F1D" },
 };
 
-export const seatColor: Record<number, { name: string; fill: string; ink: string }> = {
-  1: { name: "Red", fill: "#D3261F", ink: paint.white },
-  2: { name: "Blue", fill: "#1B4FD1", ink: paint.white },
-  3: { name: "Orange", fill: "#FF9419", ink: paint.night },
-  4: { name: "White", fill: paint.white, ink: paint.night },
-};
-
 /** The players' wooden pieces. `ink` is text on one. */
 export const pieceColor = {
   Red: { fill: "#D3261F", ink: paint.white },
@@ -125,5 +118,8 @@ export const textGrowth: Record<keyof typeof textStyle, number> = {
   label: 2,
   overline: 1.6,
 };
+
+/** From this text size on, what stood side by side is stacked. */
+export const largeText = 1.35;
 
 export const spring = { damping: 18, stiffness: 320, mass: 0.7 } as const;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { color, corner, space } from "@/theme";
+import { useTextScale } from "@/hooks/useTextScale";
+import { color, corner, largeText, space } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Touch, type TouchProps } from "./Touch";
 import { Txt } from "./Txt";
@@ -14,6 +15,7 @@ const LOOKS = {
 
 interface ButtonProps extends Omit<TouchProps, "children"> {
   look?: keyof typeof LOOKS;
+  /** Decoration, which gives its room to large text. */
   icon?: IconName;
   busy?: boolean;
   compact?: boolean;
@@ -29,6 +31,7 @@ export function Button({
   ...touch
 }: ButtonProps): ReactElement {
   const { fill, ink } = LOOKS[look];
+  const hasRoom = useTextScale() < largeText;
   return (
     <Touch
       {...touch}
@@ -36,7 +39,11 @@ export function Button({
       aria-busy={busy}
       style={[styles.button, !compact && styles.full, { backgroundColor: fill }, style]}
     >
-      {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} tone={ink} />}
+      {busy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        icon && hasRoom && <Icon name={icon} tone={ink} />
+      )}
       <Txt kind="strong" tone={ink} centred style={styles.label}>
         {touch.label}
       </Txt>
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: corner.md,
   },
   full: { minHeight: 52, paddingHorizontal: space.lg, borderRadius: corner.lg },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { color, corner, space } from "@/theme";
+import { useTextScale } from "@/hooks/useTextScale";
+import { color, corner, largeText, space } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Status } from "./Status";
 import { Txt } from "./Txt";
@@ -17,13 +18,14 @@ interface NoticeProps {
   icon?: IconName;
   title: string;
   message?: string;
-  /** One compact button, at the right. */
+  /** One compact button, at the right, or below large text. */
   action?: ReactNode;
   children?: ReactNode;
 }
 
 export function Notice({ mood = "info", icon, title, message, action, children }: NoticeProps): ReactElement {
   const { tint, ink, icon: moodIcon } = MOODS[mood];
+  const stacked = useTextScale() >= largeText;
   return (
     <Status
       role={mood === "danger" ? "alert" : "status"}
@@ -41,8 +43,9 @@ export function Notice({ mood = "info", icon, title, message, action, children }
           </Txt>
         )}
         {children}
+        {stacked && action && <View style={styles.below}>{action}</View>}
       </View>
-      {action}
+      {!stacked && action}
     </Status>
   );
 }
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
   },
   words: { flex: 1 },
+  below: { alignItems: "flex-start", marginTop: space.sm },
 });

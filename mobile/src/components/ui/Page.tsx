@@ -35,17 +35,15 @@ export function Page({
       <View role="main" style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
-          <View style={styles.fill}>
-            {overline && (
-              <Txt kind="overline" numberOfLines={1}>
-                {overline}
+          <View style={styles.heading}>
+            <View style={styles.titles}>
+              {overline && <Txt kind="overline">{overline}</Txt>}
+              <Txt kind="title" role="heading">
+                {title}
               </Txt>
-            )}
-            <Txt kind="title" role="heading" numberOfLines={1}>
-              {title}
-            </Txt>
+            </View>
+            {aside}
           </View>
-          {aside}
         </View>
         {fixed ? (
           <View style={styles.fill}>{children}</View>
@@ -70,6 +68,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  // The aside drops below a title that leaves it no room.
+  heading: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
+  titles: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   body: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },

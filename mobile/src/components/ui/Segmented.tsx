@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { color, corner, space } from "@/theme";
+import { useTextScale } from "@/hooks/useTextScale";
+import { color, corner, largeText, space } from "@/theme";
 import { Touch } from "./Touch";
 import { Txt } from "./Txt";
 
@@ -13,8 +14,10 @@ interface SegmentedProps<Value> {
 
 /** One choice of a few, as a group of radio buttons. */
 export function Segmented<Value>({ label, choices, value, onChange }: SegmentedProps<Value>): ReactElement {
+  const large = useTextScale() >= largeText;
+  const twoByTwo = large && choices.length === 4;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, large && styles.wrapping]}>
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
@@ -24,9 +27,9 @@ export function Segmented<Value>({ label, choices, value, onChange }: SegmentedP
             label={choice.label}
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, twoByTwo && styles.half, chosen && styles.chosen]}
           >
-            <Txt kind="label" tone={chosen ? color.accent : color.muted} centred maxFontSizeMultiplier={1.3}>
+            <Txt kind="label" tone={chosen ? color.accent : color.muted} centred maxFontSizeMultiplier={1.6}>
               {choice.label}
             </Txt>
           </Touch>
@@ -47,5 +50,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: "transparent",
   },
+  wrapping: { flexWrap: "wrap" },
+  half: { flexBasis: "40%" },
   chosen: { backgroundColor: color.card, borderColor: color.accent },
 });

@@ -1,0 +1,2 @@
+/** A phone always can. */
+export const canDraw: boolean = true;
