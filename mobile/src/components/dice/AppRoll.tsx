@@ -1,11 +1,12 @@
 import { rollDice, type Roll } from "@island/shared";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { announce } from "@/services/announce";
+import { lastRollText } from "@/lib/dice/chart";
 import { secureRandomByte } from "@/services/secureRandom";
 import { recordRoll, undoRoll } from "@/store/useDiceStore";
 import { boardColor, color, corner, space } from "@/theme";
 import { Button } from "../ui/Button";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
 import { Die } from "./Die";
 
@@ -17,26 +18,24 @@ export function AppRoll({ rolls }: { rolls: readonly Roll[] }): ReactElement {
   const [first, second] = last?.dice ?? [];
 
   function roll(): void {
-    const dice = rollDice(secureRandomByte);
-    recordRoll(dice);
+    recordRoll(rollDice(secureRandomByte));
     setThrows((before) => before + 1);
-    announce(`Rolled ${dice[0] + dice[1]}`);
   }
 
   return (
     <>
-      <View role="status" style={styles.tray}>
+      <Status says={lastRollText(rolls)} style={styles.tray}>
         <Die face={first} size={DIE_SIZE} spin={1} throws={throws} />
         <Die face={second} size={DIE_SIZE} spin={-1} throws={throws} />
         <View style={styles.result}>
-          <Txt kind="overline" tone={color.ink} centred>
+          <Txt kind="overline" tone={color.ink} centred maxFontSizeMultiplier={1.2}>
             {last ? `Roll ${rolls.length}` : "No roll yet"}
           </Txt>
           <Txt kind="display" testID="last-total" centred maxFontSizeMultiplier={1.2} style={styles.total}>
             {last?.total ?? "–"}
           </Txt>
         </View>
-      </View>
+      </Status>
       <View style={styles.actions}>
         <Button
           repeatable
@@ -58,11 +57,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.lg,
-    paddingVertical: space.xxl,
+    paddingVertical: space.xl,
     borderRadius: corner.xl,
     backgroundColor: boardColor.sea,
   },
-  result: { width: 96 },
+  result: { width: 108 },
   total: { fontSize: 52, lineHeight: 60 },
   actions: { flexDirection: "row", gap: space.sm, marginTop: space.xs },
   roll: { flex: 1 },

@@ -1,9 +1,11 @@
 import { DICE_TOTALS, isRed, type Roll } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { lastRollText } from "@/lib/dice/chart";
 import { recordRoll, undoRoll } from "@/store/useDiceStore";
 import { boardColor, color, corner, shadow, space } from "@/theme";
 import { Icon } from "../ui/Icon";
+import { Status } from "../ui/Status";
 import { Touch } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 
@@ -14,12 +16,16 @@ export function Keypad({ rolls }: { rolls: readonly Roll[] }): ReactElement {
   const last = recent.pop();
   return (
     <>
-      <Txt role="status" aria-live="polite" tone={color.muted} centred>
-        {last === undefined
-          ? "Tap the total of your dice."
-          : `Last rolls: ${recent.map((total) => `${total}, `).join("")}`}
-        <Txt kind="strong">{last}</Txt>
-      </Txt>
+      <Status says={lastRollText(rolls)}>
+        <Txt maxFontSizeMultiplier={1.4} tone={color.muted} centred>
+          {last === undefined
+            ? "Tap the total of your dice."
+            : `Last rolls: ${recent.map((total) => `${total}, `).join("")}`}
+          <Txt kind="strong" maxFontSizeMultiplier={1.4}>
+            {last}
+          </Txt>
+        </Txt>
+      </Status>
       <View style={styles.keys}>
         {DICE_TOTALS.map((total) => (
           <Touch

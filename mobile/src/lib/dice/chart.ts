@@ -25,3 +25,9 @@ export function chartColumns(rolls: readonly Roll[]): ChartColumn[] {
 export function rollCountText(count: number): string {
   return `${count} ${count === 1 ? "roll" : "rolls"}`;
 }
+
+/** For a screen reader. With its count, the same total twice is heard as two rolls. */
+export function lastRollText(rolls: readonly Roll[]): string {
+  const last = rolls.at(-1);
+  return last ? `Rolled ${last.total}. ${rollCountText(rolls.length)}` : "No roll yet";
+}
