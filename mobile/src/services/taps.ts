@@ -2,14 +2,22 @@ import { finishesDoubleTap, type Contact, type Tap } from "@/lib/doubleTap";
 
 /** A phone's touch has `timestamp`, and a browser's event `timeStamp`. */
 export interface PressEvent {
-  nativeEvent: { pageX?: number; pageY?: number; timestamp?: number; timeStamp?: number };
+  nativeEvent: {
+    type?: string;
+    detail?: number;
+    pageX?: number;
+    pageY?: number;
+    timestamp?: number;
+    timeStamp?: number;
+  };
 }
 
 let lastAccepted: Tap | null = null;
 
-/** Null for a press by a keyboard or a screen reader, which has no place. */
+/** Null for a press by a keyboard or a screen reader, which has no place or, in a browser, counts no clicks. */
 export function contactOf(event?: PressEvent): Contact | null {
-  const { pageX, pageY, timestamp, timeStamp } = event?.nativeEvent ?? {};
+  const { type, detail, pageX, pageY, timestamp, timeStamp } = event?.nativeEvent ?? {};
+  if (type === "click" && detail === 0) return null;
   const time = timestamp ?? timeStamp;
   return pageX && pageY && time ? { x: pageX, y: pageY, time } : null;
 }

@@ -1,15 +1,17 @@
 import type { Point, Size } from "@island/shared";
-import { Canvas, Group } from "@shopify/react-native-skia";
-import type { ReactElement, ReactNode } from "react";
+import { Group } from "@shopify/react-native-skia";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
 import { useBoardTap } from "@/hooks/useBoardTap";
 import { useBoardViewport } from "@/hooks/useBoardViewport";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
+import { islandFrame, WHOLE_COAST, type Frame } from "@/lib/board/frame";
 import { spokenParts, type SpokenPart } from "@/lib/board/spoken";
-import { fittedUnit } from "@/lib/board/viewport";
+import { boardTransform, fitted } from "@/lib/board/viewport";
 import { boardColor, corner, space } from "@/theme";
+import { Drawing } from "../ui/Drawing";
 import { IconButton } from "../ui/IconButton";
 import { BoardArt, type BoardArtProps } from "./BoardArt";
 import { SpokenBoard } from "./SpokenBoard";
@@ -19,6 +21,8 @@ interface BoardViewProps extends BoardArtProps {
   backdrop?: ReactNode;
   /** Skia nodes in board space, drawn on top. */
   children?: ReactNode;
+  /** What fills the view. Unless given, the island with its harbors, or with room for them if it has none. */
+  frame?: Frame;
   /** A tap, in board space. A pan or a pinch is never one. */
   onTap?: (point: Point) => void;
   /** Points in board space that a zoomed view moves to show, whenever they change. */
@@ -35,31 +39,26 @@ function SizedBoard({
   harbors,
   backdrop,
   children,
+  frame: { x, y, width, height } = harbors.length > 0 ? islandFrame(harbors) : WHOLE_COAST,
   onTap,
   reveal = [],
   spoken = spokenParts(tiles, harbors),
 }: BoardViewProps & { view: Size }): ReactElement {
+  const fit = useMemo(() => fitted({ x, y, width, height }, view), [x, y, width, height, view]);
   const { tap, listeners } = useBoardTap(onTap);
-  const { viewport, gesture, isZoomed, reset } = useBoardViewport(view, tap, reveal);
-  const transform = useDerivedValue(() => {
-    const { x, y, zoom } = viewport.get();
-    return [
-      { translateX: view.width / 2 + x },
-      { translateY: view.height / 2 + y },
-      { scale: fittedUnit(view) * zoom },
-    ];
-  });
+  const { viewport, gesture, isZoomed, reset } = useBoardViewport(fit, tap, reveal);
+  const transform = useDerivedValue(() => boardTransform(viewport.get(), fit));
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} {...listeners} style={StyleSheet.absoluteFill}>
-          <Canvas style={view}>
+          <Drawing size={view}>
             <Group transform={transform}>
               {backdrop ?? <BoardArt tiles={tiles} harbors={harbors} />}
               {children}
             </Group>
-          </Canvas>
-          <SpokenBoard parts={spoken} view={view} viewport={viewport} onTap={onTap} />
+          </Drawing>
+          <SpokenBoard parts={spoken} fit={fit} viewport={viewport} onTap={onTap} />
         </View>
       </GestureDetector>
       {isZoomed && (

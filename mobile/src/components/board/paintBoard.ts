@@ -2,7 +2,6 @@ import {
   COAST,
   coastOf,
   isRed,
-  offshore,
   pipsOf,
   TILES,
   VERTICES,
@@ -13,13 +12,13 @@ import {
 } from "@island/shared";
 import type { SkCanvas, SkFont } from "@shopify/react-native-skia";
 import { hexOutline, ICON_BOX, TERRAIN_ICONS, TERRAIN_OF } from "@/lib/board/artwork";
-import { HARBOR_REACH } from "@/lib/board/spoken";
+import { badgePlace, BEACH, HARBOR_BADGE } from "@/lib/board/frame";
 import { boardColor, color, terrainColor } from "@/theme";
 import { centredOrigin, drawShape, paintOf, placed } from "./brush";
 
 const ORIGIN = { x: 0, y: 0 };
 const TOKEN = { y: 0.19, radius: 0.5 };
-const HARBOR_RADIUS = 0.45;
+const BADGE_RIM = 0.04;
 const PIP_GAP = 0.135;
 const TILE_FACE = hexOutline(ORIGIN, 0.87);
 
@@ -88,10 +87,10 @@ function paintPiers(canvas: SkCanvas, coast: number, badge: Point): void {
 }
 
 export function paintBadge(canvas: SkCanvas, font: SkFont, { type }: Pick<Harbor, "type">): void {
-  canvas.drawCircle(0, 0, HARBOR_RADIUS + 0.04, paintOf(boardColor.token));
+  canvas.drawCircle(0, 0, HARBOR_BADGE.radius, paintOf(boardColor.token));
   if (type === "generic3") return paintText(canvas, font, "3:1", 0, 0.4, color.ink);
   const terrain = TERRAIN_OF[type];
-  canvas.drawCircle(0, 0, HARBOR_RADIUS, paintOf(terrainColor[terrain].fill));
+  canvas.drawCircle(0, 0, HARBOR_BADGE.radius - BADGE_RIM, paintOf(terrainColor[terrain].fill));
   paintIcon(canvas, terrain, -0.17, 0.4);
   paintText(canvas, font, "2:1", 0.2, 0.3, terrainColor[terrain].ink);
 }
@@ -106,14 +105,14 @@ export function paintBoard(
   if (tiles.length > 0) {
     drawShape(canvas, WAVES, paintOf(boardColor.shallows, 0.07));
     drawShape(canvas, SHORELINE, paintOf(boardColor.shallows, 0.9));
-    drawShape(canvas, SHORELINE, paintOf(boardColor.shore, 0.3));
+    drawShape(canvas, SHORELINE, paintOf(boardColor.shore, 2 * BEACH));
     drawShape(canvas, SHORELINE, paintOf(boardColor.sand, 0.22));
     drawShape(canvas, SHORELINE, paintOf(boardColor.sand));
   }
   for (const tile of tiles) placed(canvas, TILES[tile.index], 1, () => paintTile(canvas, font, tile));
   for (const harbor of harbors) {
     const coast = coastOf(harbor);
-    const badge = offshore(coast, HARBOR_REACH);
+    const badge = badgePlace(coast);
     paintPiers(canvas, coast, badge);
     placed(canvas, badge, 1, () => paintBadge(canvas, font, harbor));
   }

@@ -1,7 +1,8 @@
-import { analyse, VERTICES } from "@island/shared";
+import { rankSites, surveySites, VERTICES } from "@island/shared";
 import { Circle, Group, Path } from "@shopify/react-native-skia";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { islandFrame, WHOLE_COAST } from "@/lib/board/frame";
 import { SAMPLE_BOARD } from "@/lib/board/sample";
 import type { GuideStep } from "@/lib/guide/steps";
 import { color, space } from "@/theme";
@@ -11,10 +12,11 @@ import { StillBoard } from "../board/StillBoard";
 import { Die } from "../dice/Die";
 
 const island = <BoardArt tiles={SAMPLE_BOARD.tiles} harbors={SAMPLE_BOARD.harbors} />;
+const ISLAND_FRAME = islandFrame(SAMPLE_BOARD.harbors);
 const VIEWFINDER = "M-4.6 -2.9v-1.2h1.2M3.4 -4.1h1.2v1.2M4.6 2.9v1.2h-1.2M-3.4 4.1h-1.2v-1.2";
 
 function BestSpots(): ReactElement {
-  const { spots } = analyse({ board: SAMPLE_BOARD, placements: [], players: 4 });
+  const spots = rankSites(surveySites(SAMPLE_BOARD));
   return (
     <>
       {island}
@@ -53,7 +55,11 @@ const SCENES: Record<GuideStep["key"], ReactElement> = {
 export function GuidePicture({ step, height }: { step: GuideStep; height: number }): ReactElement {
   return (
     <View style={[styles.frame, { height }]}>
-      <StillBoard label={step.picture} style={StyleSheet.absoluteFill}>
+      <StillBoard
+        label={step.picture}
+        frame={step.key === "generate" || step.key === "analysis" ? ISLAND_FRAME : WHOLE_COAST}
+        style={StyleSheet.absoluteFill}
+      >
         {SCENES[step.key]}
       </StillBoard>
       {step.key === "dice" && (

@@ -1,17 +1,19 @@
 import { useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
+import { useTextScale } from "@/hooks/useTextScale";
 import { GUIDE_STEPS, stepAtOffset, type GuideStep } from "@/lib/guide/steps";
 import { goToBoard } from "@/services/navigation";
 import { usePrefsStore } from "@/store/usePrefsStore";
 import { color, corner, space } from "@/theme";
 import { Button } from "../ui/Button";
 import { Page } from "../ui/Page";
+import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
 import { GuidePicture } from "./GuidePicture";
 import { Swiper, type SwiperHandle } from "./Swiper";
 
-/** The picture's share of the height between header and footer. */
+/** The picture's share of the height between header and footer. Larger text leaves it less. */
 const PICTURE_SHARE = 0.64;
 
 function finishGuide(): void {
@@ -36,6 +38,8 @@ export function GuideScreen(): ReactElement {
   const [current, setCurrent] = useState(0);
   const [view, onLayout] = useMeasuredSize();
   const swiper = useRef<SwiperHandle>(null);
+  const pictureShare = PICTURE_SHARE / Math.max(1, useTextScale());
+  const count = `Step ${current + 1} of ${GUIDE_STEPS.length}`;
   const isLast = current === GUIDE_STEPS.length - 1;
 
   function showNext(): void {
@@ -47,16 +51,16 @@ export function GuideScreen(): ReactElement {
     <Page
       fixed
       title="Island Setup"
-      overline={`Step ${current + 1} of ${GUIDE_STEPS.length}`}
+      overline={count}
       onBack={null}
       aside={<Button label="Skip" look="plain" compact onPress={finishGuide} />}
       footer={
         <>
-          <View aria-hidden style={styles.dots}>
+          <Status says={`${count}. ${GUIDE_STEPS[current].title}`} style={styles.dots}>
             {GUIDE_STEPS.map(({ key }, index) => (
               <View key={key} style={[styles.dot, index === current && styles.currentDot]} />
             ))}
-          </View>
+          </Status>
           <Button label={isLast ? "Go to the board" : "Next"} onPress={isLast ? finishGuide : showNext} />
         </>
       }
@@ -64,7 +68,7 @@ export function GuideScreen(): ReactElement {
       <View onLayout={onLayout} style={styles.pager}>
         {view && (
           <>
-            <GuidePicture step={GUIDE_STEPS[current]} height={view.height * PICTURE_SHARE} />
+            <GuidePicture step={GUIDE_STEPS[current]} height={view.height * pictureShare} />
             <Swiper
               // A new width would leave it between two steps.
               key={view.width}
@@ -82,7 +86,7 @@ export function GuideScreen(): ReactElement {
               renderItem={({ item, index }) => (
                 <View
                   aria-hidden={index !== current}
-                  style={[view, { paddingTop: view.height * PICTURE_SHARE }]}
+                  style={[view, { paddingTop: view.height * pictureShare }]}
                 >
                   <StepWords step={item} />
                 </View>

@@ -1,20 +1,14 @@
-import {
-  coastOf,
-  COAST,
-  harborName,
-  offshore,
-  TILES,
-  type Harbor,
-  type Point,
-  type TileFace,
-} from "@island/shared";
+import { coastOf, COAST, harborName, TILES, type Harbor, type Point, type TileFace } from "@island/shared";
+import { badgePlace } from "./frame";
 
-/** How far out to sea a harbor's badge lies, in tile radii. */
-export const HARBOR_REACH = 0.64;
+/** Rows of tiles lie this far apart, so a finger that explores the island is nearly always on one. */
+const TILE_SIDE = 1.5;
 
 export interface SpokenPart extends Point {
   id: string;
   label: string;
+  /** Of the square in which a finger finds it, in tile radii: 1 unless given. */
+  side?: number;
   /** A button, which taps the board here for a screen reader or a keyboard. */
   pressable?: boolean;
 }
@@ -28,12 +22,12 @@ export function spokenParts(tiles: readonly TileFace[], harbors: readonly Harbor
   return [
     ...tiles.map((tile) => {
       const { x, y } = TILES[tile.index];
-      return { x, y, id: `tile-${tile.index}`, label: describeTile(tile) };
+      return { x, y, side: TILE_SIDE, id: `tile-${tile.index}`, label: describeTile(tile) };
     }),
     ...harbors.map((harbor) => {
       const coast = coastOf(harbor);
       const label = `Harbor: ${harborName(harbor.type)}, beside tile ${COAST[coast].tiles[0] + 1}`;
-      return { ...offshore(coast, HARBOR_REACH), id: `harbor-${coast}`, label };
+      return { ...badgePlace(coast), id: `harbor-${coast}`, label };
     }),
   ];
 }

@@ -1,31 +1,55 @@
 import type { Point, Size } from "@island/shared";
+import { frameAround, type Frame } from "./frame";
 
 const MAX_ZOOM = 4;
 /** Room around a point that is brought into view, in tile radii: enough for a corner's three roads. */
-const REVEAL_MARGIN = 1;
+const REVEAL_RADIUS = 1;
 
 /** The island with its harbors, in tile radii. */
 export const BOARD_EXTENT = { width: 11.1, height: 9.9 };
 
-/** The zoom, and how far in pixels the board's centre lies from the view's. */
+/** A view, the frame that just fits in it, and the pixels per tile radius at which it does. */
+export interface Fit {
+  view: Size;
+  frame: Frame;
+  unit: number;
+}
+
+/** The zoom, and how far in pixels the frame's middle lies from the view's. */
 export interface Viewport extends Point {
   zoom: number;
 }
 
+type Transform = [{ translateX: number }, { translateY: number }, { scale: number }];
+
 export const WHOLE_BOARD: Viewport = { zoom: 1, x: 0, y: 0 };
 
-/** Pixels per tile radius when the whole board just fits. */
-export function fittedUnit(view: Size): number {
+export function fitted(frame: Frame, view: Size): Fit {
+  return { view, frame, unit: Math.min(view.width / frame.width, view.height / frame.height) };
+}
+
+/** From board space to the view's pixels. */
+export function boardTransform({ x, y, zoom }: Viewport, { view, frame, unit }: Fit): Transform {
   "worklet";
-  return Math.min(view.width / BOARD_EXTENT.width, view.height / BOARD_EXTENT.height);
+  const scale = unit * zoom;
+  return [
+    { translateX: view.width / 2 + x - frame.x * scale },
+    { translateY: view.height / 2 + y - frame.y * scale },
+    { scale },
+  ];
+}
+
+export function toBoardSpace(viewport: Viewport, touch: Point, fit: Fit): Point {
+  "worklet";
+  const [{ translateX }, { translateY }, { scale }] = boardTransform(viewport, fit);
+  return { x: (touch.x - translateX) / scale, y: (touch.y - translateY) / scale };
 }
 
 /** Moves the board, but never pulls its edge inside the view. */
-export function panned(viewport: Viewport, by: Point, view: Size): Viewport {
+export function panned(viewport: Viewport, by: Point, { view, frame, unit }: Fit): Viewport {
   "worklet";
-  const unit = fittedUnit(view) * viewport.zoom;
-  const slackX = Math.max(0, (BOARD_EXTENT.width * unit - view.width) / 2);
-  const slackY = Math.max(0, (BOARD_EXTENT.height * unit - view.height) / 2);
+  const slackX = Math.max(0, (frame.width * unit * viewport.zoom - view.width) / 2);
+  const slackY = Math.max(0, (frame.height * unit * viewport.zoom - view.height) / 2);
   return {
     zoom: viewport.zoom,
     x: Math.min(slackX, Math.max(-slackX, viewport.x + by.x)),
@@ -34,41 +58,26 @@ export function panned(viewport: Viewport, by: Point, view: Size): Viewport {
 }
 
 /** Zooms around a point of the view, which keeps showing the same place. */
-export function zoomed(viewport: Viewport, factor: number, focus: Point, view: Size): Viewport {
+export function zoomed(viewport: Viewport, factor: number, focus: Point, fit: Fit): Viewport {
   "worklet";
   const zoom = Math.min(MAX_ZOOM, Math.max(1, viewport.zoom * factor));
   const growth = zoom / viewport.zoom - 1;
   const by = {
-    x: (viewport.x + view.width / 2 - focus.x) * growth,
-    y: (viewport.y + view.height / 2 - focus.y) * growth,
+    x: (viewport.x + fit.view.width / 2 - focus.x) * growth,
+    y: (viewport.y + fit.view.height / 2 - focus.y) * growth,
   };
-  return panned({ zoom, x: viewport.x, y: viewport.y }, by, view);
+  return panned({ zoom, x: viewport.x, y: viewport.y }, by, fit);
 }
 
 /** The least move that shows all these points of the board, zooming out only if they do not fit. */
-export function revealing(viewport: Viewport, points: readonly Point[], view: Size): Viewport {
-  const span = (axis: keyof Point): [number, number] => {
-    const places = points.map((point) => point[axis]);
-    return [Math.min(...places) - REVEAL_MARGIN, Math.max(...places) + REVEAL_MARGIN];
+export function revealing(viewport: Viewport, points: readonly Point[], fit: Fit): Viewport {
+  const { view, frame, unit } = fit;
+  const wanted = frameAround(points.map(({ x, y }) => ({ x, y, radius: REVEAL_RADIUS })));
+  const zoom = Math.max(1, Math.min(viewport.zoom, fitted(wanted, view).unit / unit));
+  const nearest = (axis: keyof Point, side: keyof Size): number => {
+    const centred = (frame[axis] - wanted[axis]) * unit * zoom;
+    const slack = Math.max(0, (view[side] - wanted[side] * unit * zoom) / 2);
+    return Math.min(centred + slack, Math.max(centred - slack, viewport[axis]));
   };
-  const [[left, right], [top, bottom]] = [span("x"), span("y")];
-  const closest = Math.min(view.width / (right - left), view.height / (bottom - top)) / fittedUnit(view);
-  const zoom = Math.max(1, Math.min(viewport.zoom, closest));
-  const unit = fittedUnit(view) * zoom;
-  const nearest = (offset: number, from: number, to: number, length: number): number =>
-    Math.min(length / 2 - to * unit, Math.max(-length / 2 - from * unit, offset));
-  const place = {
-    x: nearest(viewport.x, left, right, view.width),
-    y: nearest(viewport.y, top, bottom, view.height),
-  };
-  return panned({ ...WHOLE_BOARD, zoom }, place, view);
-}
-
-export function toBoardSpace(viewport: Viewport, touch: Point, view: Size): Point {
-  "worklet";
-  const unit = fittedUnit(view) * viewport.zoom;
-  return {
-    x: (touch.x - view.width / 2 - viewport.x) / unit,
-    y: (touch.y - view.height / 2 - viewport.y) / unit,
-  };
+  return panned({ ...WHOLE_BOARD, zoom }, { x: nearest("x", "width"), y: nearest("y", "height") }, fit);
 }

@@ -2,7 +2,7 @@ export const GUIDE_STEPS = [
   {
     key: "generate",
     title: "Deal a new island",
-    text: "Tap Generate and copy the board onto your table. Options place the desert, shuffle the harbors and keep 6 and 8 apart. It all works offline.",
+    text: "Tap Generate and copy the board onto your table. Options balance it, place the desert and shuffle the harbors. It all works offline.",
     picture: "An island of 19 tiles with nine harbors",
   },
   {
