@@ -1,20 +1,34 @@
+import type { Board } from "@island/shared";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { announce } from "@/services/announce";
 import { restorePreviousBoard, useBoardStore } from "@/store/useBoardStore";
-import { space } from "@/theme";
+import { boardColor, space } from "@/theme";
+import { SetupPieces } from "../advisor/SetupPieces";
 import { BoardView } from "../board/BoardView";
 import { IconButton } from "../ui/IconButton";
 import { Page } from "../ui/Page";
 import { MenuSheet } from "./MenuSheet";
+import { NextStep } from "./NextStep";
 import { OptionsSheet } from "./OptionsSheet";
 import { ResourceTotals } from "./ResourceTotals";
 import { Toolbar } from "./Toolbar";
 
 const SOURCE_NAMES = { generated: "Generated board", code: "Shared board", scan: "Scanned board" };
 
+function kindOf({ source, options }: Board): string {
+  return source === "generated" && options.balanced ? "Balanced board" : SOURCE_NAMES[source];
+}
+
+function showPreviousBoard(): void {
+  restorePreviousBoard();
+  announce(`${kindOf(useBoardStore.getState().board)} brought back`);
+}
+
 export function HomeScreen(): ReactElement {
   const board = useBoardStore((state) => state.board);
+  const placements = useBoardStore((state) => state.placements);
   const hasPrevious = useBoardStore((state) => state.recent.length > 0);
   const [sheet, setSheet] = useState<"options" | "menu" | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -25,18 +39,23 @@ export function HomeScreen(): ReactElement {
     <Page
       fixed
       title="Island Setup"
-      overline={SOURCE_NAMES[board.source]}
+      overline={kindOf(board)}
       onBack={null}
       aside={
         <IconButton
           label="Previous board"
           icon="arrow-undo-outline"
           disabled={!hasPrevious}
-          onPress={restorePreviousBoard}
+          onPress={showPreviousBoard}
         />
       }
     >
-      <BoardView tiles={board.tiles} harbors={board.harbors} style={styles.sea} />
+      <View style={styles.sea}>
+        <BoardView tiles={board.tiles} harbors={board.harbors} style={styles.board}>
+          {placements.length > 0 && <SetupPieces placements={placements} />}
+        </BoardView>
+        <NextStep />
+      </View>
       <View style={styles.panel}>
         <ResourceTotals tiles={board.tiles} />
         <Toolbar onOptions={() => setSheet("options")} onMenu={() => setSheet("menu")} />
@@ -48,6 +67,7 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sea: { borderRadius: 0 },
+  sea: { flex: 1, backgroundColor: boardColor.sea },
+  board: { borderRadius: 0 },
   panel: { gap: space.sm, padding: space.sm, paddingBottom: space.md },
 });

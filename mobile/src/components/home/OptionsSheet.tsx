@@ -1,11 +1,10 @@
 import type { BoardOptions } from "@island/shared";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, Switch, View } from "react-native";
 import { regenerate, useBoardStore } from "@/store/useBoardStore";
-import { color, size, space } from "@/theme";
 import { Button } from "../ui/Button";
 import { Segmented } from "../ui/Segmented";
 import { Sheet } from "../ui/Sheet";
+import { SwitchRow } from "../ui/SwitchRow";
 import { Txt } from "../ui/Txt";
 
 const DESERT_CHOICES = [
@@ -19,8 +18,6 @@ const HARBOR_CHOICES = [
   { value: false, label: "Classic order" },
   { value: true, label: "Shuffled" },
 ];
-
-const TOUCHING_LABEL = "Allow adjacent 6 and 8";
 
 export function OptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [options, setOptions] = useState(useBoardStore.getState().options);
@@ -50,31 +47,18 @@ export function OptionsSheet({ onClose }: { onClose: () => void }): ReactElement
         value={options.shuffleHarbors}
         onChange={(shuffleHarbors) => change({ shuffleHarbors })}
       />
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <Txt kind="strong">{TOUCHING_LABEL}</Txt>
-          <Txt kind="caption">When off, no two red numbers touch.</Txt>
-        </View>
-        <Switch
-          aria-label={TOUCHING_LABEL}
-          hitSlop={space.md}
-          value={options.allowAdjacent68}
-          onValueChange={(allowAdjacent68) => change({ allowAdjacent68 })}
-          trackColor={{ true: color.accent, false: color.muted }}
-          thumbColor={color.card}
-        />
-      </View>
+      <SwitchRow
+        label="Allow adjacent 6 and 8"
+        hint="When off, no two red numbers touch."
+        value={options.allowAdjacent68}
+        onChange={(allowAdjacent68) => change({ allowAdjacent68 })}
+      />
+      <SwitchRow
+        label="Balanced"
+        hint="Spreads numbers, terrain and pips evenly."
+        value={options.balanced ?? false}
+        onChange={(balanced) => change({ balanced })}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    minHeight: size.touch,
-    marginTop: space.xs,
-  },
-  words: { flex: 1 },
-});

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { announce } from "@/services/announce";
 import { regenerate } from "@/store/useBoardStore";
 import { color, corner, shadow, space } from "@/theme";
 import { Icon, type IconName } from "../ui/Icon";
@@ -9,6 +10,11 @@ import { Txt } from "../ui/Txt";
 
 const BAR_HEIGHT = 62;
 const RAISE = 18;
+
+function generate(): void {
+  regenerate();
+  announce("New board");
+}
 
 function ToolName({ label, tone }: { label: string; tone: string }): ReactElement {
   return (
@@ -43,7 +49,7 @@ export function Toolbar({ onOptions, onMenu }: { onOptions: () => void; onMenu: 
       <Tool label="Options" icon="options-outline" onPress={onOptions} />
       <Tool label="Scan" icon="camera-outline" onPress={() => router.navigate("/scan")} />
       <Tool label="Analyze" icon="bulb-outline" onPress={() => router.navigate("/analysis")} />
-      <Touch repeatable label="Generate" onPress={() => regenerate()} style={[styles.tool, styles.centre]}>
+      <Touch repeatable label="Generate" onPress={generate} style={[styles.tool, styles.centre]}>
         <View style={styles.disc}>
           <Icon name="shuffle" size={27} tone={color.onAccent} />
         </View>
@@ -67,14 +73,14 @@ const styles = StyleSheet.create({
     ...shadow.raised,
   },
   tool: {
-    flex: 1,
+    flexGrow: 1,
     height: BAR_HEIGHT,
     alignItems: "center",
     justifyContent: "flex-end",
     gap: 2,
     paddingBottom: 10,
   },
-  centre: { flex: 1.25, height: BAR_HEIGHT + RAISE },
+  centre: { height: BAR_HEIGHT + RAISE },
   disc: {
     width: 54,
     height: 54,
