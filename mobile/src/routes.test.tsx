@@ -19,6 +19,8 @@ const ROUTES = [
   ["guide.tsx", "/guide", "Skip"],
   ["analysis.tsx", "/analysis", "Explore pairs"],
   ["scan.tsx", "/scan", "Library"],
+  ["enter.tsx", "/enter", "Enter tiles"],
+  ["correct.tsx", "/correct", "Correct tiles"],
   ["dice.tsx", "/dice", "App roll"],
   ["recent.tsx", "/recent", "Recent boards"],
   ["share.tsx", "/share", "Share picture"],

@@ -1,90 +1,109 @@
 import {
-  addImpliedHarbor,
   chooseHarbor,
   classicPlan,
-  closestClassicPlan,
+  closestClassicTurn,
   fillHarbors,
+  harborsReplacedBy,
+  harborTouching,
   moveHarbor,
-  nextHarborToSet,
+  nextHarborToCheck,
   removeHarbor,
   type HarborPlace,
   type HarborPlan,
   type HarborType,
+  type KnownHarbor,
   type Point,
 } from "@island/shared";
 import { useMemo, useState } from "react";
-import { coastAt } from "@/lib/scan/ports";
+import { useStore } from "zustand";
+import { coastAt } from "@/lib/scan/coastTaps";
 import { haptics } from "@/services/haptics";
-import { editHarbors, undoHarborEdit, useScanEditsStore } from "@/store/useScanEditsStore";
+import { editHarbors, undoEdit, type EditsStore } from "@/store/editActions";
 import { useAndroidBack } from "./useAndroidBack";
 
+/** What Ports is doing. The classic frame is only tried on until the player agrees to it. */
+export type PortsFocus =
+  | { mode: "overview"; coast?: undefined }
+  | { mode: "choose"; coast: number }
+  | { mode: "move"; coast: number; inTheWay: HarborPlace | null }
+  | { mode: "classic"; coast?: undefined; turn: number; plan: HarborPlan; replaced: KnownHarbor[] };
+
 export interface HarborChooser {
+  /** As they are shown, clockwise. */
   harbors: HarborPlace[];
-  /** A coast position, with or without a harbor. */
-  selected: number | null;
-  /** The harbor at that position. */
+  focus: PortsFocus;
+  /** The harbor at the focus's coast position, if one stands there. */
   harbor: HarborPlace | undefined;
-  moving: boolean;
-  isClassic: boolean;
   canUndo: boolean;
   select: (coast: number | null) => void;
   tapBoard: (point: Point) => void;
-  choose: (type: HarborType) => void;
-  setMoving: (moving: boolean) => void;
-  remove: () => void;
-  /** Lays the classic frame, or turns it by one side when it is laid already. */
-  layClassic: () => void;
+  choose: (coast: number, type: HarborType) => void;
+  remove: (coast: number) => void;
+  startMove: (coast: number) => void;
+  /** Tries the classic frame on, at the turn that fits best unless one is given. */
+  tryClassic: (turn?: number) => void;
+  /** Takes the plan, and goes on to the next harbor that needs an answer. */
+  apply: (plan: HarborPlan) => void;
   undo: () => void;
 }
 
-export function useHarborChooser(): HarborChooser {
-  const { now: plan, past } = useScanEditsStore((state) => state.harbors);
-  const harbors = useMemo(() => fillHarbors(plan), [plan]);
-  const [selected, setSelected] = useState(() => nextHarborToSet(harbors));
-  const [moving, setMoving] = useState(false);
-  const harbor = harbors.find(({ coast }) => coast === selected);
-  useAndroidBack(moving, () => setMoving(false));
+function focusOn(coast: number | null): PortsFocus {
+  return coast === null ? { mode: "overview" } : { mode: "choose", coast };
+}
 
-  function select(coast: number | null): void {
-    setSelected(coast);
-    setMoving(false);
-  }
+export function useHarborChooser(store: EditsStore): HarborChooser {
+  const { now: plan, past } = useStore(store, (edits) => edits.harbors);
+  const [focus, setFocus] = useState(() => focusOn(nextHarborToCheck(fillHarbors(plan))));
+  const shownPlan = focus.mode === "classic" ? focus.plan : plan;
+  const harbors = useMemo(() => fillHarbors(shownPlan), [shownPlan]);
+  const harbor = harbors.find(({ coast }) => coast === focus.coast);
+
+  const select = (coast: number | null): void => setFocus(focusOn(coast));
+  useAndroidBack(focus.mode === "move" || focus.mode === "classic", () => select(focus.coast ?? null));
 
   function apply(next: HarborPlan, after?: number): void {
-    editHarbors(next);
-    select(nextHarborToSet(fillHarbors(next), after));
+    editHarbors(store, next);
+    select(nextHarborToCheck(fillHarbors(next), after));
+  }
+
+  function moveTo(moving: HarborPlace, coast: number): void {
+    const move = moveHarbor(plan, moving, coast);
+    if ("inTheWay" in move) return setFocus({ mode: "move", coast: moving.coast, ...move });
+    // The moved harbor comes first, should it still need an answer.
+    apply(move.plan, coast - 1);
   }
 
   return {
     harbors,
-    selected,
+    focus,
     harbor,
-    moving,
-    isClassic: plan.classicTurn !== null,
     canUndo: past.length > 0,
     select,
-    setMoving,
+    apply,
     tapBoard(point) {
-      const coast = coastAt(point, moving ? [] : harbors);
-      if (coast === null) return select(null);
-      haptics.tick();
-      const next = moving && harbor ? moveHarbor(plan, harbor, coast) : addImpliedHarbor(plan, coast);
-      if (next) editHarbors(next);
-      select(coast);
+      if (focus.mode === "classic") return;
+      const coast = coastAt(point, focus.mode === "move" ? [] : harbors);
+      if (coast !== null) haptics.tick();
+      // No harbor fits right beside another, so a tap there is a near miss.
+      if (focus.mode !== "move")
+        select(coast === null ? null : (harborTouching(harbors, coast)?.coast ?? coast));
+      else if (harbor && coast !== null) moveTo(harbor, coast);
     },
-    choose(type) {
-      if (selected !== null) apply(chooseHarbor(plan, selected, type), selected);
-    },
-    remove() {
-      if (selected !== null) editHarbors(removeHarbor(plan, selected));
-      select(null);
-    },
-    layClassic() {
-      apply(plan.classicTurn === null ? closestClassicPlan(harbors) : classicPlan(plan.classicTurn + 1));
+    choose: (coast, type) => apply(chooseHarbor(plan, coast, type), coast),
+    remove: (coast) => apply(removeHarbor(plan, coast), coast),
+    startMove: (coast) => setFocus({ mode: "move", coast, inTheWay: null }),
+    tryClassic(turn = closestClassicTurn(harbors)) {
+      const classic = classicPlan(turn);
+      setFocus({
+        mode: "classic",
+        turn,
+        plan: classic,
+        replaced: harborsReplacedBy(classic, fillHarbors(plan)),
+      });
     },
     undo() {
-      select(nextHarborToSet(fillHarbors(past.at(-1) ?? plan)));
-      undoHarborEdit();
+      select(nextHarborToCheck(fillHarbors(past.at(-1) ?? plan)));
+      undoEdit(store, "harbors");
     },
   };
 }

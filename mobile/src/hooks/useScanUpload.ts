@@ -1,7 +1,8 @@
-import { ApiError, type Quota, type ScanJob } from "@island/shared";
+import { ApiError, type Point, type Quota, type ScanJob } from "@island/shared";
 import { useEffect, useRef, useState } from "react";
 import { afterOneScan } from "@/lib/scan/allowance";
-import { sameHandles, type ScanDraft, uploadToRepeat } from "@/lib/scan/draft";
+import { sameHandles, type ScanDraft } from "@/lib/scan/draft";
+import { answeredCorners, fittedHandles, uploadToRepeat } from "@/lib/scan/upload";
 import { haptics } from "@/services/haptics";
 import { newId } from "@/services/newId";
 import { prepareUpload } from "@/services/photoEncoding";
@@ -16,6 +17,12 @@ export type UploadState =
   | { phase: "unread"; job: ScanJob }
   | { phase: "error"; error: unknown };
 
+interface Reading {
+  job: ScanJob;
+  /** The handles as the server fitted them, in the draft's photo. */
+  corners: Point[];
+}
+
 async function checkAllowance(): Promise<void> {
   const { remaining } = await queryClient.ensureQueryData({
     queryKey: QUOTA_KEY,
@@ -28,24 +35,25 @@ async function readPhoto(
   draft: ScanDraft,
   signal: AbortSignal,
   onProgress: (sent: number) => void,
-): Promise<ScanJob> {
+): Promise<Reading> {
   const repeated = uploadToRepeat(draft);
   // A repeat may be the very upload that used the last scan, and the server answers it for free.
   if (!repeated) await checkAllowance();
   const prepared = await prepareUpload(draft.photo, draft.corners);
   if (signal.aborted) throw new Error("The upload was cancelled.");
 
-  const attempt = repeated ?? { key: newId(), corners: draft.corners };
+  const attempt = repeated ?? { key: newId(), triedCorners: [draft.corners] };
   updateDraft({ unanswered: attempt });
   onProgress(0);
   const job = await api.uploadScan({ ...prepared, idempotencyKey: attempt.key, onProgress, signal });
+  const answered = answeredCorners(draft.photo, attempt.triedCorners, job);
   // That failure may be the answer to the earlier handles, so the present ones get a try of their own.
-  if (job.status === "failed" && !sameHandles(attempt.corners, draft.corners)) {
+  if (job.status === "failed" && !sameHandles(answered, draft.corners)) {
     return readPhoto({ ...draft, unanswered: null }, signal, onProgress);
   }
   if (job.status !== "failed" && !repeated)
     queryClient.setQueryData<Quota>(QUOTA_KEY, (quota) => quota && afterOneScan(quota));
-  return job;
+  return { job, corners: fittedHandles(draft.photo, answered, job) };
 }
 
 /** Has the draft's photo read, and moves on to Review. `stop` cancels the upload or dismisses its outcome. */
@@ -58,14 +66,14 @@ export function useScanUpload(draft: ScanDraft): {
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  function finish(job: ScanJob): void {
+  function finish({ job, corners }: Reading): void {
     if (job.status === "failed") {
       // Tiles from an earlier reading keep the job that they came from.
-      updateDraft({ unanswered: null, job: draft.reviewedAt ? draft.job : job });
+      updateDraft({ unanswered: null, job: draft.reviewedCorners ? draft.job : job });
       setUpload({ phase: "unread", job });
       haptics.refusal();
     } else {
-      beginReview(job);
+      beginReview(job, corners);
       updateDraft({ unanswered: null });
       haptics.success();
     }
@@ -77,10 +85,10 @@ export function useScanUpload(draft: ScanDraft): {
     const { signal } = running.current;
     setUpload({ phase: "busy", sent: null });
     try {
-      const job = await readPhoto(draft, signal, (sent) =>
+      const reading = await readPhoto(draft, signal, (sent) =>
         setUpload((now) => (now.phase === "busy" ? { ...now, sent } : now)),
       );
-      if (!signal.aborted) finish(job);
+      if (!signal.aborted) finish(reading);
     } catch (error) {
       if (signal.aborted) return;
       // The server looks a key up before the allowance, so this one was never charged.

@@ -1,71 +1,88 @@
-import { nextTileToCheck, swapTiles, type DraftTile, type Point, type TilePart } from "@island/shared";
+import {
+  acceptTile,
+  isEntered,
+  nextTileToCheck,
+  swapsWhole,
+  swapTiles,
+  type DraftTile,
+  type Point,
+  type TilePart,
+} from "@island/shared";
 import { useState } from "react";
+import { useStore } from "zustand";
 import { changedTile, completes, tileAt, type Swap } from "@/lib/scan/review";
 import { haptics } from "@/services/haptics";
-import { editTiles, markTileChecked, undoTileEdit, useScanEditsStore } from "@/store/useScanEditsStore";
+import { editTiles, undoEdit, type EditsStore } from "@/store/editActions";
 import { useAndroidBack } from "./useAndroidBack";
+
+/** What Review is doing: asking about a tile, showing the keys for one, swapping one, or none of these. */
+export type ReviewFocus =
+  | { mode: "summary"; index?: undefined }
+  | { mode: "question" | "keys"; index: number }
+  | { mode: "swap"; index: number; swap: Swap };
 
 export interface TileReview {
   tiles: DraftTile[];
-  /** The tile whose sheet is open. */
-  open: number | null;
-  swap: Swap | null;
-  /** Where `goOn` leads, or null when no other tile waits. */
-  next: number | null;
+  focus: ReviewFocus;
   canUndo: boolean;
   tapBoard: (point: Point) => void;
-  change: (tiles: DraftTile[]) => void;
-  goOn: () => void;
-  startSwap: (part: TilePart) => void;
-  /** Closes the sheet, or gives up the swap. */
-  dismiss: () => void;
+  open: (index: number) => void;
+  change: (index: number, after: DraftTile[]) => void;
+  accept: (index: number) => void;
+  /** Starts a swap of this part, or gives it up. */
+  swapPart: (part: TilePart | null) => void;
   undo: () => void;
 }
 
-export function useTileReview(): TileReview {
-  const { now: tiles, past } = useScanEditsStore((state) => state.tiles);
-  const [open, setOpen] = useState<number | null>(null);
-  const [swap, setSwap] = useState<Swap | null>(null);
-  const next = nextTileToCheck(tiles, open ?? undefined);
+function focusOf(tiles: readonly DraftTile[], opened: number | null, swap: Swap | null): ReviewFocus {
+  if (opened !== null) return swap ? { mode: "swap", index: opened, swap } : { mode: "keys", index: opened };
+  const index = nextTileToCheck(tiles);
+  if (index === null) return { mode: "summary" };
+  return { mode: isEntered(tiles[index]) ? "question" : "keys", index };
+}
 
-  function dismiss(): void {
-    setOpen(null);
+export function useTileReview(store: EditsStore): TileReview {
+  const { now: tiles, past } = useStore(store, (edits) => edits.tiles);
+  const [opened, setOpened] = useState<number | null>(null);
+  const [swap, setSwap] = useState<Swap | null>(null);
+  const focus = focusOf(tiles, opened, swap);
+
+  function open(index: number | null): void {
+    setOpened(index);
     setSwap(null);
   }
-  useAndroidBack(swap !== null, dismiss);
+  useAndroidBack(opened !== null && isEntered(tiles[opened]), () => open(null));
 
   return {
     tiles,
-    open,
-    swap,
-    next,
+    focus,
     canUndo: past.length > 0,
-    dismiss,
+    open,
     tapBoard(point) {
       const index = tileAt(point);
       if (index === null) return;
       haptics.tick();
-      if (!swap) return setOpen(index);
-      if (index !== swap.from) editTiles(swapTiles(tiles, swap.from, index, swap.part));
-      setSwap(null);
+      if (focus.mode !== "swap" || index === focus.index) return open(index);
+      const { part } = focus.swap;
+      if (part === "number" && swapsWhole(tiles, focus.index, index)) return setSwap({ part, refused: true });
+      editTiles(store, swapTiles(tiles, focus.index, index, part));
+      open(null);
     },
-    change(changed) {
-      editTiles(changed);
-      // Entering a board by hand then takes two taps a tile, with no Next between.
-      if (open !== null && completes(tiles[open], changed[open])) setOpen(next);
+    change(index, after) {
+      editTiles(store, after);
+      if (!completes(tiles[index], after[index])) return;
+      // Entering a board by hand then takes two taps a tile, with nothing between.
+      const next = nextTileToCheck(after, index);
+      open(next !== null && !isEntered(after[next]) ? next : null);
     },
-    goOn() {
-      if (open !== null) markTileChecked(open);
-      setOpen(next);
+    accept(index) {
+      editTiles(store, acceptTile(tiles, index));
+      open(null);
     },
-    startSwap(part) {
-      if (open !== null) setSwap({ from: open, part });
-      setOpen(null);
-    },
+    swapPart: (part) => setSwap(part && { part, refused: false }),
     undo() {
-      const restored = changedTile(tiles, past.at(-1) ?? tiles);
-      if (open !== null) setOpen(restored ?? open);
-      undoTileEdit();
+      open(focus.mode === "keys" ? changedTile(tiles, past.at(-1) ?? tiles) : null);
+      undoEdit(store, "tiles");
     },
   };
 }

@@ -25,3 +25,8 @@ export function rankedHarbors(places: readonly { coast: number; type: HarborType
 export function harborName(type: HarborType): string {
   return type === "generic3" ? "3:1" : `2:1 ${type}`;
 }
+
+/** As a player says it in a sentence: "ore harbor" or "3:1 harbor". */
+export function harborNoun(type: HarborType): string {
+  return `${type === "generic3" ? harborName(type) : type} harbor`;
+}

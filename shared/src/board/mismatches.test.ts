@@ -13,17 +13,25 @@ const forest = tiles.find((tile) => tile.terrain === "forest");
 
 test("a second desert lists every mismatch that it causes", () => {
   assert.deepEqual(tileMismatches(changed(tiles, forest.index, { terrain: "desert" })), [
-    "3 forests, expected 4",
     "2 deserts, expected 1",
+    "3 forests, expected 4",
     "The desert has a number, expected none",
+  ]);
+});
+
+test("a token from another box is named before the one that it stands for", () => {
+  const four = tiles.findIndex((tile) => tile.number === 4);
+  assert.deepEqual(tileMismatches(changed(tiles, four, { number: 10 })), [
+    "Three 10s, expected two",
+    "One 4, expected two",
   ]);
 });
 
 test("wrong, missing and doubled tiles are named", () => {
   const twelve = tiles.findIndex((tile) => tile.number === 12);
   assert.deepEqual(tileMismatches(changed(tiles, twelve, { number: 7 })), [
-    "0 tokens numbered 12, expected 1",
-    "1 token numbered 7, expected 0",
+    "One 7, expected none",
+    "No 12, expected one",
   ]);
   assert.ok(
     tileMismatches(changed(tiles, twelve, { number: null })).includes(
@@ -36,8 +44,8 @@ test("wrong, missing and doubled tiles are named", () => {
 
 test("harbors need the box's mix, and corners of their own even across coast 29 and 0", () => {
   assert.deepEqual(harborMismatches(changed(harbors, 0, { type: "ore" })), [
-    "3 harbors of 3:1, expected 4",
-    "2 harbors of 2:1 ore, expected 1",
+    "Two ore harbors, expected one",
+    "Three 3:1 harbors, expected four",
   ]);
   assert.deepEqual(harborMismatches(changed(harbors, 8, { coast: 29 })), ["Two harbors share a corner"]);
   assert.deepEqual(harborMismatches(changed(harbors, 8, { coast: 28 })), []);

@@ -1,70 +1,82 @@
 import { z } from "zod";
 import { COAST } from "../board/geometry";
-import { coastsTouch, SLOT_COASTS } from "../board/harbors";
-import { BOX_HARBORS, HARBOR_TYPES, type HarborType } from "../board/pieces";
-import { indexSchema } from "../board/schema";
-import { FRAME_PIECES, SIDE_LENGTH } from "./frame";
+import { coastOf, rankedHarbors } from "../board/harbors";
+import { harborMismatches, spelledOut } from "../board/mismatches";
+import { BOX_HARBORS, countOf, HARBOR_TYPES, type HarborType } from "../board/pieces";
+import { indexSchema, type Harbor } from "../board/schema";
 import { SURE_CONFIDENCE, type HarborSuggestion } from "./schema";
 
 const harborPlaceSchema = z.object({
   coast: indexSchema(COAST),
   type: z.enum(HARBOR_TYPES).nullable(),
-  /** False for a type that was read from the photo or filled in. */
-  chosen: z.boolean(),
+  /** Read from the photo, implied by the other harbors, or chosen by the player. */
+  origin: z.enum(["read", "implied", "chosen"]),
+  /** Its place or its type is a guess, which the player has yet to check. */
+  doubtful: z.boolean(),
 });
 
-/** What is known of the harbors. `fillHarbors` works out what follows from it. */
+/** What was read and chosen. `fillHarbors` works out what follows from it. */
 export const harborPlanSchema = z.object({
   places: z.array(harborPlaceSchema),
-  /** Where the player took a harbor away, so that it is not filled in again. */
+  /** Where the player took a harbor away, so that it is not guessed again. */
   cleared: z.array(indexSchema(COAST)),
-  /** By how many sides the classic frame is turned clockwise, when the plan started from it. */
-  classicTurn: z.int().nullable(),
 });
 
 export type HarborPlace = z.infer<typeof harborPlaceSchema>;
 export type HarborPlan = z.infer<typeof harborPlanSchema>;
+export type KnownHarbor = HarborPlace & { type: HarborType; doubtful: false };
 
-/** A 3:1 at the start of a side is left for the frame to give, so that it goes if the tokens prove loose. */
 export function suggestedPlan(suggestions: readonly HarborSuggestion[]): HarborPlan {
-  const places = suggestions.map(({ coast, type, confidence }) => ({
-    coast,
-    type: confidence < SURE_CONFIDENCE || (type === "generic3" && coast % SIDE_LENGTH === 0) ? null : type,
-    chosen: false,
-  }));
-  return { places, cleared: [], classicTurn: null };
+  const places = suggestions.map(({ coast, type, confidence }): HarborPlace => {
+    return { coast, type, origin: "read", doubtful: confidence < SURE_CONFIDENCE };
+  });
+  return { places, cleared: [] };
 }
 
-export function classicPlan(turn: number): HarborPlan {
-  const places = SLOT_COASTS.map((coast, slot) => ({
-    coast: (coast + turn * SIDE_LENGTH) % COAST.length,
-    type: BOX_HARBORS[slot],
-    chosen: false,
-  }));
-  return { places, cleared: [], classicTurn: turn % FRAME_PIECES.length };
+export function chosenHarbor(coast: number, type: HarborType): KnownHarbor {
+  return { coast, type, origin: "chosen", doubtful: false };
 }
 
-/** The classic frame, at the turn that agrees best with the types and then the places known so far. */
-export function closestClassicPlan(known: readonly HarborPlace[]): HarborPlan {
-  const agreement = ({ places }: HarborPlan): number =>
-    known.reduce((sum, { coast, type, chosen }) => {
-      const classic = places.find((place) => place.coast === coast);
-      if (!classic) return sum;
-      return sum + (chosen && classic.type === type ? BOX_HARBORS.length : 1);
-    }, 0);
-  const turns = FRAME_PIECES.map((_, turn) => classicPlan(turn));
-  return turns.reduce((best, plan) => (agreement(plan) > agreement(best) ? plan : best));
+/** A finished board's harbors, to be corrected. */
+export function chosenPlan(harbors: readonly Harbor[]): HarborPlan {
+  return { places: harbors.map((harbor) => chosenHarbor(coastOf(harbor), harbor.type)), cleared: [] };
 }
 
-/** Harbors never share a corner, so this one replaces any that it would touch. */
-export function placeHarbor(plan: HarborPlan, place: HarborPlace): HarborPlan {
-  return {
-    ...plan,
-    places: [...plan.places.filter(({ coast }) => !coastsTouch(coast, place.coast)), place],
-    cleared: plan.cleared.filter((coast) => coast !== place.coast),
-  };
+export function isKnown(harbor: HarborPlace): harbor is KnownHarbor {
+  return harbor.type !== null && !harbor.doubtful;
 }
 
-export function chooseHarbor(plan: HarborPlan, coast: number, type: HarborType): HarborPlan {
-  return placeHarbor(plan, { coast, type, chosen: true });
+/** How many harbors of this type the box still holds; negative when the board has too many. Guesses take none. */
+export function harborsLeft(harbors: readonly HarborPlace[], type: HarborType): number {
+  return (
+    countOf(BOX_HARBORS, type) - harbors.filter((harbor) => isKnown(harbor) && harbor.type === type).length
+  );
+}
+
+export function isSurplusHarbor(harbors: readonly HarborPlace[], harbor: HarborPlace): boolean {
+  return isKnown(harbor) && harborsLeft(harbors, harbor.type) < 0;
+}
+
+/** The known harbors, as a Board holds them. */
+export function knownHarbors(harbors: readonly HarborPlace[]): Harbor[] {
+  return rankedHarbors(harbors.filter(isKnown));
+}
+
+function stillNeed(count: number, what: string): string[] {
+  return count > 0 ? [`${spelledOut(count, "harbor")} still ${count > 1 ? "need" : "needs"} ${what}`] : [];
+}
+
+/** What the player has yet to give. */
+export function harborsOwed(harbors: readonly HarborPlace[]): string[] {
+  return [
+    ...stillNeed(BOX_HARBORS.length - harbors.length, "a place"),
+    ...stillNeed(harbors.filter(({ type }) => !type).length, "a type"),
+    ...stillNeed(harbors.filter(({ type, doubtful }) => type && doubtful).length, "checking"),
+  ];
+}
+
+/** While harbors are unset their types are missing, which says nothing, so only the unset ones are counted then. */
+export function draftHarborMismatches(harbors: readonly HarborPlace[]): string[] {
+  const owed = harborsOwed(harbors);
+  return owed.length > 0 ? owed : harborMismatches(knownHarbors(harbors));
 }

@@ -3,7 +3,7 @@ import { COAST } from "../board/geometry";
 import { HARBOR_TYPES } from "../board/pieces";
 import { indexSchema, tileFaceSchema } from "../board/schema";
 
-/** Review outlines a tile whose confidence is lower. */
+/** The app asks about a tile or a harbor whose confidence is lower. */
 export const SURE_CONFIDENCE = 0.8;
 
 const confidenceSchema = z.number().min(0).max(1);

@@ -50,9 +50,9 @@ test("an edit changes what the box has left, and marks every tile of the piece i
 test("a second desert is a mismatch, and changing it back restores its token", () => {
   const tiles = setTerrain(read(), 1, "desert");
   assert.deepEqual(draftTileMismatches(tiles), [
-    "3 forests, expected 4",
     "2 deserts, expected 1",
-    "1 token numbered 3, expected 2",
+    "3 forests, expected 4",
+    "One 3, expected two",
   ]);
   assert.deepEqual(setTerrain(tiles, 1, "forest"), read());
 });
@@ -64,6 +64,12 @@ test("a swap exchanges one part and leaves the other", () => {
       .map((tile) => `${tile.terrain} ${tile.number}`);
   assert.deepEqual(faces("terrain"), ["pasture 2", "forest 6"]);
   assert.deepEqual(faces("number"), ["forest 6", "pasture 2"]);
+});
+
+test("swapping a number with the desert moves no terrain", () => {
+  assert.deepEqual(swapTiles(read(), 0, 18, "number"), read());
+  assert.deepEqual(swapTiles(read(), 18, 0, "number"), read());
+  assert.equal(swapTiles(read(), 0, 18, "terrain")[0].terrain, "desert");
 });
 
 test("a swap keeps a valid board valid, the desert included, and is its own inverse", () => {

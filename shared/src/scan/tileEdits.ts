@@ -67,9 +67,15 @@ export function setNumber(tiles: readonly DraftTile[], index: number, number: nu
   return edit(tiles, index, { number });
 }
 
-/** Exchanges one part of two tiles. A desert never holds a token, so with one of them both parts move. */
+/** The desert holds no token, so it can change places with another tile only as a whole. */
+export function swapsWhole(tiles: readonly DraftTile[], a: number, b: number): boolean {
+  return tiles[a].terrain === "desert" || tiles[b].terrain === "desert";
+}
+
+/** Exchanges one part of two tiles. A token follows its terrain off the desert's place; terrain never follows a token. */
 export function swapTiles(tiles: readonly DraftTile[], a: number, b: number, part: TilePart): DraftTile[] {
-  const whole = tiles[a].terrain === "desert" || tiles[b].terrain === "desert";
+  const whole = swapsWhole(tiles, a, b);
+  if (whole && part === "number") return [...tiles];
   const taken = ({ terrain, number }: DraftTile): Partial<DraftTile> => {
     if (whole) return { terrain, number };
     return part === "terrain" ? { terrain } : { number };

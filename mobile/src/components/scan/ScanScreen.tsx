@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect } from "react";
-import { closeDraft, useScanDraftStore, useScanVisitStore } from "@/store/useScanDraftStore";
+import { confirmScan } from "@/store/confirmActions";
+import { closeDraft, goToStep, useScanDraftStore, useScanVisitStore } from "@/store/useScanDraftStore";
+import { useScanEditsStore } from "@/store/useScanEditsStore";
 import { useSessionStore } from "@/store/useSessionStore";
 import { AlignStep } from "./align/AlignStep";
-import { ConfirmStep } from "./confirm/ConfirmStep";
-import { PortsStep } from "./ports/PortsStep";
-import { ReviewStep } from "./review/ReviewStep";
+import { BoardEditor } from "./BoardEditor";
+import { SCAN_FRAME } from "./ScanPage";
 import { StartStep } from "./start/StartStep";
-
-const STEPS = { align: AlignStep, review: ReviewStep, ports: PortsStep, confirm: ConfirmStep };
 
 export function ScanScreen(): ReactElement {
   const draft = useScanDraftStore((state) => state.draft);
@@ -16,7 +15,18 @@ export function ScanScreen(): ReactElement {
   useEffect(() => closeDraft, []);
 
   if (!draft || !draftIsOpen) return <StartStep draft={draft} />;
-  const Step = STEPS[draft.step];
-  // Signing in starts the step afresh, which drops a refusal that was meant for the guest.
-  return <Step key={`${draft.id} ${owner}`} draft={draft} />;
+  // Signing in starts Align afresh, which drops a refusal that was meant for the guest.
+  if (draft.step === "align") return <AlignStep key={`${draft.id} ${owner}`} draft={draft} />;
+  return (
+    <BoardEditor
+      store={useScanEditsStore}
+      photo={{ ...draft.photo, corners: draft.corners }}
+      verb={draft.job?.status === "review" ? "Check" : "Enter"}
+      frame={SCAN_FRAME}
+      step={draft.step}
+      onStep={goToStep}
+      onLeave={() => goToStep("align")}
+      onConfirm={(layout) => confirmScan(draft, layout)}
+    />
+  );
 }

@@ -25,11 +25,11 @@ export const READING_HINT: AlignView["hint"] = {
 
 const WHERE = "A handle belongs on the middle of each corner tile's outer edge.";
 
-function hintFor({ corners, found, job, reviewedAt }: ScanDraft): AlignView["hint"] {
+function hintFor({ corners, found, job, reviewedCorners }: ScanDraft): AlignView["hint"] {
   const fault = handleFault(corners);
   if (fault)
     return { mood: "danger", title: "Fix the handles to continue", message: HANDLE_FAULT_MESSAGES[fault] };
-  if (reviewedAt)
+  if (reviewedCorners)
     return {
       mood: "good",
       title: "Your tiles are kept",
@@ -46,14 +46,14 @@ function hintFor({ corners, found, job, reviewedAt }: ScanDraft): AlignView["hin
 }
 
 export function alignView(draft: ScanDraft): AlignView {
-  const { corners, job, reviewedAt } = draft;
+  const { corners, job, reviewedCorners } = draft;
   const offersRereading =
-    reviewedAt !== null && (job?.status !== "review" || !sameHandles(corners, reviewedAt));
+    reviewedCorners !== null && (job?.status !== "review" || !sameHandles(corners, reviewedCorners));
   return {
     hint: hintFor(draft),
     blocked: handleFault(corners) !== null,
     canReset: !sameHandles(corners, startingHandles(draft)),
-    continueUploads: reviewedAt === null,
+    continueUploads: reviewedCorners === null,
     offersRereading,
   };
 }

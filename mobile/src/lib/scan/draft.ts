@@ -1,30 +1,21 @@
-import {
-  cornersSchema,
-  HANDLE_POINTS,
-  nearestIndex,
-  type Point,
-  scanJobSchema,
-  type Size,
-} from "@island/shared";
+import { cornersSchema, HANDLE_POINTS, type Point, scanJobSchema, type Size } from "@island/shared";
 import { z } from "zod";
-
-export const DRAFT_STEPS = ["align", "review", "ports", "confirm"] as const;
-export type DraftStep = (typeof DRAFT_STEPS)[number];
+import { DRAFT_STEPS } from "./steps";
 
 export const scanDraftSchema = z.object({
   id: z.string(),
   /** The upright, stored photo. */
   photo: z.object({ name: z.string(), width: z.number(), height: z.number() }),
-  /** The six handles, as fractions of the photo. */
+  /** The six handles, as fractions of the photo. A reading moves them to where the server fitted them. */
   corners: cornersSchema,
   /** Where the island was found in the photo, if it was. */
   found: cornersSchema.nullable(),
   /** An upload that has had no answer. It may have been charged, so its key is used until one comes. */
-  unanswered: z.object({ key: z.string(), corners: cornersSchema }).nullable(),
+  unanswered: z.object({ key: z.string(), triedCorners: z.array(cornersSchema).min(1) }).nullable(),
   /** Null or failed when the tiles are entered by hand. */
   job: scanJobSchema.nullable(),
   /** Where the handles stood when Review began, or null before that. */
-  reviewedAt: cornersSchema.nullable(),
+  reviewedCorners: cornersSchema.nullable(),
   step: z.enum(DRAFT_STEPS),
 });
 
@@ -45,14 +36,9 @@ export function startingHandles({ found, photo }: Pick<ScanDraft, "found" | "pho
 
 export function newDraft(id: string, photo: DraftPhoto, found: Point[] | null): ScanDraft {
   const corners = startingHandles({ found, photo });
-  return { id, photo, corners, found, unanswered: null, job: null, reviewedAt: null, step: "align" };
+  return { id, photo, corners, found, unanswered: null, job: null, reviewedCorners: null, step: "align" };
 }
 
 export function sameHandles(a: readonly Point[], b: readonly Point[]): boolean {
   return a.every(({ x, y }, index) => x === b[index].x && y === b[index].y);
-}
-
-/** The unanswered upload whose reading would still fit the handles: tile 0 must be the same tile. */
-export function uploadToRepeat({ unanswered, corners }: ScanDraft): ScanDraft["unanswered"] {
-  return unanswered && nearestIndex(corners, unanswered.corners[0]) === 0 ? unanswered : null;
 }

@@ -1,95 +1,79 @@
 import {
   BOX_HARBORS,
   COAST,
-  distance,
-  FRAME_PIECES,
+  draftHarborMismatches,
   harborName,
-  harborsLeft,
-  nearestIndex,
-  offshore,
-  SIDE_LENGTH,
+  harborNoun,
+  isKnown,
+  isSurplusHarbor,
   type HarborPlace,
   type HarborType,
-  type Point,
+  type KnownHarbor,
 } from "@island/shared";
 import type { SpokenPart } from "../board/spoken";
-import { capitalised } from "./stock";
-import { PRINTED_HARBOR_REACH } from "./straighten";
-
-/** A harbor's badge lies inland, so that it hides nothing of the harbor in the photo. */
-export const BADGE_REACH = -0.46;
-
-/** Beyond this from every coast position, a tap chooses none. */
-const TAP_RANGE = 1.3;
-const HARBOR_TAP_RANGE = 0.5;
-
-const FRAME_OFFSETS = FRAME_PIECES.flat().map(({ offset }) => offset);
-
-interface Target extends Point {
-  coast: number;
-}
-
-function targets(coasts: readonly number[], reach: number): Target[] {
-  return coasts.map((coast) => ({ ...offshore(coast, reach), coast }));
-}
-
-const ALL_COASTS = COAST.map((_, coast) => coast);
-const FRAME_COASTS = ALL_COASTS.filter((coast) => FRAME_OFFSETS.includes(coast % SIDE_LENGTH));
-
-// Two coast positions face each bay, so a tap on its water goes to the one at which frames have harbors.
-const COAST_TARGETS = [...targets(ALL_COASTS, 0), ...targets(FRAME_COASTS, PRINTED_HARBOR_REACH)];
-
-function coastWithin(range: number, among: readonly Target[], point: Point): number | null {
-  const nearest = among.at(nearestIndex(among, point));
-  return nearest && distance(nearest, point) <= range ? nearest.coast : null;
-}
-
-/** The coast position that a tap means. A harbor's badge and its picture count as the harbor. */
-export function coastAt(point: Point, harbors: readonly HarborPlace[]): number | null {
-  const coasts = harbors.map(({ coast }) => coast);
-  const harborTargets = [...targets(coasts, BADGE_REACH), ...targets(coasts, PRINTED_HARBOR_REACH)];
-  return coastWithin(HARBOR_TAP_RANGE, harborTargets, point) ?? coastWithin(TAP_RANGE, COAST_TARGETS, point);
-}
-
-export function isFilledIn({ type, chosen }: HarborPlace): boolean {
-  return type !== null && !chosen;
-}
+import { capitalised } from "./words";
 
 export function shortHarborName(type: HarborType): string {
   return type === "generic3" ? harborName(type) : capitalised(type);
 }
 
+/** A guess is not counted. */
 export function harborCount(harbors: readonly HarborPlace[]): string {
-  return `${harbors.filter((harbor) => harbor.type).length} of ${BOX_HARBORS.length}`;
+  return `${harbors.filter(isKnown).length} of ${BOX_HARBORS.length}`;
 }
 
-/** The harbors whose crops are shown side by side: those filled in, which no one has checked, or else all. */
-export function harborsToCheck(harbors: readonly HarborPlace[]): readonly HarborPlace[] {
-  return harbors.some(isFilledIn) ? harbors.filter(isFilledIn) : harbors;
+/** Whether the harbor's type is put to the player as a question: it is a guess, or was read once too often. */
+export function isInQuestion(harbors: readonly HarborPlace[], harbor: HarborPlace): boolean {
+  return harbor.doubtful || (harbor.origin === "read" && isSurplusHarbor(harbors, harbor));
 }
 
-/** What the panel asks of the player, with a coast position selected or none. */
-export function portsPrompt(harbors: readonly HarborPlace[], selected: number | null): string {
-  if (selected !== null) {
-    const harbor = harbors.find(({ coast }) => coast === selected);
-    if (!harbor) return "Add a harbor here?";
-    if (!harbor.type) return "Which harbor is this?";
-    if (harborsLeft(harbors, harbor.type) < 0) return `Too many of ${harborName(harbor.type)}`;
-    return `${harbor.chosen ? "You chose" : "Filled in as"} ${harborName(harbor.type)}`;
-  }
+/** What is asked about a coast position, with or without a harbor. */
+export function harborPrompt(harbors: readonly HarborPlace[], harbor: HarborPlace | undefined): string {
+  if (!harbor) return "Add a harbor here?";
+  if (!harbor.type) return "Which harbor is this?";
+  const name = capitalised(harborNoun(harbor.type));
+  return isInQuestion(harbors, harbor) ? `${name}. Is that right?` : name;
+}
+
+export function overviewPrompt(harbors: readonly HarborPlace[]): string {
   if (harbors.length < BOX_HARBORS.length)
-    return `Tap ${harbors.length > 0 ? "another" : "a"} harbor in the photo`;
-  if (harbors.length > BOX_HARBORS.length) return "Too many: remove one";
-  if (harbors.some(({ type }) => !type)) return "Tap a harbor marked ?";
-  if (harbors.some(({ type }) => type && harborsLeft(harbors, type) < 0)) return "Change one marked in red";
-  const filled = harbors.filter(isFilledIn).length;
-  return filled > 0 ? `Check the ${filled} filled in` : "All harbors are set";
+    return `Tap the coast at ${harbors.length > 0 ? "another" : "a"} harbor`;
+  return draftHarborMismatches(harbors).at(0) ?? "Tap a harbor to change it";
+}
+
+interface PortsHint {
+  mood: "info" | "caution";
+  title: string;
+  message: string;
+}
+
+export function movePrompt(inTheWay: HarborPlace | null): PortsHint {
+  if (!inTheWay) return { mood: "info", title: "Tap its dot on the coast", message: "Pinch to zoom in." };
+  return {
+    mood: "caution",
+    title: `${inTheWay.type ? `The ${harborNoun(inTheWay.type)}` : "Another harbor"} is in the way`,
+    message: "Move or remove that one first.",
+  };
+}
+
+/** Says beforehand what the classic frame would cost. */
+export function classicPrompt(replaced: readonly KnownHarbor[]): PortsHint {
+  if (replaced.length === 0)
+    return { mood: "info", title: "Rotate until it matches", message: "Compare the ore harbor with yours." };
+  const names = replaced.map(({ type }) => shortHarborName(type)).join(", ");
+  return { mood: "caution", title: `It replaces ${replaced.length} of your harbors`, message: names };
+}
+
+/** One word for how far a harbor can be trusted. */
+export function harborStanding(harbors: readonly HarborPlace[], harbor: HarborPlace): string {
+  if (!isKnown(harbor)) return "Check";
+  return isSurplusHarbor(harbors, harbor) ? "Extra" : capitalised(harbor.origin);
 }
 
 export function describeHarbor(harbor: HarborPlace | undefined): string {
   if (!harbor) return "no harbor";
   if (!harbor.type) return "type not set";
-  return `${harborName(harbor.type)}, ${harbor.chosen ? "chosen" : "filled in"}`;
+  return `${harborName(harbor.type)}, ${harbor.doubtful ? "to check" : harbor.origin}`;
 }
 
 export function spokenCoast(harbors: readonly HarborPlace[]): SpokenPart[] {
@@ -98,14 +82,4 @@ export function spokenCoast(harbors: readonly HarborPlace[]): SpokenPart[] {
     const label = `Coast ${coast + 1}, beside tile ${tiles[0] + 1}: ${harbor}`;
     return { x, y, id: `coast-${coast}`, label, pressable: true };
   });
-}
-
-/** A tall screen has room to spare under the photo, which goes to a larger magnifier. */
-export function panelLayout(screenHeight: number): { height: number; columns: number } {
-  return screenHeight >= 780 ? { height: 148, columns: 2 } : { height: 92, columns: 3 };
-}
-
-/** How many crops share the strip's width. With more than five, one is cut off to show that it scrolls. */
-export function cropsInView(count: number): number {
-  return count > 5 ? 4.5 : 5;
 }

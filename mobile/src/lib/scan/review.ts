@@ -11,10 +11,12 @@ import {
   type TilePart,
 } from "@island/shared";
 import { describeTile, type SpokenPart } from "../board/spoken";
+import { capitalised, tileName } from "./words";
 
 export interface Swap {
-  from: number;
   part: TilePart;
+  /** The player has just tried to swap a number with the desert. */
+  refused: boolean;
 }
 
 export interface ReviewStatus {
@@ -23,39 +25,50 @@ export interface ReviewStatus {
   lines: string[];
 }
 
-export function reviewStatus(tiles: readonly DraftTile[]): ReviewStatus {
-  const blank = tiles.filter((tile) => tile.terrain === null).length;
-  const doubtful = tiles.filter((tile) => tile.doubtful).length;
+export interface TilePrompt {
+  title: string;
+  note: string;
+  alarming: boolean;
+}
+
+/** What Review says once no tile waits for an answer. */
+export function reviewSummary(tiles: readonly DraftTile[]): ReviewStatus {
   const mismatches = draftTileMismatches(tiles);
-  const toCheck = `${counted(doubtful, "tile")} to check`;
-  if (blank > 0) {
-    const hint = "Tap a tile in the photo, or Next to go through them in order.";
-    return { mood: "info", title: mismatches[0], lines: [hint] };
-  }
-  if (mismatches.length > 0) {
-    return {
-      mood: "danger",
-      title: `Doesn't match${doubtful > 0 ? `, ${toCheck}` : " the box yet"}`,
-      lines: mismatches,
-    };
-  }
-  if (doubtful > 0) {
-    return {
-      mood: "caution",
-      title: toCheck,
-      lines: ["Outlined tiles were hard to read. Next shows each beside its photo."],
-    };
-  }
+  if (mismatches.length === 0)
+    return { mood: "good", title: "All 19 tiles match the box", lines: ["Tap any tile to change it."] };
+  const advice = "Tap a tile that is wrong. If your table is like this, continue.";
+  return { mood: "danger", title: "Tiles don't match the box", lines: [...mismatches, advice] };
+}
+
+export function tileQuestion(tiles: readonly DraftTile[], index: number): TilePrompt {
   return {
-    mood: "good",
-    title: "All 19 tiles match the box",
-    lines: ["Compare with the photo, and tap any tile to change it."],
+    title: `${capitalised(tileName(tiles[index]))}. Is that right?`,
+    note: `${counted(tiles.filter((tile) => tile.doubtful).length, "tile")} to check`,
+    alarming: false,
   };
 }
 
-export function swapPrompt(tiles: readonly DraftTile[], { from, part }: Swap): ReviewStatus {
-  const piece = tiles[from][part] ?? `empty ${part}`;
-  return { mood: "info", title: `Swap the ${piece} with…`, lines: ["Tap the other tile."] };
+function keysTitle(tile: DraftTile): string {
+  const name = capitalised(tileName(tile));
+  if (isEntered(tile)) return name;
+  return `${name || `Tile ${tile.index + 1}`}. Which ${tile.terrain ? "number" : "terrain"}?`;
+}
+
+/** What stands over the terrain and number keys. */
+export function keysPrompt(tiles: readonly DraftTile[], index: number): TilePrompt {
+  const title = keysTitle(tiles[index]);
+  const toGo = tiles.filter((tile) => !isEntered(tile)).length;
+  if (toGo > 0) return { title, note: `${counted(toGo, "tile")} to go`, alarming: false };
+  const mismatch = draftTileMismatches(tiles).at(0);
+  return { title, note: mismatch ?? "Choose what lies on the table", alarming: mismatch !== undefined };
+}
+
+export function swapPrompt(tile: DraftTile, { part, refused }: Swap): ReviewStatus {
+  if (refused || tile[part] === null) {
+    const lines = ["To move the desert itself, choose Terrain."];
+    return { mood: "caution", title: "The desert takes no number", lines };
+  }
+  return { mood: "info", title: `Swap the ${tile[part]} with…`, lines: ["Tap the other tile."] };
 }
 
 /** The tile under a tap, or null out at sea. */

@@ -16,14 +16,14 @@ export const PICKER_PROBLEMS: Partial<Record<PickerState, { title: string; messa
 };
 
 /** Whether giving up the draft would lose tiles, or a scan that may have been charged. */
-export function holdsWork({ reviewedAt, unanswered }: ScanDraft): boolean {
-  return reviewedAt !== null || unanswered !== null;
+export function holdsWork({ reviewedCorners, unanswered }: ScanDraft): boolean {
+  return reviewedCorners !== null || unanswered !== null;
 }
 
-function whatIsLost({ reviewedAt, unanswered, job }: ScanDraft): string {
+function whatIsLost({ reviewedCorners, unanswered, job }: ScanDraft): string {
   if (job?.status === "review")
     return "Its photo, tiles and harbors will be lost, and the scan it used is not given back.";
-  if (reviewedAt) return "Its photo, tiles and harbors will be lost.";
+  if (reviewedCorners) return "Its photo, tiles and harbors will be lost.";
   if (unanswered)
     return "Its photo may have been read already. Resuming gets that reading at no further cost.";
   return "Its photo will be lost. It has used none of your scans.";

@@ -1,6 +1,10 @@
-import { DRAFT_STEPS, type DraftStep } from "./draft";
-
+/** The editor's steps, which also serve a board that is entered by hand or corrected. */
+export const EDIT_STEPS = ["review", "ports", "confirm"] as const;
+export const DRAFT_STEPS = ["align", ...EDIT_STEPS] as const;
 export const SCAN_STEPS = ["start", ...DRAFT_STEPS] as const;
+
+export type EditStep = (typeof EDIT_STEPS)[number];
+export type DraftStep = (typeof DRAFT_STEPS)[number];
 export type ScanStep = (typeof SCAN_STEPS)[number];
 
 export const STEP_NAMES: Record<ScanStep, string> = {
@@ -10,11 +14,3 @@ export const STEP_NAMES: Record<ScanStep, string> = {
   ports: "Ports",
   confirm: "Confirm",
 };
-
-export function stepPosition(step: ScanStep): string {
-  return `Step ${SCAN_STEPS.indexOf(step) + 1} of ${SCAN_STEPS.length}`;
-}
-
-export function stepBefore(step: DraftStep): ScanStep {
-  return SCAN_STEPS[SCAN_STEPS.indexOf(step) - 1];
-}

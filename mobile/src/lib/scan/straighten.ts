@@ -5,6 +5,7 @@ import {
   invert,
   offshore,
   project,
+  scaling,
   TILES,
   type Homography,
   type Point,
@@ -19,13 +20,13 @@ export interface Patch extends Point {
   turn: number;
 }
 
-/** How far out to sea the middle of a printed harbor lies, in tile radii. Editions range from 0.4 to 0.9. */
-export const PRINTED_HARBOR_REACH = 0.6;
+/** How far out to sea the middle of a harbor's sign lies, in tile radii. Editions range from 0.4 to 0.9. */
+export const SIGN_REACH = 0.6;
 
 /** The map from the photo's pixels to board space. */
 export function photoToBoard(corners: readonly Point[], { width, height }: Size): Homography | null {
   const toFractions = boardToHandles(corners);
-  return toFractions && invert(compose([width, 0, 0, 0, height, 0, 0, 0, 1], toFractions));
+  return toFractions && invert(compose(scaling(width, height), toFractions));
 }
 
 export function isInPhoto(corners: readonly Point[], point: Point): boolean {
@@ -43,5 +44,5 @@ export function tilePatch(index: number): Patch {
 /** Turned so that the island is above, as the harbor is printed for a player on that side. */
 export function harborPatch(coast: number): Patch {
   const { x, y } = COAST[coast].outward;
-  return { ...offshore(coast, PRINTED_HARBOR_REACH), reach: 0.58, turn: (Math.atan2(x, y) * 180) / Math.PI };
+  return { ...offshore(coast, SIGN_REACH), reach: 0.58, turn: (Math.atan2(x, y) * 180) / Math.PI };
 }

@@ -23,10 +23,14 @@ import { UploadProgress } from "./UploadProgress";
 const TITLE = "Align the grid";
 
 function WithoutReading({ draft }: { draft: ScanDraft }): ReactElement {
-  return draft.reviewedAt ? (
+  return draft.reviewedCorners ? (
     <Button label="Keep my tiles" look="plain" onPress={() => goToStep("review")} />
   ) : (
-    <Button label="Enter the tiles by hand" look="plain" onPress={() => beginReview(draft.job)} />
+    <Button
+      label="Enter the tiles by hand"
+      look="plain"
+      onPress={() => beginReview(draft.job, draft.corners)}
+    />
   );
 }
 
@@ -47,7 +51,7 @@ export function AlignStep({ draft }: { draft: ScanDraft }): ReactElement {
         footer={
           <>
             <Button label="Use a new photo" onPress={closeDraft} />
-            {draft.reviewedAt && byHand}
+            {draft.reviewedCorners && byHand}
           </>
         }
       >

@@ -1,65 +1,93 @@
-import { enteredTiles, fillHarbors, typedHarbors } from "@island/shared";
-import { useMemo, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useConfirmScan } from "@/hooks/useConfirmScan";
-import { confirmState } from "@/lib/scan/confirm";
-import type { ScanDraft } from "@/lib/scan/draft";
-import { goToStep } from "@/store/useScanDraftStore";
-import { useScanEditsStore } from "@/store/useScanEditsStore";
-import { color, space } from "@/theme";
-import { BoardView } from "../../board/BoardView";
-import { Button } from "../../ui/Button";
+import { enteredTiles, fillHarbors, knownHarbors } from "@island/shared";
+import { Fragment, useMemo, useState, type ReactElement } from "react";
+import { useStore } from "zustand";
+import { confirmFindings, offeredRepair, type Repair, type TappedPiece } from "@/lib/scan/confirm";
+import type { Subject } from "@/lib/scan/edits";
+import { haptics } from "@/services/haptics";
+import { goToBoard } from "@/services/navigation";
+import { editHarbors, editTiles, undoEdit } from "@/store/editActions";
+import { color } from "@/theme";
 import { IconButton } from "../../ui/IconButton";
+import { EditPage, type Editor } from "../edit/EditPage";
 import { Findings } from "../edit/Findings";
-import { TileOutlines } from "../edit/TileOutlines";
-import { ScanPage } from "../ScanPage";
+import { FooterButton, FooterRow, UndoButton } from "../edit/FooterRow";
+import { ConfirmBoard } from "./ConfirmBoard";
 
-export function ConfirmStep({ draft }: { draft: ScanDraft }): ReactElement {
-  const tiles = useScanEditsStore((state) => state.tiles.now);
-  const plan = useScanEditsStore((state) => state.harbors.now);
+export function ConfirmStep({ editor }: { editor: Editor }): ReactElement {
+  const { store } = editor;
+  const tiles = useStore(store, (edits) => edits.tiles.now);
+  const plan = useStore(store, (edits) => edits.harbors.now);
   const harbors = useMemo(() => fillHarbors(plan), [plan]);
   const layout = useMemo(
-    () => ({ tiles: enteredTiles(tiles), harbors: typedHarbors(harbors) }),
+    () => ({ tiles: enteredTiles(tiles), harbors: knownHarbors(harbors) }),
     [tiles, harbors],
   );
-  const { findings, blocked } = confirmState(tiles, harbors);
-  const confirm = useConfirmScan(draft.job);
+  const [tapped, setTapped] = useState<TappedPiece>({});
+  const [repaired, setRepaired] = useState<Subject[]>([]);
+  const repair = offeredRepair(tiles, harbors, tapped);
+  const findings = confirmFindings(tiles, harbors);
+  const faults = findings.filter(({ mood }) => mood !== "good");
+  const blocked = faults.length > 0;
+
+  function mend(offer: Repair): void {
+    if (offer.subject === "tiles") editTiles(store, offer.tiles);
+    else editHarbors(store, { ...plan, places: offer.harbors });
+    setRepaired([offer.subject, ...repaired]);
+  }
+
+  function undo(): void {
+    undoEdit(store, repaired[0]);
+    setRepaired(repaired.slice(1));
+  }
+
+  function confirm(): void {
+    haptics.success();
+    goToBoard();
+    editor.onConfirm(layout);
+  }
 
   return (
-    <ScanPage
-      step="confirm"
+    <EditPage
+      editor={editor}
       title={blocked ? "Not ready yet" : "Your board"}
+      board={
+        <ConfirmBoard tiles={tiles} harbors={harbors} layout={layout} repair={repair} onTap={setTapped} />
+      }
       footer={
-        <Button label="Confirm" icon="checkmark" disabled={blocked} onPress={() => void confirm(layout)} />
+        <FooterRow>
+          {repaired.length > 0 && <UndoButton enabled onPress={undo} />}
+          {repair && <FooterButton label="Make this fix" onPress={() => mend(repair)} />}
+          <FooterButton
+            label="Confirm"
+            look={repair ? "secondary" : "primary"}
+            disabled={blocked}
+            onPress={confirm}
+          />
+        </FooterRow>
       }
     >
-      <View style={styles.body}>
-        <BoardView {...layout}>
-          <TileOutlines tiles={tiles} />
-        </BoardView>
-        <ScrollView persistentScrollbar style={styles.findings} contentContainerStyle={styles.list}>
-          {findings.map(({ step, subject, ...finding }) => (
+      {(blocked ? faults : findings).map(({ step, subject, ...finding }) => (
+        <Fragment key={subject}>
+          <Findings
+            {...finding}
+            action={
+              <IconButton
+                label={`Edit ${subject}`}
+                icon="pencil"
+                tone={color.accent}
+                onPress={() => editor.onStep(step)}
+              />
+            }
+          />
+          {repair?.subject === subject && (
             <Findings
-              key={step}
-              {...finding}
-              action={
-                <IconButton
-                  label={`Edit ${subject}`}
-                  icon="pencil"
-                  tone={color.accent}
-                  onPress={() => goToStep(step)}
-                />
-              }
+              icon="color-wand"
+              title="The smallest fix"
+              lines={[...repair.lines, "Or tap another piece that is outlined in red."]}
             />
-          ))}
-        </ScrollView>
-      </View>
-    </ScanPage>
+          )}
+        </Fragment>
+      ))}
+    </EditPage>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1, gap: space.sm, paddingHorizontal: space.sm },
-  findings: { flexGrow: 0, flexShrink: 0, maxHeight: "60%" },
-  list: { gap: space.sm, paddingHorizontal: space.sm },
-});

@@ -7,7 +7,7 @@ import { color, corner } from "@/theme";
 import { Txt } from "../../ui/Txt";
 
 interface PhotoCropProps {
-  photo: StraightPhoto | null;
+  photo: StraightPhoto;
   patch: Patch;
   label: string;
   style: StyleProp<ViewStyle>;
@@ -17,10 +17,10 @@ interface PhotoCropProps {
 export function PhotoCrop({ photo, patch, label, style }: PhotoCropProps): ReactElement {
   const { x, y, reach, turn } = patch;
   const uri = useMemo(
-    () => photo && cropPhoto(photo.image, photo.toBoard, { x, y, reach, turn }, color.well),
+    () => cropPhoto(photo.image, photo.toBoard, { x, y, reach, turn }, color.well),
     [photo, x, y, reach, turn],
   );
-  const outOfView = photo !== null && !isInPhoto(photo.corners, patch);
+  const outOfView = !isInPhoto(photo.corners, patch);
   return (
     <View
       accessible

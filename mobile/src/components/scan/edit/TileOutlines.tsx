@@ -26,13 +26,13 @@ function Outline({
   );
 }
 
-/** Solid orange on a tile that was hard to read, dashed red on a piece in excess, blue on the one in hand. */
-export function TileOutlines({ tiles, held }: { tiles: DraftTile[]; held?: number | null }): ReactElement {
+/** Solid orange on a tile that was hard to read, dashed red on a piece in excess, blue on those in hand. */
+export function TileOutlines({ tiles, held }: { tiles: DraftTile[]; held: number[] }): ReactElement {
   return (
     <>
       <Outline tiles={tiles.filter((tile) => isSurplus(tiles, tile))} tone={color.danger} dashed />
       <Outline tiles={tiles.filter((tile) => tile.doubtful)} tone={boardColor.doubt} />
-      <Outline tiles={tiles.filter((tile) => tile.index === held)} tone={color.accent} />
+      <Outline tiles={tiles.filter((tile) => held.includes(tile.index))} tone={color.accent} />
     </>
   );
 }

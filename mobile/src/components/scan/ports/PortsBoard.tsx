@@ -1,37 +1,40 @@
-import { createPicture, Picture } from "@shopify/react-native-skia";
+import { enteredTiles, offshore, type DraftTile, type Harbor } from "@island/shared";
 import { useMemo, type ReactElement } from "react";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import { spokenCoast } from "@/lib/scan/ports";
-import { useBoardFontStore } from "@/store/useBoardFontStore";
 import { BoardView } from "../../board/BoardView";
+import { Painting } from "../edit/Painting";
 import { PhotoLayer } from "../edit/PhotoLayer";
 import { paintCoast } from "./paintCoast";
 
-const BOUNDS = { x: -6, y: -6, width: 12, height: 12 };
+const NO_HARBORS: Harbor[] = [];
 
-export function PortsBoard({
-  chooser,
-  photo,
-}: {
+interface PortsBoardProps {
   chooser: HarborChooser;
   photo: StraightPhoto | null;
-}): ReactElement {
-  const { harbors, selected } = chooser;
-  const font = useBoardFontStore((state) => state.font);
+  /** Drawn where there is no photo. */
+  tiles: DraftTile[];
+}
+
+export function PortsBoard({ chooser, photo, tiles }: PortsBoardProps): ReactElement {
+  const { harbors } = chooser;
+  const { coast } = chooser.focus;
+  const entered = useMemo(() => enteredTiles(tiles), [tiles]);
   const marks = useMemo(
-    () => font && createPicture((canvas) => paintCoast(canvas, font, harbors, selected), BOUNDS),
-    [font, harbors, selected],
+    () => ({ harbors, held: coast === undefined ? [] : [coast], overPhoto: photo !== null }),
+    [harbors, coast, photo],
   );
   return (
     <BoardView
-      tiles={[]}
-      harbors={[]}
-      backdrop={<PhotoLayer photo={photo} />}
+      tiles={entered}
+      harbors={NO_HARBORS}
+      backdrop={photo && <PhotoLayer photo={photo} />}
       spoken={spokenCoast(harbors)}
+      reveal={marks.held.map((held) => offshore(held, 0))}
       onTap={chooser.tapBoard}
     >
-      {marks && <Picture picture={marks} />}
+      <Painting paint={paintCoast} subject={marks} />
     </BoardView>
   );
 }

@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
-import { harborCount, panelLayout, portsPrompt } from "@/lib/scan/ports";
+import { cropSides } from "@/lib/scan/cropSides";
+import { classicPrompt, harborCount, harborPrompt, movePrompt, overviewPrompt } from "@/lib/scan/ports";
 import { color, corner, space } from "@/theme";
 import { Button } from "../../ui/Button";
-import { Card } from "../../ui/Card";
+import { Notice } from "../../ui/Notice";
+import { Status } from "../../ui/Status";
 import { Txt } from "../../ui/Txt";
-import { HarborStrip } from "./HarborStrip";
+import { HarborGrid } from "./HarborGrid";
 import { TypeChooser } from "./TypeChooser";
 
 interface PanelProps {
@@ -16,85 +18,83 @@ interface PanelProps {
   photo: StraightPhoto | null;
 }
 
-function Hint({ children }: { children: string }): ReactElement {
-  return (
-    <Txt kind="caption" centred maxFontSizeMultiplier={1.3}>
-      {children}
-    </Txt>
-  );
+function promptOf({ focus, harbors, harbor }: HarborChooser): string {
+  if (focus.mode === "overview") return overviewPrompt(harbors);
+  if (focus.mode === "choose") return harborPrompt(harbors, harbor);
+  return focus.mode === "move" ? "Where does it stand?" : "Classic frame. Is that your table?";
 }
 
-function PanelBody({ chooser, photo }: PanelProps): ReactElement {
-  const { selected } = chooser;
-  if (chooser.moving) return <Hint>Tap the dot on the coast where it belongs. Pinch to zoom in.</Hint>;
-  if (selected !== null) return <TypeChooser coast={selected} chooser={chooser} photo={photo} />;
-  if (chooser.harbors.length > 0) return <HarborStrip chooser={chooser} photo={photo} />;
+function Heading({ chooser }: { chooser: HarborChooser }): ReactElement {
+  const prompt = promptOf(chooser);
+  const count = chooser.focus.mode === "classic" ? "" : harborCount(chooser.harbors);
+  const complete = draftHarborMismatches(chooser.harbors).length === 0;
   return (
-    <Hint>Set a few and the rest are filled in. If the harbors are out of view, lay the classic frame.</Hint>
-  );
-}
-
-function PanelActions({ chooser }: { chooser: HarborChooser }): ReactElement {
-  const shared = { compact: true, look: "plain", style: styles.action } as const;
-  if (chooser.moving)
-    return <Button {...shared} label="Cancel move" onPress={() => chooser.setMoving(false)} />;
-  return (
-    <>
-      {chooser.harbor && (
-        <>
-          <Button {...shared} label="Move" onPress={() => chooser.setMoving(true)} />
-          <Button {...shared} label="Remove" onPress={chooser.remove} />
-        </>
-      )}
-      <Button
-        {...shared}
-        icon={chooser.isClassic ? "refresh" : undefined}
-        label={chooser.isClassic ? "Rotate frame" : "Classic frame"}
-        onPress={chooser.layClassic}
-      />
-    </>
-  );
-}
-
-/** Every state has the same height, so that the photo above stays still. */
-export function PortsPanel({ chooser, photo }: PanelProps): ReactElement {
-  const { harbors } = chooser;
-  const { height } = panelLayout(useWindowDimensions().height);
-  const complete = draftHarborMismatches(harbors).length === 0;
-  return (
-    <Card style={styles.card}>
-      <View role="status" aria-live="polite" style={styles.heading}>
-        <Txt kind="strong" maxFontSizeMultiplier={1.3} style={styles.prompt}>
-          {chooser.moving ? "Where does it stand?" : portsPrompt(harbors, chooser.selected)}
-        </Txt>
+    <Status says={`${prompt}\n${count}`} style={styles.heading}>
+      <Txt kind="heading" maxFontSizeMultiplier={1.5} style={styles.prompt}>
+        {prompt}
+      </Txt>
+      {count !== "" && (
         <Txt
           kind="label"
           tone={complete ? color.good : color.ink}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.5}
           style={[styles.count, complete && styles.complete]}
         >
-          {harborCount(harbors)}
+          {count}
         </Txt>
+      )}
+    </Status>
+  );
+}
+
+function Body({ chooser, photo, cropSide }: PanelProps & { cropSide: number }): ReactElement {
+  const { focus, harbors } = chooser;
+  if (focus.mode === "move") return <Notice {...movePrompt(focus.inTheWay)} />;
+  if (focus.mode === "classic") return <Notice {...classicPrompt(focus.replaced)} />;
+  if (focus.mode === "choose") return <TypeChooser coast={focus.coast} chooser={chooser} photo={photo} />;
+  if (harbors.length > 0)
+    return <HarborGrid harbors={harbors} photo={photo} cropSide={cropSide} onSelect={chooser.select} />;
+  return (
+    <Notice
+      title="Set a few, and the rest are offered"
+      message="If your frame is joined in the classic order, Classic frame sets all nine."
+    />
+  );
+}
+
+function Tools({ chooser }: { chooser: HarborChooser }): ReactElement {
+  const { harbor } = chooser;
+  const tool = { compact: true, look: "plain", style: styles.tool } as const;
+  return (
+    <View style={styles.tools}>
+      {harbor && (
+        <>
+          <Button {...tool} label="Move" onPress={() => chooser.startMove(harbor.coast)} />
+          <Button {...tool} label="Remove" onPress={() => chooser.remove(harbor.coast)} />
+        </>
+      )}
+      <Button {...tool} label="Classic frame" onPress={() => chooser.tryClassic()} />
+    </View>
+  );
+}
+
+/** The overview and a question are as high as each other, so that the board stays still between them. */
+export function PortsPanel({ chooser, photo }: PanelProps): ReactElement {
+  const cropSide = cropSides(useWindowDimensions().height).harbor;
+  const atRest = chooser.focus.mode === "overview" || chooser.focus.mode === "choose";
+  return (
+    <View>
+      <Heading chooser={chooser} />
+      <View style={atRest && { minHeight: 3 * cropSide + 2 * space.xs }}>
+        <Body chooser={chooser} photo={photo} cropSide={cropSide} />
       </View>
-      <View style={[styles.body, { height }]}>
-        <PanelBody chooser={chooser} photo={photo} />
-      </View>
-      <View style={styles.actions}>
-        <PanelActions chooser={chooser} />
-      </View>
-    </Card>
+      {atRest && <Tools chooser={chooser} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: space.sm, paddingBottom: 0 },
-  heading: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    paddingHorizontal: space.xs,
-    paddingBottom: space.sm,
-  },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingBottom: space.sm },
   prompt: { flex: 1 },
   count: {
     paddingHorizontal: space.sm,
@@ -104,7 +104,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.well,
   },
   complete: { backgroundColor: color.goodTint },
-  body: { justifyContent: "center" },
-  actions: { flexDirection: "row" },
-  action: { flexGrow: 1, flexShrink: 1, gap: space.xs, paddingHorizontal: space.xs },
+  tools: { flexDirection: "row", flexWrap: "wrap" },
+  tool: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -1,42 +1,74 @@
-import { draftHarborMismatches } from "@island/shared";
+import { harborsOwed } from "@island/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useHarborChooser } from "@/hooks/useHarborChooser";
+import { useStore } from "zustand";
+import { useHarborChooser, type HarborChooser } from "@/hooks/useHarborChooser";
 import { useStraightPhoto } from "@/hooks/useStraightPhoto";
-import type { ScanDraft } from "@/lib/scan/draft";
-import { goToStep } from "@/store/useScanDraftStore";
-import { space } from "@/theme";
-import { Button } from "../../ui/Button";
-import { UndoRow } from "../edit/UndoRow";
-import { ScanPage } from "../ScanPage";
+import { isInQuestion } from "@/lib/scan/ports";
+import { EditPage, type Editor } from "../edit/EditPage";
+import { FooterButton, FooterIcon, FooterRow, UndoButton } from "../edit/FooterRow";
 import { PortsBoard } from "./PortsBoard";
 import { PortsPanel } from "./PortsPanel";
 
-export function PortsStep({ draft }: { draft: ScanDraft }): ReactElement {
-  const chooser = useHarborChooser();
-  const photo = useStraightPhoto({ ...draft.photo, corners: draft.corners });
-  const complete = draftHarborMismatches(chooser.harbors).length === 0;
-  const footer = (
-    <UndoRow canUndo={chooser.canUndo} onUndo={chooser.undo}>
-      <Button
-        look={complete ? "primary" : "secondary"}
-        label="Continue"
-        onPress={() => goToStep("confirm")}
-        style={styles.fill}
-      />
-    </UndoRow>
-  );
+/** Each state has at most one main action. */
+function PortsActions({
+  chooser,
+  onContinue,
+}: {
+  chooser: HarborChooser;
+  onContinue: () => void;
+}): ReactElement {
+  const { focus, harbor, harbors } = chooser;
+  if (focus.mode === "overview") {
+    const look = harborsOwed(harbors).length > 0 ? "secondary" : "primary";
+    return <FooterButton look={look} label="Continue" onPress={onContinue} />;
+  }
+  if (focus.mode === "move")
+    return <FooterButton look="secondary" label="Cancel move" onPress={() => chooser.select(focus.coast)} />;
+  if (focus.mode === "classic") {
+    return (
+      <>
+        <FooterButton
+          look="secondary"
+          label="Rotate"
+          onPress={() => chooser.tryClassic(focus.turn + 1)}
+          repeatable
+        />
+        <FooterButton label="Yes" onPress={() => chooser.apply(focus.plan)} />
+      </>
+    );
+  }
+  const guess = harbor && isInQuestion(harbors, harbor) && harbor.type;
   return (
-    <ScanPage step="ports" title="Set the harbors" footer={footer}>
-      <View style={styles.body}>
-        <PortsBoard chooser={chooser} photo={photo} />
-        <PortsPanel chooser={chooser} photo={photo} />
-      </View>
-    </ScanPage>
+    <>
+      <FooterButton look="secondary" label="See all" onPress={() => chooser.select(null)} />
+      {guess && <FooterButton label="Yes" onPress={() => chooser.choose(focus.coast, guess)} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  body: { flex: 1, gap: space.sm, paddingHorizontal: space.sm },
-});
+export function PortsStep({ editor }: { editor: Editor }): ReactElement {
+  const chooser = useHarborChooser(editor.store);
+  const tiles = useStore(editor.store, (edits) => edits.tiles.now);
+  const photo = useStraightPhoto(editor.photo);
+  const { mode, coast } = chooser.focus;
+  return (
+    <EditPage
+      editor={editor}
+      title={`${editor.verb} harbors`}
+      topic={`${mode} ${coast}`}
+      board={<PortsBoard chooser={chooser} photo={photo} tiles={tiles} />}
+      footer={
+        <FooterRow>
+          {mode === "classic" ? (
+            <FooterIcon label="Cancel" icon="close" onPress={() => chooser.select(null)} />
+          ) : (
+            <UndoButton enabled={chooser.canUndo} onPress={chooser.undo} />
+          )}
+          <PortsActions chooser={chooser} onContinue={() => editor.onStep("confirm")} />
+        </FooterRow>
+      }
+    >
+      <PortsPanel chooser={chooser} photo={photo} />
+    </EditPage>
+  );
+}

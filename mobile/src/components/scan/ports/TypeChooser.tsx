@@ -1,11 +1,13 @@
-import { HARBOR_TYPES, harborsLeft } from "@island/shared";
+import { HARBOR_TYPES } from "@island/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
+import { useLargeText } from "@/hooks/useLargeText";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
-import { isFilledIn, panelLayout, shortHarborName } from "@/lib/scan/ports";
+import { shortHarborName } from "@/lib/scan/ports";
 import { harborPatch } from "@/lib/scan/straighten";
-import { boardColor, space } from "@/theme";
+import { space } from "@/theme";
+import { Txt } from "../../ui/Txt";
 import { PhotoCrop } from "../edit/PhotoCrop";
 import { PieceChoice } from "../edit/PieceChoice";
 import { HarborIcon } from "./HarborIcon";
@@ -18,31 +20,31 @@ interface TypeChooserProps {
 
 /** The selected harbor, magnified, beside the six types. */
 export function TypeChooser({ coast, chooser, photo }: TypeChooserProps): ReactElement {
-  const { harbor, harbors } = chooser;
-  const { height, columns } = panelLayout(useWindowDimensions().height);
-  const wide = columns === 2;
+  const crowded = useLargeText() && photo !== null;
   return (
     <View style={styles.row}>
-      <PhotoCrop
-        photo={photo}
-        patch={harborPatch(coast)}
-        label={`Photo of coast ${coast + 1}`}
-        style={{ width: height, height }}
-      />
-      <View role="radiogroup" aria-label="Harbor type" style={styles.grid}>
+      {photo && (
+        <PhotoCrop
+          photo={photo}
+          patch={harborPatch(coast)}
+          label={`Photo of coast ${coast + 1}`}
+          style={styles.crop}
+        />
+      )}
+      <View role="radiogroup" aria-label="Harbor type" style={styles.keys}>
         {HARBOR_TYPES.map((type) => (
           <PieceChoice
             key={type}
-            name={shortHarborName(type)}
-            icon={<HarborIcon type={type} size={wide ? 24 : 18} />}
-            left={harborsLeft(harbors, type)}
-            chosen={harbor?.type === type}
-            onChoose={() => chooser.choose(type)}
-            style={[
-              wide ? styles.half : styles.third,
-              harbor?.type === type && isFilledIn(harbor) && styles.filledIn,
-            ]}
-          />
+            label={shortHarborName(type)}
+            chosen={chooser.harbor?.type === type}
+            onPress={() => chooser.choose(coast, type)}
+            style={[styles.key, !crowded && styles.withIcon]}
+          >
+            {!crowded && <HarborIcon type={type} size={24} />}
+            <Txt kind="label" maxFontSizeMultiplier={1.8}>
+              {shortHarborName(type)}
+            </Txt>
+          </PieceChoice>
         ))}
       </View>
     </View>
@@ -50,9 +52,9 @@ export function TypeChooser({ coast, chooser, photo }: TypeChooserProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: space.xs },
-  grid: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "stretch", gap: space.xs },
-  half: { flexBasis: "45%" },
-  third: { flexBasis: "30%", gap: 2, paddingHorizontal: 2 },
-  filledIn: { borderStyle: "dashed", borderColor: boardColor.doubt },
+  row: { flexGrow: 1, flexDirection: "row", gap: space.sm },
+  crop: { width: "42%", maxWidth: 182 },
+  keys: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "stretch", gap: space.xs },
+  key: { flexBasis: "45%", flexDirection: "row" },
+  withIcon: { justifyContent: "flex-start", gap: 6, paddingLeft: 6 },
 });

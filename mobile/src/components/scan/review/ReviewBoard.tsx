@@ -5,14 +5,16 @@ import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import type { TileReview } from "@/hooks/useTileReview";
 import { hexOutline } from "@/lib/board/artwork";
 import { spokenTiles } from "@/lib/scan/review";
-import { color } from "@/theme";
+import { boardColor } from "@/theme";
 import { BoardView } from "../../board/BoardView";
+import { Painting } from "../edit/Painting";
 import { PhotoLayer } from "../edit/PhotoLayer";
 import { TileOutlines } from "../edit/TileOutlines";
+import { paintReadings } from "./paintReadings";
 
 const NO_HARBORS: Harbor[] = [];
 
-/** Tiles that are still blank show the photo, so that the drawn board grows over it as they are entered. */
+/** Tiles that are still blank show the photo if there is one, so that the drawn board grows over it. */
 function BlankTiles({
   tiles,
   photo,
@@ -24,10 +26,11 @@ function BlankTiles({
   if (!path) return null;
   return (
     <>
+      <Path path={path} color={boardColor.token} />
       <Group clip={path}>
         <PhotoLayer photo={photo} />
       </Group>
-      <Path path={path} style="stroke" strokeWidth={0.06} strokeJoin="round" color={color.card} />
+      <Path path={path} style="stroke" strokeWidth={0.1} strokeJoin="round" color={boardColor.shore} />
     </>
   );
 }
@@ -39,18 +42,21 @@ interface ReviewBoardProps {
 }
 
 export function ReviewBoard({ review, photo, showPhoto }: ReviewBoardProps): ReactElement {
-  const { tiles } = review;
+  const { tiles, focus } = review;
   const entered = useMemo(() => enteredTiles(tiles), [tiles]);
+  const held = focus.mode === "summary" ? [] : [focus.index];
   return (
     <BoardView
       tiles={entered}
       harbors={NO_HARBORS}
       backdrop={showPhoto ? <PhotoLayer photo={photo} /> : undefined}
       spoken={spokenTiles(tiles)}
+      reveal={held.map((index) => TILES[index])}
       onTap={review.tapBoard}
     >
       {!showPhoto && <BlankTiles tiles={tiles} photo={photo} />}
-      <TileOutlines tiles={tiles} held={review.swap?.from ?? review.open} />
+      <TileOutlines tiles={tiles} held={held} />
+      {showPhoto && <Painting paint={paintReadings} subject={entered} />}
     </BoardView>
   );
 }

@@ -1,67 +1,88 @@
 import { useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useStraightPhoto } from "@/hooks/useStraightPhoto";
+import { useWindowDimensions } from "react-native";
+import { useStraightPhoto, type StraightPhoto } from "@/hooks/useStraightPhoto";
 import { useTileReview, type TileReview } from "@/hooks/useTileReview";
-import type { ScanDraft } from "@/lib/scan/draft";
-import { reviewStatus, swapPrompt } from "@/lib/scan/review";
-import { goToStep } from "@/store/useScanDraftStore";
-import { space } from "@/theme";
-import { Button } from "../../ui/Button";
+import { cropSides } from "@/lib/scan/cropSides";
+import { keysPrompt, reviewSummary, swapPrompt, tileQuestion } from "@/lib/scan/review";
 import { Segmented } from "../../ui/Segmented";
+import { EditPage, type Editor } from "../edit/EditPage";
 import { Findings } from "../edit/Findings";
-import { UndoRow } from "../edit/UndoRow";
-import { ScanPage } from "../ScanPage";
+import { FooterRow, UndoButton } from "../edit/FooterRow";
+import { ReviewActions } from "./ReviewActions";
 import { ReviewBoard } from "./ReviewBoard";
-import { TileSheet } from "./TileSheet";
+import { TileCard } from "./TileCard";
+import { TileKeys } from "./TileKeys";
 
 const VIEWS = [
   { value: false, label: "Board" },
   { value: true, label: "Photo" },
 ];
 
-function ReviewActions({ review }: { review: TileReview }): ReactElement {
-  if (review.swap) return <Button look="secondary" label="Cancel swap" onPress={review.dismiss} />;
-  const waiting = review.next !== null;
-  return (
-    <UndoRow canUndo={review.canUndo} onUndo={review.undo}>
-      <Button
-        look={waiting ? "secondary" : "primary"}
-        label="Continue"
-        onPress={() => goToStep("ports")}
-        style={styles.fill}
+const PARTS = [
+  { value: "number", label: "Number" },
+  { value: "terrain", label: "Terrain" },
+] as const;
+
+function ReviewPanel({ review, photo }: { review: TileReview; photo: StraightPhoto | null }): ReactElement {
+  const { tiles, focus } = review;
+  const sides = cropSides(useWindowDimensions().height);
+  if (focus.mode === "summary") return <Findings {...reviewSummary(tiles)} />;
+
+  const { index } = focus;
+  if (focus.mode === "question")
+    return (
+      <TileCard
+        {...tileQuestion(tiles, index)}
+        index={index}
+        photo={photo}
+        cropSide={sides.question}
+        kind="title"
       />
-      {waiting && <Button label="Next" onPress={review.goOn} style={styles.fill} />}
-    </UndoRow>
-  );
-}
-
-export function ReviewStep({ draft }: { draft: ScanDraft }): ReactElement {
-  const review = useTileReview();
-  const photo = useStraightPhoto({ ...draft.photo, corners: draft.corners });
-  const [showPhoto, setShowPhoto] = useState(false);
-  const status = review.swap ? swapPrompt(review.tiles, review.swap) : reviewStatus(review.tiles);
-  const title = draft.job?.status === "review" ? "Check the tiles" : "Enter the tiles";
-
+    );
+  if (focus.mode === "swap") {
+    return (
+      <>
+        <Segmented label="What to swap" choices={PARTS} value={focus.swap.part} onChange={review.swapPart} />
+        <Findings {...swapPrompt(tiles[index], focus.swap)} />
+      </>
+    );
+  }
   return (
-    <ScanPage step="review" title={title} footer={<ReviewActions review={review} />}>
-      <View style={styles.body}>
-        <ReviewBoard review={review} photo={photo} showPhoto={showPhoto} />
-        <View style={styles.panel}>
-          <Segmented label="View" choices={VIEWS} value={showPhoto} onChange={setShowPhoto} />
-          <ScrollView tabIndex={0} persistentScrollbar style={styles.status}>
-            <Findings {...status} />
-          </ScrollView>
-        </View>
-      </View>
-      {review.open !== null && <TileSheet index={review.open} review={review} photo={photo} />}
-    </ScanPage>
+    <>
+      <TileCard
+        {...keysPrompt(tiles, index)}
+        index={index}
+        photo={photo}
+        cropSide={sides.keys}
+        kind="heading"
+      />
+      <TileKeys index={index} review={review} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  body: { flex: 1, gap: space.sm, paddingHorizontal: space.sm },
-  panel: { gap: space.sm, paddingHorizontal: space.sm },
-  // A fixed height, so that the board stays still under the thumb as mismatches come and go.
-  status: { height: 118, flexGrow: 0 },
-});
+export function ReviewStep({ editor }: { editor: Editor }): ReactElement {
+  const review = useTileReview(editor.store);
+  const photo = useStraightPhoto(editor.photo);
+  const [showPhoto, setShowPhoto] = useState(false);
+  const { mode, index } = review.focus;
+  return (
+    <EditPage
+      editor={editor}
+      title={`${editor.verb} tiles`}
+      topic={`${mode} ${index}`}
+      board={<ReviewBoard review={review} photo={photo} showPhoto={showPhoto} />}
+      footer={
+        <FooterRow>
+          <UndoButton enabled={review.canUndo} onPress={review.undo} />
+          <ReviewActions review={review} onContinue={() => editor.onStep("ports")} />
+        </FooterRow>
+      }
+    >
+      {photo && (mode === "summary" || mode === "question") && (
+        <Segmented label="View" choices={VIEWS} value={showPhoto} onChange={setShowPhoto} />
+      )}
+      <ReviewPanel review={review} photo={photo} />
+    </EditPage>
+  );
+}

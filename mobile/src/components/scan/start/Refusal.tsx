@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { RefusalView } from "@/lib/scan/allowance";
-import { goToBoard } from "@/services/navigation";
 import { color, corner, space } from "@/theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
+import { Notice } from "../../ui/Notice";
 import { Txt } from "../../ui/Txt";
 
 export function RefusalCard({ refusal, note }: { refusal: RefusalView; note?: string }): ReactElement {
@@ -39,15 +39,24 @@ export function RefusalCard({ refusal, note }: { refusal: RefusalView; note?: st
   );
 }
 
-export function RefusalActions({
-  refusal,
-  onRetry,
-}: {
+interface RemedyProps {
   refusal: RefusalView;
   onRetry: () => void;
-}): ReactElement {
+}
+
+/** The refusal in brief, above an unfinished scan. */
+export function RefusalNotice({ refusal: { title, message, remedy }, onRetry }: RemedyProps): ReactElement {
+  const actions = {
+    signIn: <Button compact label="Sign in" look="plain" onPress={() => router.push("/sign-in")} />,
+    retry: <Button compact label="Retry" look="plain" onPress={onRetry} />,
+    wait: null,
+  };
+  return <Notice title={title} message={message} action={actions[remedy]} />;
+}
+
+export function RefusalActions({ refusal, onRetry }: RemedyProps): ReactElement | null {
   if (refusal.remedy === "retry") return <Button label="Retry" onPress={onRetry} />;
-  if (refusal.remedy === "wait") return <Button label="Back to the board" onPress={goToBoard} />;
+  if (refusal.remedy === "wait") return null;
   return (
     <>
       <Button label="Create a free account" onPress={() => router.push("/sign-in?mode=signup")} />

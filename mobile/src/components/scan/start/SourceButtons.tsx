@@ -1,6 +1,7 @@
 import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLargeText } from "@/hooks/useLargeText";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { PICKER_PROBLEMS } from "@/lib/scan/start";
 import { space } from "@/theme";
@@ -10,6 +11,7 @@ import { Notice } from "../../ui/Notice";
 /** Camera and Library. With `leading`, whichever of them works is the screen's main action. */
 export function SourceButtons({ leading }: { leading: boolean }): ReactElement {
   const { state, pick } = usePhotoPicker();
+  const large = useLargeText();
   if (state === "opening")
     return <Button busy label="Finding the island…" look="secondary" onPress={() => undefined} />;
 
@@ -22,14 +24,14 @@ export function SourceButtons({ leading }: { leading: boolean }): ReactElement {
       <View style={styles.row}>
         <Button
           label="Library"
-          icon="images-outline"
+          icon={large ? undefined : "images-outline"}
           look={main === "library" ? "primary" : "secondary"}
           onPress={() => void pick("library")}
           style={styles.source}
         />
         <Button
           label="Camera"
-          icon="camera-outline"
+          icon={large ? undefined : "camera-outline"}
           look={main === "camera" ? "primary" : "secondary"}
           onPress={() => void pick("camera")}
           style={styles.source}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useQuota } from "@/hooks/useQuota";
 import { startRefusal } from "@/lib/scan/allowance";
@@ -7,16 +8,18 @@ import { openDraft } from "@/store/useScanDraftStore";
 import { useSessionStore } from "@/store/useSessionStore";
 import { Button } from "../../ui/Button";
 import { FailureNotice } from "../../ui/FailureNotice";
+import { FooterButton, FooterRow } from "../edit/FooterRow";
 import { ScanPage } from "../ScanPage";
 import { DraftCard } from "./DraftCard";
-import { RefusalActions, RefusalCard } from "./Refusal";
+import { RefusalActions, RefusalCard, RefusalNotice } from "./Refusal";
 import { SourceButtons } from "./SourceButtons";
 import { StepBody } from "./StepBody";
 import { TipCard } from "./TipCard";
 
 const TITLE = "Scan a board";
+const BY_HAND = { label: "Enter by hand", onPress: () => router.push("/enter") };
 
-/** A draft is offered whatever the allowance says. A photo can be taken offline, and read later. */
+/** A draft and hand entry are offered whatever the allowance says. A photo can be taken offline, and read later. */
 export function StartStep({ draft }: { draft: ScanDraft | null }): ReactElement {
   const quota = useQuota();
   const signedIn = useSessionStore((session) => session.account !== null);
@@ -24,10 +27,16 @@ export function StartStep({ draft }: { draft: ScanDraft | null }): ReactElement 
   const retry = (): void => void quota.refetch();
 
   if (refusal && !draft) {
+    const footer = (
+      <>
+        <RefusalActions refusal={refusal} onRetry={retry} />
+        <Button {...BY_HAND} look={refusal.remedy === "wait" ? "primary" : "plain"} />
+      </>
+    );
     return (
-      <ScanPage step="start" title={TITLE} footer={<RefusalActions refusal={refusal} onRetry={retry} />}>
+      <ScanPage step="start" title={TITLE} footer={footer}>
         <StepBody>
-          <RefusalCard refusal={refusal} />
+          <RefusalCard refusal={refusal} note="Entering a board by hand is always free." />
         </StepBody>
       </ScanPage>
     );
@@ -37,14 +46,25 @@ export function StartStep({ draft }: { draft: ScanDraft | null }): ReactElement 
   const footer = (
     <>
       {!refusal && <SourceButtons leading={!resuming} />}
-      {draft && <Button label="Resume" look={resuming ? "primary" : "plain"} onPress={openDraft} />}
+      <FooterRow>
+        <FooterButton {...BY_HAND} look={resuming ? "secondary" : "plain"} compact={!resuming} />
+        {draft && (
+          <FooterButton
+            label="Resume"
+            look={resuming ? "primary" : "plain"}
+            compact={!resuming}
+            onPress={openDraft}
+          />
+        )}
+      </FooterRow>
     </>
   );
   return (
     <ScanPage step="start" title={TITLE} footer={footer}>
       <StepBody>
-        {resuming ? <DraftCard draft={draft} /> : <TipCard />}
+        {refusal && <RefusalNotice refusal={refusal} onRetry={retry} />}
         {quota.isError && !resuming && <FailureNotice error={quota.error} onRetry={retry} />}
+        {resuming ? <DraftCard draft={draft} /> : <TipCard />}
       </StepBody>
     </ScanPage>
   );

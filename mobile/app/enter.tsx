@@ -1,0 +1,1 @@
+export { HandEntryScreen as default } from "@/components/scan/HandEntryScreen";
