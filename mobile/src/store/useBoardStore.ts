@@ -91,7 +91,7 @@ export function markBoardChosen(): void {
 }
 
 export function reopenRecent(table: Table): void {
-  changeTables((tables) => ({ ...withTable(tables, table), chosen: true }));
+  changeTables((tables) => withTable(tables, { ...table, chosen: true }));
 }
 
 export function removeRecent(table: Table): void {

@@ -40,20 +40,26 @@ test("no run of generated boards pushes out one that was used, and none is liste
       let before = SCANNED;
       for (const [seed, source, setUp] of steps)
         before = { ...withBoard(before, board(seed, source), null), ...(setUp && { placements: SETUP }) };
-      const after = afterBoards(25, "generated", before);
+      const after = afterBoards(RECENT_LIMITS.unused + 5, "generated", before);
       assert.deepEqual(
         after.recent.filter(isUsed),
         allTables(before).filter(isUsed).slice(0, RECENT_LIMITS.used),
       );
-      assert.equal(after.recent.filter((table) => !isUsed(table)).length, 20);
+      assert.equal(allTables(after).filter((table) => !isUsed(table)).length, RECENT_LIMITS.unused);
       assert.equal(new Set(after.recent.map((table) => layoutKey(table.board))).size, after.recent.length);
     }),
     { seed: 1, numRuns: 20 },
   );
 });
 
+test("Generate pushes nothing out of a full list", () => {
+  const full = afterBoards(2 * RECENT_LIMITS.used, "code", SCANNED);
+  assert.deepEqual(withBoard(full, board(1), null).recent, allTables(full));
+});
+
 test("opening the present board again changes nothing", () => {
-  assert.deepEqual(withBoard(SCANNED, board(0, "code"), null), SCANNED);
+  for (const tables of [SCANNED, { ...SCANNED, chosen: true }])
+    assert.deepEqual(withBoard(tables, board(0, "code"), null), tables);
 });
 
 test("opening a recent board again brings it back as it was", () => {
@@ -80,10 +86,8 @@ test("going back twice returns to where it began", () => {
 });
 
 test("a photo goes only with its board, or for a newer scan of that board", () => {
-  assert.deepEqual(droppedPhotos(SCANNED, afterBoards(RECENT_LIMITS.used, "code", SCANNED)), []);
-  assert.deepEqual(droppedPhotos(SCANNED, afterBoards(RECENT_LIMITS.used + 1, "code", SCANNED)), [
-    "first.jpg",
-  ]);
+  assert.deepEqual(droppedPhotos(SCANNED, afterBoards(RECENT_LIMITS.used - 1, "code", SCANNED)), []);
+  assert.deepEqual(droppedPhotos(SCANNED, afterBoards(RECENT_LIMITS.used, "code", SCANNED)), ["first.jpg"]);
   assert.deepEqual(droppedPhotos(SCANNED, withBoard(SCANNED, board(0, "scan"), null)), []);
 
   const again = withBoard(SCANNED, board(0, "scan"), photo("second.jpg"));

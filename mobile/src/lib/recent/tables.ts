@@ -10,7 +10,7 @@ import {
 import { z } from "zod";
 
 /** Each kind has its own limit, so that generating never pushes out a board that was used. */
-export const RECENT_LIMITS = { used: 30, unused: 20 };
+export const RECENT_LIMITS = { used: 40, unused: 24 };
 
 /** The upright, stored photo of a scanned board, with the fitted handles as fractions of it. */
 const boardPhotoSchema = z.object({
@@ -46,26 +46,21 @@ export function allTables({ board, placements, players, photo, chosen, recent }:
   return [{ board, placements, players, photo, chosen }, ...recent];
 }
 
-function withinLimits(tables: Table[]): Table[] {
-  const room = { ...RECENT_LIMITS };
-  return tables.filter((table) => room[isUsed(table) ? "used" : "unused"]-- > 0);
-}
-
-/** Makes a new or an earlier table the present one. */
+/** Makes a new or an earlier table the present one. It counts toward its limit at once, and not when it is left. */
 export function withTable(tables: Tables, next: Table): Tables {
-  return { ...next, recent: withinLimits(allTables(tables).filter((table) => table !== next)) };
+  const room = { ...RECENT_LIMITS };
+  const others = allTables(tables).filter(({ board }) => board !== next.board);
+  const kept = [next, ...others].filter((table) => room[isUsed(table) ? "used" : "unused"]-- > 0);
+  return { ...next, recent: kept.slice(1) };
 }
 
 /** A board that is here already keeps its setup and is never listed twice. Scanning it again renews its photo. */
 export function withBoard(tables: Tables, board: Board, photo: BoardPhoto | null): Tables {
   const key = layoutKey(board);
-  const known = [tables, ...tables.recent].find((table) => layoutKey(table.board) === key);
+  const known = allTables(tables).find((table) => layoutKey(table.board) === key);
   if (!known)
     return withTable(tables, { board, placements: [], players: tables.players, photo, chosen: false });
-  const opened = {
-    ...(known === tables ? tables : withTable(tables, known)),
-    chosen: known.board.source === "generated",
-  };
+  const opened = withTable(tables, isUsed(known) ? known : { ...known, chosen: true });
   return board.source === "scan"
     ? { ...opened, board: { ...known.board, source: "scan" }, photo: photo ?? known.photo }
     : opened;
