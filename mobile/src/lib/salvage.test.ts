@@ -17,7 +17,10 @@ test("a missing field is no damage, since formats gain fields", () => {
 });
 
 test("a damaged item of a list costs no other", () => {
-  assert.deepEqual(soundItems(z.int()).parse([1, "x", 3]), [1, 3]);
+  assert.deepEqual(salvage(z.object({ counts: soundItems(z.int()) }), { counts: [1, "x", 3] }), {
+    sound: { counts: [1, 3] },
+    damaged: true,
+  });
 });
 
 test("a value that is no object gives nothing", () => {

@@ -1,5 +1,10 @@
 import { z } from "zod";
 
+/** How many values a field holds, counting itself and a list's items. */
+function sizeOf(field: unknown): number {
+  return field === undefined ? 0 : 1 + (Array.isArray(field) ? field.length : 0);
+}
+
 /** The stored fields that still fit the schema, so that one damaged field costs no other. */
 export function salvage<Schema extends z.ZodObject>(
   schema: Schema,
@@ -11,7 +16,10 @@ export function salvage<Schema extends z.ZodObject>(
     return field.success ? [[key, field.data]] : [];
   });
   const sound = Object.fromEntries(entries);
-  return { sound, damaged: Object.keys(fields).some((key) => key in schema.shape && !(key in sound)) };
+  return {
+    sound,
+    damaged: Object.keys(schema.shape).some((key) => sizeOf(sound[key]) < sizeOf(fields[key])),
+  };
 }
 
 /** A stored list, in which one damaged item costs no other. */

@@ -2,7 +2,7 @@ import type { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { salvage } from "@/lib/salvage";
-import { KEY_PREFIX, lockAsNewer, storage, whenRead } from "./storage";
+import { KEY_PREFIX, lock, register, storage } from "./storage";
 
 export { loadStores } from "./storage";
 
@@ -12,11 +12,6 @@ type StoredState = Record<string, unknown>;
 export type Migration = (state: StoredState) => StoredState;
 
 class NewerFormat extends Error {}
-
-/** The next change writes over a damaged value, so a copy is kept beside it. */
-function setAside(key: string): void {
-  storage.setItem(`${key}/damaged`, storage.getItem(key) ?? "");
-}
 
 /**
  * A store of plain data that survives a restart. Its actions are functions beside it that call `setState`.
@@ -41,15 +36,14 @@ export function createPersistedStore<Schema extends z.ZodObject>(
       },
       merge(saved, current) {
         const { sound, damaged } = salvage(schema, saved);
-        if (damaged) setAside(key);
+        if (damaged) lock(key, "damaged");
         return { ...current, ...sound };
       },
       onRehydrateStorage: () => (_, error) => {
-        if (error instanceof NewerFormat) lockAsNewer(key);
-        else if (error) setAside(key);
+        if (error) lock(key, error instanceof NewerFormat ? "newer" : "damaged");
       },
     }),
   );
-  whenRead(key, store.persist.rehydrate);
+  register(key, { load: store.persist.rehydrate, save: () => store.setState({}) });
   return store;
 }

@@ -63,12 +63,15 @@ test("a state passes through the migrations after its own version, and is saved 
 });
 
 test.each(['{"state":{"cou', saved({ count: "?" })])(
-  "the damaged value %s is copied aside",
+  "the damaged value %s is left alone until the player goes on, and is then set aside",
   async (damaged) => {
-    const { disk, tally, loadStores } = await launch({ [KEY]: damaged });
+    const { disk, tally, loadStores, dismissFault, useStorageStatus } = await launch({ [KEY]: damaged });
     const store = tally();
     await loadStores();
     store.setState({ count: 1 });
+    expect(useStorageStatus.getState()).toEqual({ opened: false, fault: "damaged" });
+    expect(await disk.getItem(KEY)).toBe(damaged);
+    dismissFault();
     expect(await disk.getItem(KEY)).toBe(saved({ count: 1 }));
     expect(await disk.getItem(`${KEY}/damaged`)).toBe(damaged);
   },

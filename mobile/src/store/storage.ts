@@ -5,7 +5,13 @@ import { watchOtherTabs } from "@/services/otherTabs";
 export const KEY_PREFIX = "island-setup/";
 const SAVE_AGAIN_MS = 2000;
 
-export type StorageFault = "unread" | "newer" | "unsaved";
+type ReadFault = "unread" | "newer" | "damaged";
+export type StorageFault = ReadFault | "unsaved";
+
+interface Store {
+  load(): unknown;
+  save(): unknown;
+}
 
 /** No screen shows until the storage is `opened`. `fault` is what the player has yet to be told. */
 export const useStorageStatus = create<{ opened: boolean; fault: StorageFault | null }>(() => ({
@@ -15,11 +21,15 @@ export const useStorageStatus = create<{ opened: boolean; fault: StorageFault | 
 
 // All values are read once at launch. A store whose route loads later then starts with its state in place.
 const values = new Map<string, string | null>();
-const rehydrators = new Map<string, () => unknown>();
-/** Keys that must not be written. Until the keys are listed, that is all of them. */
-let locked: Set<string> | null = null;
+const stores = new Map<string, Store>();
+/** Keys that must not be written, and why. Until the keys are listed, that is all of them. */
+let locked: Map<string, ReadFault> | null = null;
 const unsaved = new Set<string>();
 let savingAgain: ReturnType<typeof setInterval> | undefined;
+
+function report(found: StorageFault): void {
+  useStorageStatus.setState(({ fault }) => ({ fault: fault ?? found }));
+}
 
 async function write(key: string): Promise<void> {
   try {
@@ -30,7 +40,7 @@ async function write(key: string): Promise<void> {
   } catch {
     if (unsaved.size === 0) {
       savingAgain = setInterval(saveAgain, SAVE_AGAIN_MS);
-      useStorageStatus.setState({ fault: "unsaved" });
+      report("unsaved");
     }
     unsaved.add(key);
   }
@@ -50,20 +60,21 @@ export const storage = {
   removeItem: AsyncStorage.removeItem,
 };
 
-export function whenRead(key: string, rehydrate: () => unknown): void {
-  rehydrators.set(key, rehydrate);
+export function register(key: string, store: Store): void {
+  stores.set(key, store);
 }
 
-export function lockAsNewer(key: string): void {
-  locked?.add(key);
-  useStorageStatus.setState(({ fault }) => ({ fault: fault ?? "newer" }));
+export function lock(key: string, fault: ReadFault): void {
+  locked?.set(key, fault);
+  report(fault);
 }
 
 /** Resolves to the keys that could not be read. */
-async function readValues(): Promise<Set<string>> {
-  const unread = new Set((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX)));
+async function readValues(): Promise<Map<string, ReadFault>> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const unread = new Map<string, ReadFault>(keys.map((key) => [key, "unread"]));
   await Promise.allSettled(
-    [...unread].map(async (key) => {
+    keys.map(async (key) => {
       if (!unsaved.has(key)) values.set(key, await AsyncStorage.getItem(key));
       unread.delete(key);
     }),
@@ -74,17 +85,26 @@ async function readValues(): Promise<Set<string>> {
 export async function loadStores(): Promise<void> {
   locked = await readValues().catch(() => null);
   useStorageStatus.setState({ fault: locked?.size === 0 ? null : "unread" });
-  rehydrators.forEach((rehydrate) => rehydrate());
+  stores.forEach((store) => store.load());
   if (!useStorageStatus.getState().fault) useStorageStatus.setState({ opened: true });
 }
 
-/** The app goes on. What is locked stays locked, and what is unsaved is still tried again. */
+/**
+ * The app goes on. What is unread or newer stays locked, and what is unsaved is still tried again.
+ * Damage will not pass, so such a value moves aside, and its store saves what was sound.
+ */
 export function dismissFault(): void {
   useStorageStatus.setState({ opened: true, fault: null });
+  for (const [key, fault] of locked ?? []) {
+    if (fault !== "damaged") continue;
+    storage.setItem(`${key}/damaged`, values.get(key) ?? "");
+    locked?.delete(key);
+    stores.get(key)?.save();
+  }
 }
 
 // A link opens in a new tab, whose boards the older tab would otherwise write over.
 watchOtherTabs((key, value) => {
   values.set(key, value);
-  rehydrators.get(key)?.();
+  stores.get(key)?.load();
 });

@@ -18,6 +18,11 @@ const FAULTS = {
       "Update Island Setup to open what is saved here. Nothing has been erased. Until then, what you change may not be saved.",
     retry: loadStores,
   },
+  damaged: {
+    title: "Some saved data is damaged",
+    message: "The rest is whole. If you go on, the damaged part is set aside and starts afresh.",
+    retry: loadStores,
+  },
   unsaved: {
     title: "Not saved",
     message:
