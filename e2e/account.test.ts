@@ -7,7 +7,7 @@ import { setUpApp } from "./support/app";
 import { assertAccessible, button, goOffline, goOnline, radio, stored } from "./support/phone";
 import { draftOf, scanToAlign } from "./support/scan";
 import { field, openFromMenu, shareCode, text } from "./support/screens";
-import { waitForStoredPhotos } from "./support/storedPhotos";
+import { waitForStoredPhotos } from "./support/storage";
 import { spokenBoard } from "./support/touch";
 
 const PASSWORD = "wool for ore";
@@ -168,7 +168,9 @@ test("an account deleted elsewhere blocks no analysis, and no longer shows as si
   await signUp(page);
   assert.equal(await statusOf("/account", (await stored(page, "session")).account.token, "DELETE"), 204);
   await Promise.all([
-    page.waitForResponse((reply) => reply.request().method() === "POST" && reply.url().endsWith("/analysis") && reply.ok()),
+    page.waitForResponse(
+      (reply) => reply.request().method() === "POST" && reply.url().endsWith("/analysis") && reply.ok(),
+    ),
     page.goto(`${app.url}/analysis`),
   ]);
   await button(page, "Go on as a guest").tap();
