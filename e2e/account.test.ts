@@ -13,6 +13,10 @@ import { spokenBoard } from "./support/touch";
 const PASSWORD = "wool for ore";
 const app = setUpApp();
 
+function savedCode(page: Page, code = "\\w{8}") {
+  return button(page, new RegExp(`^Open ${code}, `));
+}
+
 async function submit(page: Page, action: "Sign in" | "Create account", email: string, password = PASSWORD) {
   await field(page, "Email").fill(email);
   await field(page, "Password").fill(password);
@@ -34,7 +38,7 @@ async function accountWithCode() {
   const code = await shareCode(page);
   await button(page, "Back").tap();
   await openFromMenu(page, "Account");
-  await button(page, `Open ${code}`).waitFor();
+  await savedCode(page, code).waitFor();
   return { page, board, code, email: await signUp(page) };
 }
 
@@ -49,14 +53,14 @@ async function revoke(token: string) {
 
 test("an account takes over the guest's codes, which open and delete on another phone", async () => {
   const { page, board, code, email } = await accountWithCode();
-  await button(page, `Open ${code}`).waitFor();
+  await savedCode(page, code).waitFor();
   await assertAccessible(page);
 
   const other = await app.open("/account");
   await button(other, "Sign in").tap();
   await submit(other, "Sign in", `  ${email.toUpperCase()} `);
   await text(other, email).waitFor();
-  await button(other, `Open ${code}`).tap();
+  await savedCode(other, code).tap();
   assert.deepEqual(await spokenBoard(other), board);
 
   await openFromMenu(other, "Account");
@@ -89,8 +93,8 @@ test("Account reaches codes past the first page, each beside its board", async (
     await page.request.post(`${app.url}/codes`, { headers, data: { ...board, id: `board ${index}` } });
   await page.goto(`${app.url}/account`);
   await button(page, "Show older codes").tap();
-  await button(page, `Open ${oldest}`).locator("img").waitFor();
-  assert.equal(await button(page, /^Open \w{8}$/).count(), CODES_PER_PAGE + 1);
+  await savedCode(page, oldest).locator("img").waitFor();
+  assert.equal(await savedCode(page).count(), CODES_PER_PAGE + 1);
   assert.equal(await button(page, "Show older codes").count(), 0);
 });
 
@@ -109,6 +113,13 @@ test("the form names each fault beside its field, and keeps what was typed", asy
   await radio(page, "I have an account").tap();
   await button(page, "Sign in").tap();
   await text(page, "The email or the password is wrong.").waitFor();
+
+  const error = { code: "rate_limited", message: "Too many tries. Wait 5 minutes." };
+  await page.route("**/auth/signin", (route) => route.fulfill({ status: 429, json: { error } }), {
+    times: 1,
+  });
+  await button(page, "Sign in").tap();
+  await page.getByRole("alert").getByText(error.message).waitFor();
 
   await goOffline(page);
   await submit(page, "Sign in", email);
@@ -142,7 +153,7 @@ test("a 401 renews a guest silently, with its codes", async () => {
   await revoke(guest.token);
   await button(page, "Back").tap();
   await openFromMenu(page, "Account");
-  await button(page, `Open ${code}`).waitFor();
+  await savedCode(page, code).waitFor();
   await text(page, "1 scan left").waitFor();
   assert.equal(await text(page, "You were signed out").count(), 0);
   assert.equal((await stored(page, "session")).guest.ownerId, guest.ownerId);

@@ -13,7 +13,7 @@ import { spokenBoard } from "./support/touch";
 const app = setUpApp();
 
 function cards(page: Page, ending = "") {
-  return button(page, new RegExp(`^\\w+ board, .*${ending}$`));
+  return button(page, new RegExp(`^Board: .*${ending}$`));
 }
 
 async function generate(page: Page, times: number) {
@@ -49,11 +49,11 @@ test("an unused board is removed at once, and a used one after a question", asyn
   await openFromMenu(page, "Recent boards");
   await cards(page).nth(2).waitFor();
   await assertNothingClipped(page);
-  await button(page, /^Remove .*No setup$/).tap();
-  await button(page, /^Remove .*1 settlement$/).tap();
+  await button(page, /^Remove: .*No setup$/).tap();
+  await button(page, /^Remove: .*1 settlement$/).tap();
   await button(page, "Cancel").tap();
   assert.equal((await stored(page, "board")).recent.length, 1);
-  await button(page, /^Remove .*1 settlement$/).tap();
+  await button(page, /^Remove: .*1 settlement$/).tap();
   await button(page, "Remove board").tap();
   await cards(page).nth(1).waitFor({ state: "detached" });
   assert.deepEqual((await stored(page, "board")).recent, []);
@@ -90,7 +90,7 @@ test("a scanned board's photo is kept with it, is never shared, and goes when th
   await generate(page, 2);
   await waitForStoredPhotos(page, 1);
   await openFromMenu(page, "Recent boards");
-  await button(page, /^Remove Scanned board/).tap();
+  await button(page, /^Remove: Scanned/).tap();
   await text(page, /with its photo/).waitFor();
   await button(page, "Remove board").tap();
   await waitForStoredPhotos(page, 0);

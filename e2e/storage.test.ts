@@ -33,7 +33,7 @@ function wholeStorage(page: Page) {
 
 test("a failed read is told, and Retry opens what was stored", async () => {
   const page = await launch(VERSION_ONE, failing("getItem"));
-  await text(page, "Saved data could not be read").waitFor();
+  await text(page, "Can't read saved data").waitFor();
   await button(page, "Retry").tap();
   await text(page, "That didn't help").waitFor();
   await assertAccessible(page);
@@ -66,7 +66,7 @@ test("what a newer version saved is left as it is", async () => {
 test("a damaged value is told once, and a copy of it is kept", async () => {
   const cut = VERSION_ONE[BOARD_KEY].slice(0, 500);
   const page = await launch({ ...VERSION_ONE, [BOARD_KEY]: cut });
-  await text(page, "Some saved data is damaged").waitFor();
+  await text(page, "Saved data is damaged").waitFor();
   await button(page, "Go on anyway").tap();
   const board = await spokenBoard(page);
   await page.reload();

@@ -14,7 +14,7 @@ export function OwnerCard({ email }: { email?: string }): ReactElement {
       <Card>
         <Status says={`Signed in as ${email}`}>
           <Txt kind="overline">Signed in as</Txt>
-          <Txt kind="heading">{email}</Txt>
+          <Txt kind="strong">{email}</Txt>
         </Status>
         <Button label="Sign out" look="secondary" compact onPress={signOut} />
       </Card>

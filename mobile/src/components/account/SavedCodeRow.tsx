@@ -16,6 +16,7 @@ const THUMBNAIL_WIDTH = 88;
 
 export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved: MapCode }): ReactElement {
   const deletion = useCodeDeletion();
+  const savedAt = dayAndTime(createdAt);
 
   async function confirmDeletion(): Promise<void> {
     const agreed = await ask({
@@ -30,13 +31,17 @@ export function SavedCodeRow({ saved: { code, boardJson, createdAt } }: { saved:
   return (
     <>
       <View style={styles.row}>
-        <Touch label={`Open ${code}`} onPress={() => showSharedBoard(boardJson)} style={styles.opener}>
+        <Touch
+          label={`Open ${code}, ${savedAt}`}
+          onPress={() => showSharedBoard(boardJson)}
+          style={styles.opener}
+        >
           <Thumbnail layout={boardJson} width={THUMBNAIL_WIDTH} />
           <View style={styles.words}>
             <Txt kind="heading" tone={color.accent}>
               {code}
             </Txt>
-            <Txt kind="caption">{dayAndTime(createdAt)}</Txt>
+            <Txt kind="caption">{savedAt}</Txt>
           </View>
         </Touch>
         <IconButton

@@ -52,6 +52,7 @@ export function SignInScreen({ firstMode }: { firstMode: EntryMode }): ReactElem
   function switchMode(next: EntryMode): void {
     setMode(next);
     setErrors({});
+    if (entry.isError) entry.reset();
   }
 
   return (

@@ -27,7 +27,7 @@ export function RecentCard({ table, width, present }: RecentCardProps): ReactEle
   const { board, placements, photo } = table;
   const madeAt = dayAndTime(board.createdAt);
   const setup = placements.length > 0 ? counted(placements.length, "settlement") : "No setup";
-  const name = `${SOURCE_NAMES[board.source]} board, ${madeAt}, ${setup}`;
+  const name = `${SOURCE_NAMES[board.source]}, ${madeAt}, ${present ? "Open now" : setup}`;
 
   function open(): void {
     if (!present) reopenRecent(table);
@@ -51,7 +51,7 @@ export function RecentCard({ table, width, present }: RecentCardProps): ReactEle
 
   return (
     <View style={{ width }}>
-      <Touch label={present ? `${name}, open now` : name} onPress={open} style={styles.card}>
+      <Touch label={`Board: ${name}`} onPress={open} style={styles.card}>
         <Thumbnail layout={board} placements={placements} width={width - 2 * PADDING} />
         <View style={styles.words}>
           <Txt kind="strong">{SOURCE_NAMES[board.source]}</Txt>
@@ -69,7 +69,7 @@ export function RecentCard({ table, width, present }: RecentCardProps): ReactEle
       </Touch>
       {!present && (
         <IconButton
-          label={`Remove ${name}`}
+          label={`Remove: ${name}`}
           icon="trash-outline"
           tone={color.muted}
           onPress={remove}

@@ -1,6 +1,6 @@
 import { layoutKey } from "@island/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { useTextScale } from "@/hooks/useTextScale";
 import { allTables, isUsed, RECENT_LIMITS, type Table } from "@/lib/recent/tables";
@@ -12,45 +12,55 @@ import { RecentCard } from "./RecentCard";
 
 const LEAST_CARD_WIDTH = 136;
 const GAP = space.md;
+/** The strip's cards are narrower than the grid's, so that a cut one shows that it scrolls. */
+const PEEK = space.xl;
 
+function keyOf({ board }: Table): string {
+  return board.id + layoutKey(board);
+}
+
+/** Unused boards lie in one strip, so that however many there are, the used ones begin on the first screen. */
 export function RecentScreen(): ReactElement {
   const tables = allTables(useBoardStore());
+  const used = tables.filter(isUsed);
+  const unused = tables.filter((table) => !isUsed(table));
   const [view, onLayout] = useMeasuredSize();
   const room = (view?.width ?? 0) + GAP;
   const columns = Math.max(1, Math.floor(room / (LEAST_CARD_WIDTH * useTextScale() + GAP)));
+  const cardWidth = Math.floor(room / columns - GAP);
 
-  function shelf(title: string, shown: Table[]): ReactElement | null {
-    if (!view?.width || shown.length === 0) return null;
-    return (
-      <View style={styles.shelf}>
-        <Txt kind="overline" role="heading">
-          {title}
-        </Txt>
-        <View style={styles.grid}>
-          {shown.map((table) => (
-            <RecentCard
-              key={table.board.id + layoutKey(table.board)}
-              table={table}
-              width={Math.floor(room / columns - GAP)}
-              present={table === tables[0]}
-            />
-          ))}
-        </View>
-      </View>
-    );
+  function card(table: Table, width: number): ReactElement {
+    return <RecentCard key={keyOf(table)} table={table} width={width} present={table === tables[0]} />;
   }
 
   return (
     <Page title="Recent boards">
       <View onLayout={onLayout} style={styles.shelves}>
-        {shelf("Your boards", tables.filter(isUsed))}
-        {shelf(
-          "Generated, not used",
-          tables.filter((table) => !isUsed(table)),
+        {cardWidth > 0 && unused.length > 0 && (
+          <>
+            <Txt kind="overline" role="heading">
+              Only generated
+            </Txt>
+            <FlatList
+              horizontal
+              data={unused}
+              keyExtractor={keyOf}
+              initialNumToRender={columns + 1}
+              renderItem={({ item }) => card(item, cardWidth - PEEK)}
+              style={styles.strip}
+              contentContainerStyle={styles.stripCards}
+            />
+          </>
+        )}
+        <Txt kind="overline" role="heading">
+          Your boards
+        </Txt>
+        {cardWidth > 0 && used.length > 0 && (
+          <View style={styles.grid}>{used.map((table) => card(table, cardWidth))}</View>
         )}
         <Txt kind="caption">
-          This phone keeps the last {RECENT_LIMITS.used} boards that you scanned, entered, opened, shared or
-          set up, and {RECENT_LIMITS.unused} that you only generated.
+          The last {RECENT_LIMITS.used} boards that you scanned, entered, opened, shared or set up stay here,
+          however many more you generate.
         </Txt>
       </View>
     </Page>
@@ -58,7 +68,8 @@ export function RecentScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  shelves: { gap: space.xl },
-  shelf: { gap: space.sm },
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+  shelves: { gap: space.sm },
+  strip: { marginHorizontal: -space.lg },
+  stripCards: { gap: GAP, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP, marginBottom: space.sm },
 });

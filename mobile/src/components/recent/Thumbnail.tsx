@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Image, PixelRatio, StyleSheet, View } from "react-native";
 import { useBoardFontStore } from "@/store/useBoardFontStore";
+import { useSeatStore } from "@/store/useSeatStore";
 import { boardColor, corner } from "@/theme";
 import { drawThumbnail, PICTURE_EXTENT } from "../share/drawBoardPng";
 
@@ -24,8 +25,9 @@ interface ThumbnailProps {
 /** A picture and not a canvas, since a browser allows only about sixteen of those. */
 export function Thumbnail({ layout, placements = [], width }: ThumbnailProps): ReactElement {
   const pixels = PixelRatio.getPixelSizeForLayoutSize(width);
+  const colours = useSeatStore((seating) => seating.colours);
   const { data: uri } = useQuery({
-    queryKey: ["thumbnail", layoutKey(layout), placements, pixels],
+    queryKey: ["thumbnail", layoutKey(layout), placements, colours, pixels],
     queryFn: ({ signal }) => inTurn(() => drawThumbnail(layout, placements, pixels), signal),
     enabled: useBoardFontStore((state) => state.font !== null),
     staleTime: Infinity,

@@ -8,7 +8,7 @@ import { Txt } from "./Txt";
 
 const FAULTS = {
   unread: {
-    title: "Saved data could not be read",
+    title: "Can't read saved data",
     message: "Nothing has been erased. If you go on without it, what you change now may not be saved.",
     retry: loadStores,
   },
@@ -19,8 +19,9 @@ const FAULTS = {
     retry: loadStores,
   },
   damaged: {
-    title: "Some saved data is damaged",
-    message: "The rest is whole. If you go on, the damaged part is set aside and starts afresh.",
+    title: "Saved data is damaged",
+    message:
+      "A part of it cannot be opened. If you go on, that part is set aside, and the rest stays as it is.",
     retry: loadStores,
   },
   unsaved: {

@@ -7,6 +7,7 @@ const SCHEMAS = { signin: signInSchema, signup: signUpSchema };
 const FIELD_AT_FAULT: Partial<Record<ErrorCode, keyof Credentials>> = {
   email_taken: "email",
   wrong_credentials: "password",
+  rate_limited: "password",
 };
 
 /** The credentials to send, or else each field's first fault. */
@@ -20,7 +21,7 @@ export function checkEntry(
   return { credentials: data, errors: { email: faultIn("email"), password: faultIn("password") } };
 }
 
-/** The server's refusal, beside the field that it is about. Null for a failure that typing cannot mend. */
+/** The server's refusal, beside the field that it is about. Null for a failure that is about neither. */
 export function refusedField(error: unknown): FieldErrors | null {
   if (!(error instanceof ApiError)) return null;
   const field = FIELD_AT_FAULT[error.code];
