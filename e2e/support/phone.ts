@@ -19,24 +19,26 @@ export interface PhoneOptions {
   pixelRatio?: number;
   /** The browser's text size setting: 2 is 200%. The app follows it as it does a phone's. */
   textScale?: number;
+  dark?: boolean;
 }
 
 const API_CALL = /^\/(auth|quota|analysis|codes|me|scans|account)\b/;
 
-export function launchBrowser() {
+export function launchBrowser(...flags: string[]) {
   return chromium.launch({
     executablePath: installedChromium(),
-    args: ["--disable-quic", "--enable-unsafe-swiftshader"],
+    args: ["--disable-quic", "--enable-unsafe-swiftshader", ...flags],
   });
 }
 
 export async function newPhone(
   browser: Browser,
-  { screen = "small", fresh, offline, pixelRatio = 1, textScale }: PhoneOptions = {},
+  { screen = "small", fresh, offline, pixelRatio = 1, textScale, dark }: PhoneOptions = {},
 ) {
   const context = await browser.newContext({
     viewport: SCREENS[screen],
     deviceScaleFactor: pixelRatio,
+    colorScheme: dark ? "dark" : "light",
     hasTouch: true,
     isMobile: true,
     permissions: ["clipboard-read", "clipboard-write"],
@@ -83,6 +85,16 @@ export function stored(page: Page, subject: string) {
     (key) => JSON.parse(localStorage.getItem(key) ?? "{}").state,
     `island-setup/${subject}`,
   );
+}
+
+/** Changes fields of a persisted store, once the app has saved it, and starts the app again. */
+export async function restartWith(page: Page, subject: string, fields: object) {
+  const key = `island-setup/${subject}`;
+  const saved = await page.waitForFunction((name) => localStorage.getItem(name), key);
+  const { state, version } = JSON.parse(String(await saved.jsonValue()));
+  const changed = JSON.stringify({ state: { ...state, ...fields }, version });
+  await page.evaluate(([name, value]) => localStorage.setItem(name, value), [key, changed]);
+  await page.reload();
 }
 
 export async function assertAccessible(page: Page) {
