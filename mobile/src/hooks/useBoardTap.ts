@@ -4,6 +4,9 @@ import type { GestureResponderEvent, ViewProps } from "react-native";
 import type { Contact } from "@/lib/doubleTap";
 import { acceptTap, contactOf, type PressEvent } from "@/services/taps";
 
+/** Taps are timed as the finger lifts, but on a phone the gesture takes that event. A tap lasts about this long. */
+const PRESS_MS = 80;
+
 interface BoardTap {
   /** For the tap gesture to call. */
   tap: (point: Point) => void;
@@ -20,7 +23,8 @@ function withholdClick(touch: GestureResponderEvent): void {
 export function useBoardTap(onTap?: (point: Point) => void): BoardTap {
   const contact = useRef<Contact | null>(null);
   const note = (event: PressEvent): void => {
-    contact.current = contactOf(event) ?? contact.current;
+    const down = contactOf(event);
+    if (down) contact.current = { ...down, time: down.time + PRESS_MS };
   };
   const tap = useCallback(
     (point: Point) => {

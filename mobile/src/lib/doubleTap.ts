@@ -1,6 +1,6 @@
 import { distance, type Point } from "@island/shared";
 
-/** Longer than a double tap with both its presses, and shorter than it takes to read a screen and answer. */
+/** From one lift to the next: longer than a slow double tap, and shorter than it takes to read a screen and answer. */
 const DOUBLE_TAP_MS = 375;
 
 /** How far, in points, the second half of a double tap may stray when both halves land on this kind of thing. */
@@ -12,7 +12,7 @@ const STRAY = {
   repeatable: 0,
 };
 
-/** Where on the screen a finger was, and when by the touch's own clock, which no slow render delays. */
+/** Where on the screen a finger lifted, and when by the touch's own clock, which no slow render delays. */
 export interface Contact extends Point {
   time: number;
 }

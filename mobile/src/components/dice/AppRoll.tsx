@@ -45,7 +45,7 @@ export function AppRoll({ rolls }: { rolls: readonly Roll[] }): ReactElement {
           disabled={!last}
           onPress={undoRoll}
         />
-        <Button repeatable label="Roll" icon="dice-outline" onPress={roll} style={styles.roll} />
+        <Button label="Roll" icon="dice-outline" onPress={roll} style={styles.roll} />
       </View>
     </>
   );
