@@ -1,16 +1,18 @@
 import type { Board } from "@island/shared";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { nextStep } from "@/lib/board/nextStep";
 import { announce } from "@/services/announce";
 import { restorePreviousBoard, useBoardStore } from "@/store/useBoardStore";
-import { boardColor, space } from "@/theme";
+import { boardColor, corner, shadow, space } from "@/theme";
 import { SetupPieces } from "../advisor/SetupPieces";
 import { BoardView } from "../board/BoardView";
+import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Page } from "../ui/Page";
 import { MenuSheet } from "./MenuSheet";
-import { NextStep } from "./NextStep";
 import { OptionsSheet } from "./OptionsSheet";
 import { ResourceTotals } from "./ResourceTotals";
 import { Toolbar } from "./Toolbar";
@@ -27,9 +29,9 @@ function showPreviousBoard(): void {
 }
 
 export function HomeScreen(): ReactElement {
-  const board = useBoardStore((state) => state.board);
-  const placements = useBoardStore((state) => state.placements);
-  const hasPrevious = useBoardStore((state) => state.recent.length > 0);
+  const table = useBoardStore();
+  const { board, placements, recent } = table;
+  const next = nextStep(table);
   const [sheet, setSheet] = useState<"options" | "menu" | null>(null);
   const closeSheet = (): void => setSheet(null);
 
@@ -45,7 +47,7 @@ export function HomeScreen(): ReactElement {
         <IconButton
           label="Previous board"
           icon="arrow-undo-outline"
-          disabled={!hasPrevious}
+          disabled={recent.length === 0}
           onPress={showPreviousBoard}
         />
       }
@@ -54,11 +56,22 @@ export function HomeScreen(): ReactElement {
         <BoardView tiles={board.tiles} harbors={board.harbors} style={styles.board}>
           {placements.length > 0 && <SetupPieces placements={placements} />}
         </BoardView>
-        <NextStep />
+        {next && (
+          <Button
+            label={next.label}
+            icon={next.icon}
+            onPress={() => router.navigate(next.href)}
+            style={styles.next}
+          />
+        )}
       </View>
       <View style={styles.panel}>
         <ResourceTotals tiles={board.tiles} />
-        <Toolbar onOptions={() => setSheet("options")} onMenu={() => setSheet("menu")} />
+        <Toolbar
+          quiet={next !== null}
+          onOptions={() => setSheet("options")}
+          onMenu={() => setSheet("menu")}
+        />
       </View>
       {sheet === "options" && <OptionsSheet onClose={closeSheet} />}
       {sheet === "menu" && <MenuSheet onClose={closeSheet} />}
@@ -69,5 +82,14 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   sea: { flex: 1, backgroundColor: boardColor.sea },
   board: { borderRadius: 0 },
+  next: {
+    alignSelf: "center",
+    minHeight: 48,
+    marginHorizontal: space.sm,
+    marginBottom: space.md,
+    paddingHorizontal: space.xl,
+    borderRadius: corner.xl,
+    ...shadow.raised,
+  },
   panel: { gap: space.sm, padding: space.sm, paddingBottom: space.md },
 });

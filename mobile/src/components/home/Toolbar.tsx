@@ -41,7 +41,14 @@ function Tool({
   );
 }
 
-export function Toolbar({ onOptions, onMenu }: { onOptions: () => void; onMenu: () => void }): ReactElement {
+interface ToolbarProps {
+  /** Generate turns pale, since another action is the main one. */
+  quiet: boolean;
+  onOptions: () => void;
+  onMenu: () => void;
+}
+
+export function Toolbar({ quiet, onOptions, onMenu }: ToolbarProps): ReactElement {
   return (
     <View role="toolbar" style={styles.tools}>
       {/* The bar is drawn behind a taller row, since Android ignores touches outside a parent's bounds. */}
@@ -50,8 +57,8 @@ export function Toolbar({ onOptions, onMenu }: { onOptions: () => void; onMenu: 
       <Tool label="Scan" icon="camera-outline" onPress={() => router.navigate("/scan")} />
       <Tool label="Analyze" icon="bulb-outline" onPress={() => router.navigate("/analysis")} />
       <Touch repeatable label="Generate" onPress={generate} style={[styles.tool, styles.centre]}>
-        <View style={styles.disc}>
-          <Icon name="shuffle" size={27} tone={color.onAccent} />
+        <View style={[styles.disc, quiet && styles.pale]}>
+          <Icon name="shuffle" size={27} tone={quiet ? color.accent : color.onAccent} />
         </View>
         <ToolName label="Generate" tone={color.accent} />
       </Touch>
@@ -90,5 +97,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.accent,
     ...shadow.raised,
   },
+  pale: { backgroundColor: color.accentTint, ...shadow.resting },
   name: { fontSize: 10.5, lineHeight: 14 },
 });
