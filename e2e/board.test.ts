@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { boardMismatches, EDGES, isRed } from "@island/shared";
+import { boardMismatches, coastOf, EDGES, isRed, VERTICES } from "@island/shared";
+import { boardColor, pieceColor } from "../mobile/src/theme";
 import { setUpApp } from "./support/app";
-import { assertAccessible, button, radio, stored } from "./support/phone";
-import { watchServerCalls } from "./support/screens";
+import { assertNothingClipped } from "./support/clipping";
+import { assertAccessible, button, radio, restartWith, stored } from "./support/phone";
+import { drawnIn, seaBesideIsland } from "./support/pixels";
+import { openFromMenu, text, watchServerCalls } from "./support/screens";
 import { centreOf, spokenBoard, swipe } from "./support/touch";
 
 const app = setUpApp();
@@ -19,6 +22,10 @@ async function generate(page) {
     before,
   );
   return (await stored(page, "board")).board;
+}
+
+function balancedSwitch(page, checked) {
+  return page.getByRole("switch", { name: "Balanced", checked });
 }
 
 async function tileSpacing(page) {
@@ -70,27 +77,136 @@ test("the board of a first launch is still there after a restart", async () => {
   assert.deepEqual(await spokenBoard(page), shown);
 });
 
-test("a scanned board is replaced only after asking, and can be brought back", async () => {
-  const page = await app.open();
-  await generate(page);
-  await page.evaluate(
-    (key) => localStorage.setItem(key, localStorage[key].replace('"generated"', '"scan"')),
-    "island-setup/board",
-  );
-  await page.reload();
-  const scanned = await spokenBoard(page);
-
-  await button(page, "Generate").tap();
-  await button(page, "Cancel").tap();
-  assert.deepEqual(await spokenBoard(page), scanned);
-
+test("Balanced is off for options stored without it, and once on it holds offline and after a restart", async () => {
+  const page = await app.open("/", { offline: true });
+  const options = { desert: "edge", shuffleHarbors: true, allowAdjacent68: false };
+  await restartWith(page, "board", { options });
   await button(page, "Options").tap();
+  await balancedSwitch(page, false).tap();
   await button(page, "Save and generate").tap();
-  await button(page, "Replace").tap();
-  await page.getByText("Generated board").waitFor();
+  await text(page, "Balanced board").waitFor();
+
+  await page.reload();
+  for (let round = 0; round < 8; round++) {
+    const board = await generate(page);
+    assert.deepEqual(board.options, { ...options, balanced: true });
+    assert.ok(EDGES.every(({ tiles: [a, b] }) => board.tiles[a].number !== board.tiles[b]?.number));
+  }
+  await button(page, "Options").tap();
+  await balancedSwitch(page, true).waitFor();
+});
+
+test("a scanned board leads to Analyze, is replaced without a question, and can be brought back", async () => {
+  const page = await app.open();
+  await restartWith(page, "board", { board: { ...(await generate(page)), source: "scan" } });
+  const scanned = await spokenBoard(page);
+  await button(page, "Generate").tap();
+  await text(page, "Generated board").waitFor();
+  assert.equal(await button(page, "Analyze this board").count(), 0);
+
   await button(page, "Previous board").tap();
-  await page.getByText("Scanned board").waitFor();
+  await button(page, "Analyze this board").waitFor();
   assert.deepEqual(await spokenBoard(page), scanned);
+  await button(page, "Analyze this board").tap();
+  await page.getByTestId("spot-row").nth(9).waitFor();
+});
+
+test("a setup's pieces are drawn on Board, with the way back into it", async () => {
+  const page = await app.open();
+  const corner = VERTICES[23];
+  const placements = [{ order: 1, seat: 1, vertexId: 23, edgeId: corner.edges[0] }];
+  await restartWith(page, "board", { placements });
+  const house = { x: corner.x + 0.2, y: corner.y + 0.15 };
+  for (const piece of [house, EDGES[corner.edges[0]]]) await drawnIn(page, piece, pieceColor.Red.fill);
+  await button(page, "Continue setup").tap();
+  await page
+    .getByTestId("turn")
+    .getByText(/Seat 2|Blue/)
+    .first()
+    .waitFor();
+});
+
+test("the menu opens any board for correction", async () => {
+  const page = await app.open();
+  const [firstTile] = await spokenBoard(page);
+  await openFromMenu(page, "Correct this board");
+  await button(page, firstTile).waitFor();
+});
+
+test("the island with its harbors has even margins, also on a turned frame", async () => {
+  const page = await app.open();
+  const board = await generate(page);
+  for (const turn of [0, 15, 2]) {
+    const harbors = board.harbors
+      .map((harbor) => ({ ...harbor, coast: (coastOf(harbor) + turn) % 30 }))
+      .sort((a, b) => a.coast - b.coast)
+      .map((harbor, slot) => ({ ...harbor, slot }));
+    await restartWith(page, "board", { board: { ...board, harbors } });
+    await drawnIn(page, VERTICES[23], boardColor.sand);
+    assert.equal(await page.getByTestId(`harbor-${turn}`).count(), 1);
+    const [left, right] = await seaBesideIsland(page);
+    assert.ok(Math.min(left, right) >= 8 && Math.abs(left - right) <= 2, `margins of ${left} and ${right}`);
+  }
+});
+
+test("a finger that explores the island finds each tile and harbor", async () => {
+  const page = await app.open();
+  const spoken = await spokenBoard(page);
+  const found = await page.getByTestId(/^(tile|harbor)-/).evaluateAll((parts) =>
+    parts.map((part) => {
+      const { x, y, width, height } = part.getBoundingClientRect();
+      return document.elementFromPoint(x + width / 2, y + height / 2).ariaLabel;
+    }),
+  );
+  assert.deepEqual(found, spoken);
+});
+
+test("the screen stays awake on Board, Analysis and Dice, and not on About", async () => {
+  const page = await app.open("/about");
+  await button(page, "Back").waitFor();
+  await page.evaluate(`window.locks = [];
+    void (navigator.wakeLock.request = async () => {
+      const lock = { held: true, release: () => (lock.held = false) };
+      return locks.push(lock), lock;
+    })`);
+  const onlyLockIs = (nth) =>
+    page.waitForFunction(`locks.flatMap(({ held }, index) => (held ? index : [])).join() === "${nth}"`);
+  for (const [nth, control] of ["Back", "Analyze", "Back", "Dice", "Back"].entries()) {
+    await button(page, control).tap();
+    await onlyLockIs(nth);
+  }
+  await openFromMenu(page, "About");
+  await onlyLockIs("");
+});
+
+test("a browser without WebGL says why the board is missing, and the rest works", async () => {
+  const page = await app.open();
+  await page.addInitScript(`const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
+      return /webgl/.test(kind) ? null : getContext.call(this, kind, ...rest);
+    }`);
+  await spokenBoard(page);
+  await page.reload();
+  await text(page, "This picture needs WebGL").waitFor();
+  await generate(page);
+  await button(page, "Dice").tap();
+  await button(page, "Roll").tap();
+  await text(page, "1 roll").waitFor();
+  await text(page, /bars need WebGL/).waitFor();
+});
+
+test("Board and its sheets hold text at 200% in dark mode", async () => {
+  const page = await app.open("/", { textScale: 2, dark: true });
+  await restartWith(page, "board", { board: { ...(await generate(page)), source: "scan" } });
+  await button(page, "Analyze this board").waitFor();
+  for (const sheet of ["Options", "Menu"]) {
+    await assertNothingClipped(page);
+    await button(page, sheet).tap();
+    await button(page, "Close").waitFor();
+    await assertNothingClipped(page);
+    await assertAccessible(page);
+    await button(page, "Close").tap();
+  }
 });
 
 test("a pinch zooms up to 4x, a drag pans, and Reset view shows the whole board", async () => {

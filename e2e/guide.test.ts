@@ -3,6 +3,7 @@ import { test } from "node:test";
 import type { Page } from "playwright-core";
 import manifest from "../mobile/app.json";
 import { setUpApp } from "./support/app";
+import { assertNothingClipped } from "./support/clipping";
 import { assertAccessible, button } from "./support/phone";
 import { openFromMenu, text, watchServerCalls } from "./support/screens";
 import { spokenBoard, swipe } from "./support/touch";
@@ -77,4 +78,12 @@ test("acceptance 12: About replays the five steps from step 1, every time", asyn
   await openFromMenu(page, "About");
   await button(page, "Replay guide").tap();
   await atStep(page, 0);
+});
+
+test("About and the guide hold text at 200% in dark mode", async () => {
+  const page = await app.open("/about", { textScale: 2, dark: true });
+  await button(page, "Replay guide").waitFor();
+  await assertNothingClipped(page);
+  await button(page, "Replay guide").tap();
+  await walkGuide(page, assertNothingClipped);
 });
