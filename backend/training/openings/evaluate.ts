@@ -11,7 +11,9 @@ type Predictor = (seen: RecordedGame[], unseen: RecordedGame[]) => number[][];
 
 function byOneFigure(figureOf: (first: Site, second: Site) => number): Predictor {
   const featuresOf = (games: RecordedGame[]): Features =>
-    games.map(({ draft, points }) => points.map((_, turn) => [figureOf(draft.taken[turn], draft.taken[otherTurn(draft, turn)])]));
+    games.map(({ draft, points }) =>
+      points.map((_, turn) => [figureOf(draft.taken[turn], draft.taken[otherTurn(draft, turn)])]),
+    );
   return (seen, unseen) => {
     const weights = fitSeats(seen, featuresOf(seen));
     return featuresOf(unseen).map((seats) => winChances(weights, seats));

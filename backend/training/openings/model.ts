@@ -1,4 +1,13 @@
-import { layRoads, otherTurn, RESOURCES, TERMS, termsFrom, termsOf, type Terms } from "@island/shared";
+import {
+  layRoads,
+  openingsBy,
+  otherTurn,
+  RESOURCES,
+  TERMS,
+  termsFrom,
+  termsOf,
+  type Terms,
+} from "@island/shared";
 import { mean, softmax } from "../../src/recognition/statistics";
 import { descend } from "../descent";
 import type { RecordedGame } from "./records";
@@ -16,6 +25,11 @@ export function winChances(weights: readonly number[], seats: readonly number[][
   return softmax(seats.map((seat) => seat.reduce((total, amount, at) => total + amount * weights[at], 0)));
 }
 
+/** What the fit aims each seat's chance at. */
+export function pointShares(points: readonly number[]): number[] {
+  return softmax(points.map((count) => POINT_WORTH * count));
+}
+
 /** A softmax over each game's seats, linear in their features. */
 export function fitSeats(games: readonly RecordedGame[], features: Features): number[] {
   const seats = features.flat();
@@ -26,7 +40,7 @@ export function fitSeats(games: readonly RecordedGame[], features: Features): nu
   });
   const lessons = games.map(({ points }, game) => ({
     scaled: features[game].map((seat) => seat.map((amount, at) => amount / spreads[at])),
-    shares: softmax(points.map((count) => POINT_WORTH * count)),
+    shares: pointShares(points),
   }));
   const [fitted] = descend([spreads.map(() => 0)], SCHEDULE, ([weights], [gradient]) => {
     for (const { scaled, shares } of lessons) {
@@ -46,10 +60,12 @@ export function inTermOrder(terms: Terms): number[] {
 /** The terms of every opening. `weights` value the roads' targets. */
 export function openingTerms(games: readonly RecordedGame[], weights: Terms): Features {
   return games.map(({ draft, points }) => {
-    const roads = layRoads(weights, draft);
+    const roads = layRoads(openingsBy(weights), draft);
     return points.map((_, first) => {
       const second = otherTurn(draft, first);
-      return inTermOrder(termsOf(draft.taken[first], draft.taken[second], roads[first].gain, roads[second].gain));
+      return inTermOrder(
+        termsOf(draft.taken[first], draft.taken[second], roads[first].gain, roads[second].gain),
+      );
     });
   });
 }

@@ -42,7 +42,15 @@ function draftOf(line: Line): Draft {
 export function recordedGames(): RecordedGame[] {
   return ENGINES.flatMap((engine) => {
     const text = gunzipSync(readFileSync(new URL(`${engine}.jsonl.gz`, import.meta.url))).toString();
-    const lines = text.trim().split("\n").map((line): Line => JSON.parse(line));
-    return lines.map((line) => ({ engine, draft: draftOf(line), points: line.points, winner: line.winner - 1 }));
+    const lines = text
+      .trim()
+      .split("\n")
+      .map((line): Line => JSON.parse(line));
+    return lines.map((line) => ({
+      engine,
+      draft: draftOf(line),
+      points: line.points,
+      winner: line.winner - 1,
+    }));
   });
 }

@@ -10,9 +10,9 @@ const SPOT_COUNT = 10;
 const PAIR_COUNT = 6;
 
 /** The board must pass `boardMismatches`, and the placements `placementMismatches`. */
-export function analyse({ board, placements, players }: AnalysisRequest): AnalysisResult {
-  const sites = surveySites(board);
-  const draft = startDraft(sites, placements, players);
+export function analyse(request: AnalysisRequest): AnalysisResult {
+  const sites = surveySites(request.board);
+  const draft = startDraft(sites, request.placements, request.players);
   // Eight settlements block at most 32 of the 54 spots, so ten spots and six pairs are always left.
   const free = rankSites(sites).filter((site) => !draft.blocked[site.vertexId]);
   const sitePairs = bestPairs(free, PAIR_COUNT);
@@ -36,13 +36,7 @@ export function analyse({ board, placements, players }: AnalysisRequest): Analys
   };
   planSeats(draft, sitePairs).forEach((plan, index) => {
     result.seatPlans[index + 1] = plan;
-    result.seatAdvice[index + 1] = seatAdviceText(sites, placements, index + 1, plan);
+    result.seatAdvice[index + 1] = seatAdviceText(sites, request, index + 1, plan);
   });
   return result;
-}
-
-/** The road that `seatAdvice` names for the newest settlement, or null when it has its road. */
-export function advisedRoad(request: AnalysisRequest): number | null {
-  const owing = request.placements.find(({ edgeId }) => edgeId === null);
-  return owing ? analyse(request).seatPlans[owing.seat].roads[0].edgeId : null;
 }

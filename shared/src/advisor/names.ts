@@ -12,7 +12,7 @@ export interface SpotName {
   /** The likeliest number first. */
   parts: Yield[];
   harbor: HarborType | null;
-  /** Where on the island it lies, when another spot has the same parts. */
+  /** Where on the island it lies, when another spot has the same parts and harbor. */
   where: string | null;
 }
 
@@ -31,21 +31,18 @@ export function roadHeading(vertexId: number, edgeId: number): string {
 
 const WIND_OF_VERTEX = VERTICES.map(windOf);
 
-/** Tells a spot from the others whose tiles `read` the same. Null when there are none. */
-function whereAmongAlike(
-  sites: readonly Site[],
-  vertexId: number,
-  read: (tile: Yield) => string,
-): string | null {
-  const own = sites[vertexId];
-  const reading = ({ yields }: Site): string => yields.map(read).sort().join();
-  const alike = sites.filter(
-    (site) =>
-      site !== own &&
-      site.pips === own.pips &&
-      site.yields.length === own.yields.length &&
-      reading(site) === reading(own),
-  );
+function partText({ number, resource }: Yield): string {
+  return `${number} ${resource}`;
+}
+
+function readAlike(a: Site, b: Site): boolean {
+  if (a.pips !== b.pips || a.resourceBits !== b.resourceBits || a.harbor !== b.harbor) return false;
+  return a.yields.map(partText).sort().join() === b.yields.map(partText).sort().join();
+}
+
+/** Tells a spot from the others that read alike. Null when there are none. */
+function whereAmongAlike(sites: readonly Site[], vertexId: number): string | null {
+  const alike = sites.filter((site) => site.vertexId !== vertexId && readAlike(site, sites[vertexId]));
   if (alike.length === 0) return null;
   const wind = WIND_OF_VERTEX[vertexId];
   const near = alike
@@ -60,14 +57,10 @@ function whereAmongAlike(
   return `${wind}, on the ${x < level.x ? "left" : "right"}`;
 }
 
-function partText({ number, resource }: Yield): string {
-  return `${number} ${resource}`;
-}
-
 /** A name for a screen that draws each number with its resource. */
 export function spotName(sites: readonly Site[], vertexId: number): SpotName {
   const { yields, harbor } = sites[vertexId];
-  return { parts: yields, harbor, where: whereAmongAlike(sites, vertexId, partText) };
+  return { parts: yields, harbor, where: whereAmongAlike(sites, vertexId) };
 }
 
 /** `spotName` in words: "8 ore, 9 wheat, 10 wood, north". */
@@ -81,9 +74,10 @@ export function spotLabel(sites: readonly Site[], vertexId: number): string {
   return words.filter(Boolean).join(", ");
 }
 
-/** A name for a sentence: "the 8-9-10", or "the 8-9-10 (north)" when another spot has the same numbers. */
+/** `spotName` for a sentence: "the 8-9 (ore, wheat) at the 3:1 harbor in the north". */
 export function spotText(sites: readonly Site[], vertexId: number): string {
-  const numbers = sites[vertexId].yields.map(({ number }) => number).join("-") || NO_NUMBERS;
-  const where = whereAmongAlike(sites, vertexId, ({ number }) => `${number}`);
-  return `the ${numbers}${where === null ? "" : ` (${where})`}`;
+  const { parts, harbor, where } = spotName(sites, vertexId);
+  const numbers = parts.map(({ number }) => number).join("-");
+  const tiles = numbers ? `${numbers} (${parts.map(({ resource }) => resource).join(", ")})` : NO_NUMBERS;
+  return `the ${tiles}${harbor ? ` at the ${harborName(harbor)} harbor` : ""}${where ? ` in the ${where}` : ""}`;
 }

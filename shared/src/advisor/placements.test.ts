@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { placementMismatches } from "./placements";
+import { VERTICES } from "../board/geometry";
+import { freeVertices, placementMismatches, settlementInTheWay } from "./placements";
 import { turnsAt } from "./testing/examples";
+import { afterPlacing, forAnySetup, seatOnTurn } from "./testing/setups";
 
 const APART = [0, 1, 2, 11, 12, 13, 14, 15, 51];
 
@@ -44,4 +46,19 @@ test("turns follow the snake of the player count", () => {
   assert.deepEqual(placementMismatches(turnsAt([0, 1]).slice(1), 4), [
     "Turns are numbered 2, expected 1 upward with no gap",
   ]);
+});
+
+test("the corners that the app offers are exactly those that the server accepts", () => {
+  forAnySetup({ seed: 1, numRuns: 60 }, (request) => {
+    if (!seatOnTurn(request) || request.placements.at(-1)?.edgeId === null) return;
+    const accepted = [...VERTICES.keys()].filter(
+      (vertexId) =>
+        placementMismatches(afterPlacing(request, vertexId).placements, request.players).length === 0,
+    );
+    assert.deepEqual(freeVertices(request.placements), accepted);
+    assert.deepEqual(
+      [...VERTICES.keys()].filter((id) => !settlementInTheWay(request.placements, id)),
+      accepted,
+    );
+  });
 });

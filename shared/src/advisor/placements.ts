@@ -13,11 +13,6 @@ export type Blocked = Uint8Array;
 /** The distance rule: a settlement claims its vertex and the neighbouring ones. */
 const CLAIMS = VERTICES.map(({ neighbours }, vertexId) => [vertexId, ...neighbours]);
 
-/** Whether two vertices cannot both be settled. */
-export function tooClose(a: number, b: number): boolean {
-  return CLAIMS[a].includes(b);
-}
-
 export function block(blocked: Blocked, vertexId: number): void {
   for (const claimed of CLAIMS[vertexId]) blocked[claimed] = 1;
 }
@@ -26,6 +21,13 @@ export function blockedBy(placements: readonly Pick<Placement, "vertexId">[]): B
   const blocked = new Uint8Array(VERTICES.length);
   for (const { vertexId } of placements) block(blocked, vertexId);
   return blocked;
+}
+
+const BLOCKED_BY_ONE = VERTICES.map((_, vertexId) => blockedBy([{ vertexId }]));
+
+/** Whether two vertices cannot both be settled. */
+export function tooClose(a: number, b: number): boolean {
+  return BLOCKED_BY_ONE[a][b] === 1;
 }
 
 export function freeVertices(placements: readonly Placement[]): number[] {

@@ -7,35 +7,52 @@ import { newResourceCount, type Site } from "./spots";
 export type Chances = readonly number[];
 
 /** The chances once rivals have also played the turns from `from` to just before `until`. */
-export type RivalTurns = (draft: Draft, chances: Chances, from: number, until: number) => Chances;
+export type RivalTurns = (draft: Draft, from: number, until: number, before?: Chances) => Chances;
 
-/** What a pip and a new resource add to the logarithm of a spot's odds of being picked. */
+/** What a pip and a new resource add to the logarithm of a spot's odds of being picked. Chosen, not fitted. */
 const TASTES = {
   first: { pip: 0.8, resource: 1.2 },
   second: { pip: 0.6, resource: 1.8 },
   secondAfterUnknownFirst: { pip: 0.5, resource: 0.75 },
 };
 
-export function freeNow({ sites, blocked }: Draft): Chances {
-  return sites.map(({ vertexId }) => 1 - blocked[vertexId]);
+const UNKNOWN = Array.from(VERTICES, () => NaN);
+/** Three for each vertex, in a row. A missing one is an id past the last, which is never picked. */
+const NEIGHBOURS = Uint8Array.from(
+  VERTICES.flatMap(({ neighbours }) => [...neighbours, VERTICES.length].slice(0, 3)),
+);
+const pickedIfFree = new Float64Array(VERTICES.length);
+const picked = new Float64Array(VERTICES.length + 1);
+
+/** A spot is lost when a rival's pick falls on it or on a neighbour. This is the advisor's hottest loop. */
+function lowerByOnePick(chances: number[], odds: readonly number[]): void {
+  const count = odds.length;
+  let allOdds = 0;
+  for (let id = 0; id < count; id++) allOdds += chances[id] * odds[id];
+  let picks = 0;
+  for (let id = 0; id < count; id++) {
+    pickedIfFree[id] = odds[id] / (allOdds + (1 - chances[id]) * odds[id]);
+    picked[id] = chances[id] * pickedIfFree[id];
+    picks += picked[id];
+  }
+  for (let id = 0, at = 0; id < count; id++, at += 3) {
+    const risk =
+      pickedIfFree[id] + picked[NEIGHBOURS[at]] + picked[NEIGHBOURS[at + 1]] + picked[NEIGHBOURS[at + 2]];
+    chances[id] *= risk < picks ? 1 - risk / picks : 0;
+  }
 }
 
-function afterPick(chances: Chances, odds: readonly number[]): Chances {
-  const total = chances.reduce((sum, chance, id) => sum + chance * odds[id], 0);
-  const pickedIfFree = odds.map((own, id) => own / (total + (1 - chances[id]) * own));
-  const picks = chances.reduce((sum, chance, id) => sum + chance * pickedIfFree[id], 0);
-  return VERTICES.map(({ neighbours }, id) => {
-    let risk = pickedIfFree[id];
-    for (const neighbour of neighbours) risk += chances[neighbour] * pickedIfFree[neighbour];
-    return chances[id] * Math.max(0, 1 - risk / picks);
-  });
+function oddsBy({ pip, resource }: typeof TASTES.first, sites: readonly Site[], heldBits = 0): number[] {
+  const odds = UNKNOWN.slice();
+  for (const site of sites) {
+    odds[site.vertexId] = Math.exp(pip * site.pips + resource * newResourceCount(heldBits, site));
+  }
+  return odds;
 }
 
 export function rivalsOn(sites: readonly Site[]): RivalTurns {
-  const oddsFor = ({ pip, resource }: typeof TASTES.first, heldBits = 0): number[] =>
-    sites.map((site) => Math.exp(pip * site.pips + resource * newResourceCount(heldBits, site)));
-  const firstOdds = oddsFor(TASTES.first);
-  const unknownOdds = oddsFor(TASTES.secondAfterUnknownFirst);
+  const firstOdds = oddsBy(TASTES.first, sites);
+  const unknownOdds = oddsBy(TASTES.secondAfterUnknownFirst, sites);
   const oddsByHeldBits: number[][] = [];
 
   function oddsOn(draft: Draft, turn: number): number[] {
@@ -43,11 +60,13 @@ export function rivalsOn(sites: readonly Site[]): RivalTurns {
     if (other > turn) return firstOdds;
     if (other >= draft.taken.length) return unknownOdds;
     const { resourceBits } = draft.taken[other];
-    return (oddsByHeldBits[resourceBits] ??= oddsFor(TASTES.second, resourceBits));
+    return (oddsByHeldBits[resourceBits] ??= oddsBy(TASTES.second, sites, resourceBits));
   }
 
-  return (draft, chances, from, until) => {
-    for (let turn = from; turn < until; turn++) chances = afterPick(chances, oddsOn(draft, turn));
+  return (draft, from, until, before) => {
+    const chances = (before ?? UNKNOWN).slice();
+    if (!before) for (let id = 0; id < chances.length; id++) chances[id] = 1 - draft.blocked[id];
+    for (let turn = from; turn < until; turn++) lowerByOnePick(chances, oddsOn(draft, turn));
     return chances;
   };
 }

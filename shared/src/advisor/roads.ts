@@ -1,75 +1,100 @@
 import { VERTICES } from "../board/geometry";
+import { bestFirst } from "./bestFirst";
 import { otherTurn, type Draft } from "./draft";
+import { gainFrom, openingAt, type Openings } from "./opening";
 import { tooClose } from "./placements";
 import type { Road } from "./schema";
-import { economy, type Terms } from "./value";
 import { strands, wayAlong, WAYS, type Way } from "./ways";
 
 /** What is left of a target's worth when another road reaches it first, or for each further road that it needs. */
 const SHARE_LEFT = { rivalRoad: 0.8, ownRoad: 0.5, furtherRoad: 0.5 };
+const MORE_THAN_ANY_GAIN = 1000;
+/** A target that needs more roads than this is too far off to name. */
+const NAMED_WITHIN = 2;
 
-/** A road in a finished draft, and the best free spot that it leads to. */
+/** A road in a finished draft, and the best of the nearest free spots that it leads to. */
 export interface Aim {
   way: Way;
   target: number | null;
+  /** How many more roads reach the target. */
+  roadsToGo: number;
   /** What a settlement on the target would add to the seat's economy, less the shares above. */
   gain: number;
 }
 
-/** The free spots that the fewest further roads reach from a way's end. No road passes a settlement. */
-function nearestFree({ taken, blocked }: Draft, way: Way): { spots: number[]; furtherRoads: number } {
-  const seen = [way.end, ...taken.map(({ vertexId }) => vertexId)];
+/** The target, if one more road reaches it. */
+export function nearTarget({ target, roadsToGo }: Aim): number | null {
+  return roadsToGo === 1 ? target : null;
+}
+
+/** The vertices one road beyond `reached`, which are added to those `passed`. */
+function oneRoadOn(reached: readonly number[], passed: number[]): number[] {
+  const onward: number[] = [];
+  for (const vertexId of reached) {
+    if (passed.includes(vertexId)) continue;
+    passed.push(vertexId);
+    for (const neighbour of VERTICES[vertexId].neighbours) onward.push(neighbour);
+  }
+  return onward;
+}
+
+/** What the `earlier` roads leave of a target's worth. The seat's own is that of turn `own`. */
+function shareLeft(earlier: readonly Aim[], own: number, target: number): number {
+  const ownTarget = own < earlier.length ? earlier[own].target : null;
+  const share = ownTarget !== null && tooClose(ownTarget, target) ? SHARE_LEFT.ownRoad : 1;
+  for (let turn = 0; turn < earlier.length; turn++) {
+    if (turn !== own && earlier[turn].way.targets.includes(target)) return share * SHARE_LEFT.rivalRoad;
+  }
+  return share;
+}
+
+function aimAlong(openings: Openings, ending: Draft, earlier: readonly Aim[], way: Way): Aim {
+  const opening = openingAt(openings, ending, earlier.length);
+  const other = otherTurn(ending, earlier.length);
+  const aim: Aim = { way, target: null, roadsToGo: 1, gain: 0 };
   let reached = way.targets;
-  for (let furtherRoads = 0; ; furtherRoads++) {
-    const spots = reached.filter((vertexId) => !blocked[vertexId]);
-    if (spots.length > 0 || reached.length === 0) return { spots, furtherRoads };
-    const passable = reached.filter((vertexId) => !seen.includes(vertexId));
-    seen.push(...passable);
-    reached = passable.flatMap((vertexId) => VERTICES[vertexId].neighbours);
+  let passed: number[] | undefined;
+  for (let share = 1; ; share *= SHARE_LEFT.furtherRoad) {
+    for (const target of reached) {
+      if (ending.blocked[target]) continue;
+      const gain = gainFrom(opening, ending.sites[target]) * share * shareLeft(earlier, other, target);
+      if (aim.target !== null && gain <= aim.gain) continue;
+      aim.target = target;
+      aim.gain = gain;
+    }
+    if (aim.target !== null || reached.length === 0) return aim;
+    // Every road of the setup touches a settlement, so a path that passes none needs no rival's edge.
+    passed ??= ending.taken.map(({ vertexId }) => vertexId).concat(way.end);
+    reached = oneRoadOn(reached, passed);
+    aim.roadsToGo++;
   }
 }
 
-function aimAlong(weights: Terms, ending: Draft, earlier: readonly Aim[], way: Way): Aim {
-  const turn = earlier.length;
+/** Higher is better: a target one road on, then a further one, then none. */
+function gradeOf(ending: Draft, turn: number, aim: Aim): number {
+  if (nearTarget(aim) !== null) return 3;
   const other = otherTurn(ending, turn);
-  const [own, partner] = [ending.taken[turn], ending.taken[other]];
-  const ownTarget = other < turn ? earlier[other].target : null;
-  const { spots, furtherRoads } = nearestFree(ending, way);
-  let best: Aim = { way, target: null, gain: 0 };
-  for (const target of spots) {
-    let gain = economy(weights, [own, partner, ending.sites[target]]) - economy(weights, [own, partner]);
-    gain *= SHARE_LEFT.furtherRoad ** furtherRoads;
-    if (ownTarget !== null && tooClose(ownTarget, target)) gain *= SHARE_LEFT.ownRoad;
-    if (earlier.some((road, at) => at !== other && road.way.targets.includes(target)))
-      gain *= SHARE_LEFT.rivalRoad;
-    if (best.target === null || gain > best.gain) best = { way, target, gain };
-  }
-  return best;
+  // Last of all, since `rankSeconds` would then turn away from the second settlement that is forecast.
+  if (other > turn && strands(aim.way, ending.taken.slice(0, other), ending.taken[other])) return 0;
+  return aim.target === null ? 1 : 2;
 }
 
 /** Every road open to the turn after the `earlier` ones, best first. */
-export function rankRoads(weights: Terms, ending: Draft, earlier: readonly Aim[]): Aim[] {
+export function rankRoads(openings: Openings, ending: Draft, earlier: readonly Aim[]): Aim[] {
   const turn = earlier.length;
-  const other = otherTurn(ending, turn);
-  function grade({ way, target }: Aim): number {
-    if (target !== null && way.targets.includes(target)) return 3;
-    // Last of all, since `rankSeconds` would then turn away from the second settlement that is forecast.
-    if (other > turn && strands(way, ending.taken.slice(0, other), ending.taken[other])) return 0;
-    return target === null ? 1 : 2;
-  }
-  return WAYS[ending.taken[turn].vertexId]
-    .map((way) => aimAlong(weights, ending, earlier, way))
-    .sort((a, b) => grade(b) - grade(a) || b.gain - a.gain);
+  const aims = WAYS[ending.taken[turn].vertexId].map((way) => aimAlong(openings, ending, earlier, way));
+  return bestFirst(aims, (aim) => MORE_THAN_ANY_GAIN * gradeOf(ending, turn, aim) + aim.gain);
 }
 
-/** The road of each turn of a finished draft: as built, or else the best. */
-export function layRoads(weights: Terms, ending: Draft): Aim[] {
+/** The road of each turn of a finished draft: as `built`, or else the best. */
+export function layRoads(openings: Openings, ending: Draft, built = ending.built): Aim[] {
   const roads: Aim[] = [];
-  for (const [turn, { vertexId }] of ending.taken.entries()) {
+  for (const { vertexId } of ending.taken) {
+    const turn = roads.length;
     roads.push(
-      turn < ending.built.length
-        ? aimAlong(weights, ending, roads, wayAlong(vertexId, ending.built[turn]))
-        : rankRoads(weights, ending, roads)[0],
+      turn < built.length
+        ? aimAlong(openings, ending, roads, wayAlong(vertexId, built[turn]))
+        : rankRoads(openings, ending, roads)[0],
     );
   }
   return roads;
@@ -80,10 +105,13 @@ export function describeRoad(
   { order }: Draft,
   roads: readonly Aim[],
   seat: number,
-  { way, target }: Aim,
+  { way, target, roadsToGo }: Aim,
 ): Road {
-  const rivals = order.filter(
-    (rival, turn) => rival !== seat && target !== null && roads[turn].way.targets.includes(target),
-  );
-  return { edgeId: way.edgeId, target, contestedBy: [...new Set(rivals)].sort() };
+  if (target === null || roadsToGo > NAMED_WITHIN)
+    return { edgeId: way.edgeId, target: null, contestedBy: [] };
+  const reaching = order.filter((_, turn) => roads[turn].way.targets.includes(target));
+  const contestedBy = order
+    .slice(0, order.length / 2)
+    .filter((rival) => rival !== seat && reaching.includes(rival));
+  return { edgeId: way.edgeId, target, contestedBy };
 }

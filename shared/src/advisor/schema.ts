@@ -46,7 +46,7 @@ const roadSchema = z.object({
   edgeId: edgeIdSchema,
   target: vertexIdSchema
     .nullable()
-    .describe("The spot that it heads for, or null when none is expected to be free that way."),
+    .describe("The spot that it heads for, or null when none within two more roads is expected to be free."),
   contestedBy: z
     .array(seatSchema)
     .describe("The rivals whose road, built or expected, also reaches the target."),

@@ -1,16 +1,8 @@
-import { harborName } from "../board/harbors";
 import { roadHeading, spotText } from "./names";
 import { inTurnOrder } from "./placements";
-import type { Choice, Placement, Road, SeatPlan } from "./schema";
+import type { AnalysisRequest, Choice, Road, SeatPlan } from "./schema";
 import type { Site } from "./spots";
 import { contestText, listed, openingNote, reasonText, weaknessText } from "./wording";
-
-/** "the 6-9-3 on ore, wheat and wood". */
-function fullName(sites: readonly Site[], vertexId: number): string {
-  const { resources, harbor } = sites[vertexId];
-  const on = resources.length === 0 ? "" : ` on ${listed(resources)}`;
-  return `${spotText(sites, vertexId)}${on}${harbor === null ? "" : ` at the ${harborName(harbor)} harbor`}`;
-}
 
 function midSentence(text: string): string {
   return text[0].toLowerCase() + text.slice(1);
@@ -24,12 +16,12 @@ function verdict({ reasons, weakness }: Choice): string {
 /** A seat's plan as one paragraph. */
 export function seatAdviceText(
   sites: readonly Site[],
-  placements: readonly Placement[],
+  { placements, players }: AnalysisRequest,
   seat: number,
   { takenBefore, choices, roads }: SeatPlan,
 ): string {
   function pointing(vertexId: number, road: Road): string {
-    const toward = road.target === null ? "" : `, toward ${fullName(sites, road.target)}`;
+    const toward = road.target === null ? "" : `, toward ${spotText(sites, road.target)}`;
     const contest = contestText(road, placements);
     return `${roadHeading(vertexId, road.edgeId)}${toward}.${contest === null ? "" : ` ${contest}.`}`;
   }
@@ -49,9 +41,10 @@ export function seatAdviceText(
   }
   const take = held.length > 0 ? `Pair ${spotText(sites, next.partner)} with` : "Take";
   sentences.push(
-    `${take} ${fullName(sites, next.vertexId)}.`,
+    `${take} ${spotText(sites, next.vertexId)}.`,
     `Point its road ${pointing(next.vertexId, next)}`,
   );
-  if (held.length === 0) sentences.push(`Your second spot is likely ${fullName(sites, next.partner)}.`);
+  const second = seat === players ? "Then take" : "Your second spot is likely";
+  if (held.length === 0) sentences.push(`${second} ${spotText(sites, next.partner)}.`);
   return [...sentences, verdict(next)].join(" ");
 }

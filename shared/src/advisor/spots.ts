@@ -22,8 +22,6 @@ export interface Site extends Spot {
   /** How many of its numbers are a 6 or an 8. */
   reds: number;
   scoreParts: ScoreParts;
-  besideDesert: boolean;
-  harborPoints: number;
   /** One bit for each of `resources`. */
   resourceBits: number;
 }
@@ -35,6 +33,10 @@ function harborPointsOf(harbor: HarborType | null, resources: readonly Resource[
 
 export function totalScore(parts: ScoreParts): number {
   return parts.reduce((sum, points) => sum + points);
+}
+
+export function totalPips(sites: readonly Site[]): number {
+  return sites.reduce((sum, site) => sum + site.pips, 0);
 }
 
 function surveyVertex(tiles: readonly (Yield | null)[], vertexId: number, harbor: HarborType | null): Site {
@@ -61,11 +63,10 @@ function surveyVertex(tiles: readonly (Yield | null)[], vertexId: number, harbor
     pips += tile.pips;
     if (isRed(tile.number)) reds++;
   }
-  const harborPoints = harborPointsOf(harbor, resources);
   const scoreParts: ScoreParts = [
     pips,
     POINTS.resource * resources.length,
-    harborPoints,
+    harborPointsOf(harbor, resources),
     besideDesert ? POINTS.desert : 0,
   ];
   const score = totalScore(scoreParts);
@@ -80,8 +81,6 @@ function surveyVertex(tiles: readonly (Yield | null)[], vertexId: number, harbor
     production,
     reds,
     scoreParts,
-    besideDesert,
-    harborPoints,
     resourceBits,
   };
 }

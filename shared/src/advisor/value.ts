@@ -1,37 +1,47 @@
-import type { HarborType } from "../board/pieces";
 import type { Site } from "./spots";
 import fitted from "./weights.json";
 
 export type Term = keyof typeof fitted.weights;
 export type Terms = Record<Term, number>;
 
+export const TERMS = Object.keys(fitted.weights) as Term[];
+
+/** All weights are made here: `economy` is much faster when they share one shape. */
+export function termsFrom(amountOf: (term: Term, index: number) => number): Terms {
+  return Object.fromEntries(TERMS.map((term, index) => [term, amountOf(term, index)])) as Terms;
+}
+
 /** What a unit of each term adds to the logarithm of a seat's odds. */
-export const WEIGHTS: Terms = fitted.weights;
+export const WEIGHTS = termsFrom((term) => fitted.weights[term]);
 /** The terms of the average recorded opening. */
 export const TYPICAL_TERMS: Terms = fitted.typical;
-export const TERMS = Object.keys(WEIGHTS) as Term[];
 
-function trade(weights: Terms, harbor: HarborType, sites: readonly Site[]): number {
-  if (harbor === "generic3") return weights.genericHarbor;
-  let pips = 0;
-  for (const { production } of sites) pips += production[harbor];
-  return weights.matchingHarbor * pips;
+function trading(weights: Terms, sites: readonly Site[]): number {
+  let tradesAnything = false;
+  let matchingPips = 0;
+  for (const { harbor } of sites) {
+    if (harbor === null) continue;
+    if (harbor === "generic3") tradesAnything = true;
+    else
+      for (const { yields } of sites)
+        for (const tile of yields) if (tile.resource === harbor) matchingPips += tile.pips;
+  }
+  return weights.genericHarbor * Number(tradesAnything) + weights.matchingHarbor * matchingPips;
 }
 
 /** What settlements can build and trade together. The roots make the first pips of anything count most. */
 export function economy(weights: Terms, sites: readonly Site[]): number {
-  let [wood, sheep, wheat, brick, ore, trading] = [0, 0, 0, 0, 0, 0];
-  for (const site of sites) {
-    const { production, harbor } = site;
+  let wood = 0;
+  let sheep = 0;
+  let wheat = 0;
+  let brick = 0;
+  let ore = 0;
+  for (const { production } of sites) {
     wood += production.wood;
     sheep += production.sheep;
     wheat += production.wheat;
     brick += production.brick;
     ore += production.ore;
-    // A second harbor of one kind adds nothing.
-    if (harbor !== null && sites.find((other) => other.harbor === harbor) === site) {
-      trading += trade(weights, harbor, sites);
-    }
   }
   return (
     weights.wood * wood +
@@ -43,7 +53,7 @@ export function economy(weights: Terms, sites: readonly Site[]): number {
       (Math.sqrt(wood) + Math.sqrt(sheep) + Math.sqrt(wheat) + Math.sqrt(brick) + Math.sqrt(ore)) +
     weights.roads * Math.sqrt(Math.min(wood, brick)) +
     weights.cities * Math.sqrt(5 * Math.min(ore / 3, wheat / 2)) +
-    trading
+    trading(weights, sites)
   );
 }
 
@@ -52,6 +62,7 @@ export function settlementsValue(weights: Terms, first: Site, second: Site): num
   return (
     economy(weights, [first, second]) +
     weights.cards * second.yields.length +
+    weights.roadCards * Number(second.production.wood > 0 && second.production.brick > 0) +
     weights.reds * (first.reds + second.reds)
   );
 }
@@ -61,15 +72,15 @@ export function roadsValue(weights: Terms, gain: number, otherGain: number): num
   return weights.bestTarget * Math.max(gain, otherGain) + weights.otherTarget * Math.min(gain, otherGain);
 }
 
-export function termsFrom(amountOf: (term: Term, index: number) => number): Terms {
-  const terms = { ...WEIGHTS };
-  TERMS.forEach((term, index) => (terms[term] = amountOf(term, index)));
-  return terms;
-}
-
+/** The value is linear in the weights, so a lone 1 reads its term. */
 const UNIT_WEIGHTS = TERMS.map((only) => termsFrom((term) => Number(term === only)));
 
-/** How much of each term an opening has. The value is linear in the weights, so a lone 1 reads its term. */
+/** How much settlements have of one of the terms in `economy`. */
+export function economyTerm(term: Term, sites: readonly Site[]): number {
+  return economy(UNIT_WEIGHTS[TERMS.indexOf(term)], sites);
+}
+
+/** How much of each term an opening has. */
 export function termsOf(first: Site, second: Site, gain: number, otherGain: number): Terms {
   return termsFrom(
     (_, index) =>

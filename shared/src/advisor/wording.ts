@@ -2,7 +2,7 @@ import { harborName } from "../board/harbors";
 import { countOf, RESOURCES, type Resource } from "../board/pieces";
 import { productionOf } from "../board/production";
 import type { Placement, Reason, Road, SeatPlan, Weakness } from "./schema";
-import type { Site } from "./spots";
+import { totalPips, type Site } from "./spots";
 import { wayAlong } from "./ways";
 
 export const NO_TARGET_TEXT = "No free spot that way";
@@ -10,11 +10,6 @@ export const NO_TARGET_TEXT = "No free spot that way";
 /** "a", "a and b", "a, b and c". */
 export function listed(words: readonly string[], last = "and"): string {
   return words.length < 2 ? words.join("") : `${words.slice(0, -1).join(", ")} ${last} ${words.at(-1)}`;
-}
-
-/** "6-9-3", the likeliest number first. */
-export function siteNumbers(site: Site): string {
-  return site.yields.length === 0 ? "desert coast" : site.yields.map(({ number }) => number).join("-");
 }
 
 export function pipCount(pips: number): string {
@@ -33,20 +28,19 @@ export function openingNote(sites: readonly Site[]): string {
   if (given.length === 0) return "Gives no resources.";
   const most = Math.max(...Object.values(production));
   const strongest = given.filter((resource) => production[resource] === most);
-  const pips = sites.reduce((sum, site) => sum + site.pips, 0);
   const lead = strongest.length > 2 ? "evenly spread" : `strongest in ${listed(strongest)}`;
   const range =
     lacking.length === 0
       ? "Gives all five resources."
       : `Gives ${listed(given)}, but no ${listed(lacking, "or")}.`;
   const harbors = sites.flatMap(({ harbor }) => (harbor === null ? [] : [`a ${harborName(harbor)} harbor`]));
-  return `${range} ${pipCount(pips)}, ${lead}${harbors.length > 0 ? `, with ${listed(harbors)}` : ""}.`;
+  return `${range} ${pipCount(totalPips(sites))}, ${lead}${harbors.length > 0 ? `, with ${listed(harbors)}` : ""}.`;
 }
 
 export function reasonText(reason: Reason): string {
   switch (reason.kind) {
     case "production":
-      return `${pipCount(reason.pips)} in all`;
+      return `${pipCount(reason.pips)} of production`;
     case "spread":
       return "All five resources";
     case "roads":
@@ -66,12 +60,15 @@ export function reasonText(reason: Reason): string {
   }
 }
 
-/** "No brick or ore, only 1 pip of wheat". */
+/** "No brick or ore, only 1 pip of wheat". The scarcest comes first. */
 function shortageText(scarce: readonly { resource: Resource; pips: number }[]): string {
   const none = scarce.filter(({ pips }) => pips === 0).map(({ resource }) => resource);
-  const few = scarce
-    .filter(({ pips }) => pips > 0)
-    .map(({ resource, pips }, place) => `${place === 0 ? pipCount(pips) : pips} of ${resource}`);
+  const few = [...new Set(scarce.map(({ pips }) => pips))]
+    .filter((pips) => pips > 0)
+    .map((count) => {
+      const resources = scarce.filter(({ pips }) => pips === count).map(({ resource }) => resource);
+      return `${pipCount(count)}${resources.length > 1 ? " each" : ""} of ${listed(resources)}`;
+    });
   const parts = [none.length > 0 && `no ${listed(none, "or")}`, few.length > 0 && `only ${listed(few)}`];
   return capitalised(parts.filter(Boolean).join(", "));
 }
@@ -117,25 +114,4 @@ export function pairReachText({ picks, pairReach }: SeatPlan, index: number): st
   if (picks.length === 0) return null;
   const one = picks.length === 1 ? "You can take only one of them" : "Expect to get only one of them";
   return ["Expect both to go before your turn", one, "You can expect to get both"][pairReach[index].length];
-}
-
-export interface AdviceStep {
-  about: "gone" | "next" | "road" | "later" | "summary";
-  text: string;
-}
-
-const STEP_OPENINGS: Record<string, AdviceStep["about"]> = {
-  Expect: "gone",
-  Take: "next",
-  Complete: "next",
-  Point: "road",
-  Your: "later",
-};
-
-/** The sentences of `seatAdviceText`, each with its subject, so that a screen can key them to the board. */
-export function adviceSteps(advice: string): AdviceStep[] {
-  return (advice.match(/[^. ][^.]*\./g) ?? []).map((text) => ({
-    about: STEP_OPENINGS[text.split(" ")[0]] ?? "summary",
-    text,
-  }));
 }

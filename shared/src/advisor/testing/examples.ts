@@ -1,8 +1,11 @@
 import { VERTICES } from "../../board/geometry";
-import { BOX_HARBORS, type Terrain } from "../../board/pieces";
+import { BOX_HARBORS, RESOURCES, type HarborType, type Terrain } from "../../board/pieces";
+import { productionOf, type Production } from "../../board/production";
 import { DEFAULT_OPTIONS, makeTile, type Board } from "../../board/schema";
+import { analyse } from "../analyse";
 import { SNAKE_ORDER } from "../placements";
-import type { Placement, Players } from "../schema";
+import type { AnalysisResult, Placement, Players } from "../schema";
+import type { Site } from "../spots";
 
 const FACES = `
             forest-6   field-3     mountain-8
@@ -34,4 +37,16 @@ export function turnsAt(vertexIds: readonly number[], players: Players = 4): Pla
     vertexId,
     edgeId: VERTICES[vertexId].edges[0],
   }));
+}
+
+export function adviseExample(placements: Placement[] = []): AnalysisResult {
+  return analyse({ board: EXAMPLE_BOARD, placements, players: 4 });
+}
+
+/** An imagined spot, with as much as the model's economy looks at. */
+export function siteWith(given: Partial<Production>, harbor: HarborType | null = null): Partial<Site> {
+  const resources = RESOURCES.filter((resource) => given[resource]);
+  const yields = resources.map((resource) => ({ resource, number: 0, pips: given[resource] ?? 0 }));
+  const pips = yields.reduce((sum, tile) => sum + tile.pips, 0);
+  return { resources, yields, pips, production: productionOf([{ yields }]), harbor };
 }
