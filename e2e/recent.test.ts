@@ -4,8 +4,8 @@ import type { Page } from "playwright-core";
 import { RECENT_LIMITS } from "../mobile/src/lib/recent/tables";
 import { setUpApp } from "./support/app";
 import { assertNothingClipped } from "./support/clipping";
+import { confirmedBoard, goOn, reviewReading } from "./support/editor";
 import { assertAccessible, button, goOffline, stored } from "./support/phone";
-import { reviewToSpots, scanToReview } from "./support/scan";
 import { openFromMenu, shareCode, text, watchServerCalls } from "./support/screens";
 import { launchWithVersionOne, waitForStoredPhotos } from "./support/storage";
 import { spokenBoard } from "./support/touch";
@@ -77,9 +77,9 @@ test("opening one link twice changes nothing the second time", async () => {
 
 test("a scanned board's photo is kept with it, is never shared, and goes when the board does", async () => {
   const page = await app.open();
-  await scanToReview(page);
-  await reviewToSpots(page);
-  await page.goto(app.url);
+  await reviewReading(page);
+  await goOn(page, "Ports", "Confirm");
+  await confirmedBoard(page);
   const [request] = await Promise.all([page.waitForRequest("**/codes"), shareCode(page)]);
   const { board, photo } = await stored(page, "board");
   assert.deepEqual(request.postDataJSON(), board);
