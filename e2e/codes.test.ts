@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { TILES } from "@island/shared";
 import type { Page } from "playwright-core";
 import sharp from "sharp";
+import { islandFrame } from "../mobile/src/lib/board/frame";
 import { terrainColor } from "../mobile/src/theme";
 import { setUpApp } from "./support/app";
 import { assertAccessible, button, goOffline, goOnline, stored } from "./support/phone";
@@ -139,11 +140,13 @@ test("Share picture gives a sharp PNG of the whole board, whatever the zoom, wit
   const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
   assert.ok(info.width >= 1600);
 
-  // Left of its token, each tile shows its plain colour. The picture is 11.6 tile radii wide.
-  const unit = info.width / 11.6;
-  for (const { index, terrain } of (await stored(page, "board")).board.tiles) {
-    const x = Math.round(info.width / 2 + (TILES[index].x - 0.66) * unit);
-    const y = Math.round(info.height / 2 + TILES[index].y * unit);
+  // Left of its token, each tile shows its plain colour.
+  const { tiles, harbors } = (await stored(page, "board")).board;
+  const frame = islandFrame(harbors);
+  const unit = info.width / Math.max(frame.width, frame.height);
+  for (const { index, terrain } of tiles) {
+    const x = Math.round(info.width / 2 + (TILES[index].x - 0.66 - frame.x) * unit);
+    const y = Math.round(info.height / 2 + (TILES[index].y - frame.y) * unit);
     const at = (y * info.width + x) * info.channels;
     assert.equal(
       `#${data.toString("hex", at, at + 3).toUpperCase()}`,

@@ -4,8 +4,6 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { salvage } from "@/lib/salvage";
 import { KEY_PREFIX, lock, register, storage } from "./storage";
 
-export { loadStores } from "./storage";
-
 type StoredState = Record<string, unknown>;
 
 /** Turns a store's state of one format version into the next one's. The store's schema checks the result. */

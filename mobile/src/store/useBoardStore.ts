@@ -64,9 +64,8 @@ function changeTables(change: (tables: Tables) => Partial<Tables>): void {
 }
 
 /** The present board goes to Recent boards. The photo's file is the new board's from now on. */
-export function replaceBoard(board: Board, photo: BoardPhoto | null = null): true {
+export function replaceBoard(board: Board, photo: BoardPhoto | null = null): void {
   changeTables((tables) => withBoard(tables, board, photo));
-  return true;
 }
 
 export function regenerate(options: BoardOptions = useBoardStore.getState().options): void {

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import versionOne from "../testing/stored-v1.json";
-import { loadStores } from "./persistedStore";
+import { loadStores } from "./storage";
 import { useSeatStore } from "./useSeatStore";
 
 const KEY = "island-setup/seat";

@@ -5,7 +5,7 @@ import { Image, PixelRatio, StyleSheet, View } from "react-native";
 import { useBoardFontStore } from "@/store/useBoardFontStore";
 import { useSeatStore } from "@/store/useSeatStore";
 import { boardColor, corner } from "@/theme";
-import { drawThumbnail, PICTURE_EXTENT } from "../share/drawBoardPng";
+import { drawThumbnail } from "../share/drawBoardPng";
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -41,7 +41,7 @@ export function Thumbnail({ layout, placements = [], width }: ThumbnailProps): R
 
 const styles = StyleSheet.create({
   sea: {
-    aspectRatio: PICTURE_EXTENT.width / PICTURE_EXTENT.height,
+    aspectRatio: 1,
     overflow: "hidden",
     borderRadius: corner.md,
     backgroundColor: boardColor.sea,

@@ -2,6 +2,7 @@ import type { Board } from "@island/shared";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { islandFrame } from "@/lib/board/frame";
 import { exportPicture } from "@/services/pictureExport";
 import { api } from "@/store/api";
 import { useBoardFontStore } from "@/store/useBoardFontStore";
@@ -51,7 +52,7 @@ export function ShareScreen({ board }: { board: Board }): ReactElement {
         </>
       }
     >
-      <StillBoard label="The board to share" style={styles.preview}>
+      <StillBoard label="The board to share" frame={islandFrame(board.harbors)} style={styles.preview}>
         <BoardArt tiles={board.tiles} harbors={board.harbors} />
       </StillBoard>
       {link.data ? (

@@ -1,37 +1,33 @@
 import type { Layout, Placement } from "@island/shared";
 import { drawAsPicture, Fill, Group, Skia, type SkImage } from "@shopify/react-native-skia";
-import { BOARD_EXTENT } from "@/lib/board/viewport";
+import { islandFrame } from "@/lib/board/frame";
+import { boardTransform, fitted, WHOLE_BOARD } from "@/lib/board/viewport";
 import { boardColor } from "@/theme";
 import { SetupPieces } from "../advisor/SetupPieces";
 import { BoardArt } from "../board/BoardArt";
 
-const SHARED_PIXELS_PER_UNIT = 170;
-const MARGIN = 0.5;
+const SHARED_SIDE = 1800;
 
-export const PICTURE_EXTENT = { width: BOARD_EXTENT.width + MARGIN, height: BOARD_EXTENT.height + MARGIN };
-
-/** The whole board, drawn offscreen, so that neither the zoom nor the screen's size shows in it. */
+/** The whole board in a square, drawn offscreen, so that neither the zoom nor the screen's size shows in it. */
 async function drawBoard<Encoded>(
   { tiles, harbors }: Layout,
   placements: Placement[],
-  unit: number,
+  side: number,
   encode: (image: SkImage) => Encoded,
 ): Promise<Encoded> {
-  const [width, height] = [PICTURE_EXTENT.width, PICTURE_EXTENT.height].map((side) =>
-    Math.round(side * unit),
-  );
+  const fit = fitted(islandFrame(harbors), { width: side, height: side });
   const picture = await drawAsPicture(
     <>
       <Fill color={boardColor.sea} />
-      <Group transform={[{ translateX: width / 2 }, { translateY: height / 2 }, { scale: unit }]}>
+      <Group transform={boardTransform(WHOLE_BOARD, fit)}>
         <BoardArt tiles={tiles} harbors={harbors} />
         <SetupPieces placements={placements} />
       </Group>
     </>,
-    Skia.XYWHRect(0, 0, width, height),
+    Skia.XYWHRect(0, 0, side, side),
   );
   // In memory, because on the web each GPU surface keeps one of the browser's few WebGL contexts.
-  const surface = Skia.Surface.Make(width, height);
+  const surface = Skia.Surface.Make(side, side);
   if (!surface) throw new Error("No memory for the picture");
   surface.getCanvas().drawPicture(picture);
   const image = surface.makeImageSnapshot();
@@ -41,11 +37,10 @@ async function drawBoard<Encoded>(
 }
 
 export function drawBoardPng(layout: Layout): Promise<Uint8Array> {
-  return drawBoard(layout, [], SHARED_PIXELS_PER_UNIT, (image) => image.encodeToBytes());
+  return drawBoard(layout, [], SHARED_SIDE, (image) => image.encodeToBytes());
 }
 
-/** A data address for an Image, `pixels` wide. */
-export function drawThumbnail(layout: Layout, placements: Placement[], pixels: number): Promise<string> {
-  const unit = pixels / PICTURE_EXTENT.width;
-  return drawBoard(layout, placements, unit, (image) => `data:image/png;base64,${image.encodeToBase64()}`);
+/** A data address for an Image, `side` pixels wide and high. */
+export function drawThumbnail(layout: Layout, placements: Placement[], side: number): Promise<string> {
+  return drawBoard(layout, placements, side, (image) => `data:image/png;base64,${image.encodeToBase64()}`);
 }
