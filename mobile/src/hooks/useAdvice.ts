@@ -23,6 +23,7 @@ export function useAdvice({ board, placements, players }: AnalysisRequest): Advi
     }),
     // Earlier replies must outlast a setup that goes on without a connection.
     gcTime: Infinity,
+    refetchOnWindowFocus: ({ state }) => state.status === "error",
   });
   const advice = useMemo(() => {
     if (data) return data.result;
@@ -30,5 +31,8 @@ export function useAdvice({ board, placements, players }: AnalysisRequest): Advi
     const replies = filed.flatMap(([, reply]) => reply ?? []);
     return survivingAdvice(replies, { placements, players }, !isPending);
   }, [client, data, isPending, board, placements, players]);
-  return { advice, waiting: isPending, error, retry: () => void refetch() };
+  return useMemo(
+    () => ({ advice, waiting: isPending, error, retry: () => void refetch() }),
+    [advice, isPending, error, refetch],
+  );
 }

@@ -25,7 +25,8 @@ export interface Advisor extends Situation, AdviceState {
 export function useAdvisor(): Advisor {
   const table = useBoardStore();
   const { board, placements, players } = table;
-  const seating = seatingFor(players, useSeatStore());
+  const seats = useSeatStore();
+  const answer = useAdvice(table);
   const sites = useMemo(() => surveySites(board), [board]);
   const [refused, setRefused] = useState<{ refusal: Refusal; at: Placement[] } | null>(null);
 
@@ -47,15 +48,18 @@ export function useAdvisor(): Advisor {
     }
   }, []);
 
-  return {
-    ...useAdvice(table),
-    board,
-    placements,
-    players,
-    seating,
-    sites,
-    turn: currentTurn(placements, players),
-    refusal: refused?.at === placements ? refusalCaption(refused.refusal, seating) : null,
-    act,
-  };
+  return useMemo(() => {
+    const seating = seatingFor(players, seats);
+    return {
+      ...answer,
+      board,
+      placements,
+      players,
+      seating,
+      sites,
+      turn: currentTurn(placements, players),
+      refusal: refused?.at === placements ? refusalCaption(refused.refusal, seating) : null,
+      act,
+    };
+  }, [answer, board, placements, players, seats, sites, refused, act]);
 }

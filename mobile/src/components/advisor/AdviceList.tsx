@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
 import type { Focus } from "@/lib/advisor/situation";
@@ -26,6 +26,8 @@ interface AdviceListProps {
   advisor: Advisor;
   /** Whether the list has nothing to show until the server answers. */
   empty?: boolean;
+  /** The list returns to its top whenever this changes. */
+  step?: number;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ interface AdviceListProps {
 export function AdviceList({
   advisor: { error, retry, waiting },
   empty,
+  step,
   children,
 }: AdviceListProps): ReactElement {
   const list = useRef<ScrollView>(null);
@@ -41,6 +44,9 @@ export function AdviceList({
     const { top, height } = window.current;
     list.current?.scrollTo({ y: Math.min(row.y, Math.max(top, row.y + row.height + space.sm - height)) });
   }, []);
+  useEffect(() => {
+    if (window.current.top > 0) list.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
   return (
     <>
       <ScrollView

@@ -1,8 +1,8 @@
+import type { Size } from "@island/shared";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTextScale } from "@/hooks/useTextScale";
-import { BOARD_EXTENT } from "@/lib/board/viewport";
 import { boardColor, color, corner, shadow, size, space } from "@/theme";
 import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
@@ -14,16 +14,18 @@ const SMALLEST_MAP = 240;
 interface AdvisorLayoutProps {
   /** The board, and whatever floats over it. */
   map: ReactNode;
+  /** What the map must hold, in any unit. */
+  island: Size;
   /** Why the latest tap did nothing. */
   refusal: string | null;
   children: ReactNode;
 }
 
 /** The island on a sea that fills the top of the screen, with a sheet over its lower edge. Only the sheet scrolls. */
-export function AdvisorLayout({ map, refusal, children }: AdvisorLayoutProps): ReactElement {
+export function AdvisorLayout({ map, island, refusal, children }: AdvisorLayoutProps): ReactElement {
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const fitted = (Math.min(window.width, size.column) * BOARD_EXTENT.height) / BOARD_EXTENT.width;
+  const fitted = (Math.min(window.width, size.column) * island.height) / island.width;
   const room = window.height - top - bottom - SHEET_HEIGHT * Math.max(1, useTextScale());
   const height = Math.round(Math.min(fitted + space.xxl, Math.max(room, SMALLEST_MAP, window.height * 0.38)));
   return (

@@ -1,11 +1,12 @@
 import type { Placement, Point } from "@island/shared";
-import { useCallback, useState, type ReactElement } from "react";
-import { useAdvisor } from "@/hooks/useAdvisor";
+import { memo, useCallback, useDeferredValue, useState, type ReactElement } from "react";
+import { useAdvisor, type Advisor } from "@/hooks/useAdvisor";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useStraightPhoto } from "@/hooks/useStraightPhoto";
 import { sceneOf } from "@/lib/advisor/marks";
-import { ADVISOR_TABS, type AdvisorTab, type Focus } from "@/lib/advisor/situation";
+import { ADVISOR_TABS, tabForCorner, type AdvisorTab, type Focus } from "@/lib/advisor/situation";
 import { cornerAt, placeAt } from "@/lib/advisor/taps";
+import { islandFrame } from "@/lib/board/frame";
 import { useBoardStore } from "@/store/useBoardStore";
 import { Segmented } from "../ui/Segmented";
 import { AdvisorLayout } from "./AdvisorLayout";
@@ -15,13 +16,17 @@ import { PairsPanel } from "./PairsPanel";
 import { SeatPanel } from "./SeatPanel";
 import { SetupPanel } from "./SetupPanel";
 import { SpotsPanel } from "./SpotsPanel";
+import { Waiting } from "./Waiting";
 
 const PANELS = { spots: SpotsPanel, pairs: PairsPanel, seat: SeatPanel, setup: SetupPanel };
 
-/** Opens on Setup when asked to, or while a setup is under way. */
-export function AnalysisScreen({ startsOnSetup }: { startsOnSetup: boolean }): ReactElement {
-  useScreenAwake();
-  const advisor = useAdvisor();
+interface AnalysisProps {
+  advisor: Advisor;
+  /** It also does while a setup is under way. */
+  startsOnSetup: boolean;
+}
+
+const Analysis = memo(function Analysis({ advisor, startsOnSetup }: AnalysisProps): ReactElement {
   const { board, placements, turn, act } = advisor;
   const underWay = placements.length > 0 && turn.step !== "complete";
   const [tab, setTab] = useState<AdvisorTab>(startsOnSetup || underWay ? "setup" : "spots");
@@ -31,26 +36,20 @@ export function AnalysisScreen({ startsOnSetup }: { startsOnSetup: boolean }): R
 
   // What the player looks at lasts until the next placement, or the next tab.
   const focus = looking?.at === placements ? looking.focus : {};
-  const lookAt = useCallback(
-    (at: Focus) => setLooking({ focus: at, at: useBoardStore.getState().placements }),
-    [],
-  );
+  const lookAt = (at: Focus): void => setLooking({ focus: at, at: placements });
   const turnTo = (next: AdvisorTab): void => {
     setTab(next);
     setLooking(null);
   };
 
   const placing = tab === "setup";
-  const tap = useCallback(
-    (point: Point) => {
-      if (placing) return act((setup) => placeAt(setup, point));
-      const corner = cornerAt(point);
-      if ("why" in corner) return setLooking(null);
-      setTab("spots");
-      lookAt({ spot: corner.vertexId });
-    },
-    [placing, act, lookAt],
-  );
+  const place = useCallback((tap: Point) => act((setup) => placeAt(setup, tap)), [act]);
+  const inspect = (tap: Point): void => {
+    const corner = cornerAt(tap);
+    if ("why" in corner) return setLooking(null);
+    setTab(tabForCorner(tab, advisor, corner.vertexId));
+    lookAt({ spot: corner.vertexId });
+  };
 
   const Panel = PANELS[tab];
   const map = (
@@ -59,7 +58,7 @@ export function AnalysisScreen({ startsOnSetup }: { startsOnSetup: boolean }): R
         board={board}
         photo={showsPhoto ? photo : null}
         scene={sceneOf(tab, advisor, focus)}
-        onTap={tap}
+        onTap={placing ? place : inspect}
       />
       <MapControls
         advisor={advisor}
@@ -69,9 +68,22 @@ export function AnalysisScreen({ startsOnSetup }: { startsOnSetup: boolean }): R
     </>
   );
   return (
-    <AdvisorLayout map={map} refusal={placing ? advisor.refusal : null}>
+    <AdvisorLayout map={map} island={islandFrame(board.harbors)} refusal={placing ? advisor.refusal : null}>
       <Segmented<AdvisorTab> label="View" choices={ADVISOR_TABS} value={tab} onChange={turnTo} />
       <Panel advisor={advisor} focus={focus} onFocus={lookAt} />
     </AdvisorLayout>
+  );
+});
+
+export function AnalysisScreen({ startsOnSetup }: Pick<AnalysisProps, "startsOnSetup">): ReactElement {
+  useScreenAwake();
+  const latest = useAdvisor();
+  // Deferred, so that a placement's request is on its way while the screen redraws.
+  const shown = useDeferredValue(latest);
+  return (
+    <>
+      <Analysis advisor={shown} startsOnSetup={startsOnSetup} />
+      {(latest.waiting || shown.advice !== latest.advice) && <Waiting />}
+    </>
   );
 }

@@ -31,12 +31,14 @@ export function ChoiceDetails({ advisor, choice }: { advisor: Advisor; choice: C
         <Destination sites={advisor.sites} heading={roadHeading(vertexId, edgeId)} road={choice} />
       </Fact>
       <Contest advisor={advisor} road={choice} />
-      <Fact name={held ? "With" : "Then"}>
-        <Txt kind="caption" tone={color.ink}>
-          {held ? "your" : "likely"}
-        </Txt>
-        <SpotName sites={advisor.sites} vertexId={partner} />
-      </Fact>
+      {held && (
+        <Fact name="With">
+          <Txt kind="caption" tone={color.ink}>
+            your
+          </Txt>
+          <SpotName sites={advisor.sites} vertexId={partner} />
+        </Fact>
+      )}
       <Fact name="Pips">
         {RESOURCES.map((resource) => (
           <View
@@ -52,6 +54,7 @@ export function ChoiceDetails({ advisor, choice }: { advisor: Advisor; choice: C
             </Txt>
           </View>
         ))}
+        <Txt kind="caption">on both</Txt>
       </Fact>
       <Fact name="Cards">
         <Txt kind="caption" tone={color.ink}>
@@ -71,5 +74,5 @@ const styles = StyleSheet.create({
     borderColor: color.line,
   },
   name: { minWidth: 48 },
-  share: { flexDirection: "row", alignItems: "center", gap: 3, marginRight: space.xs },
+  share: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

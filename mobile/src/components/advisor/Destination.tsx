@@ -8,16 +8,18 @@ import { SpotName } from "./SpotName";
 
 interface DestinationProps {
   sites: readonly Site[];
-  heading: string;
+  /** Left out where the line above says it. */
+  heading?: string;
   road: Road;
 }
 
 /** Where a road leads, for a Line. */
 export function Destination({ sites, heading, road: { target } }: DestinationProps): ReactElement {
+  const words = target === null ? [heading, NO_TARGET_TEXT] : [heading, "toward"];
   return (
     <>
       <Txt kind="caption" tone={color.ink}>
-        {target === null ? `${heading}. ${NO_TARGET_TEXT}` : `${heading}, toward`}
+        {words.filter(Boolean).join(target === null ? ". " : ", ")}
       </Txt>
       {target !== null && <SpotName sites={sites} vertexId={target} />}
     </>

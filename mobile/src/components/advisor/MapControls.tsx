@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
 import { goBack } from "@/services/navigation";
-import { color, size, space } from "@/theme";
+import { space } from "@/theme";
 import { IconButton } from "../ui/IconButton";
 import { TableSheet } from "./TableSheet";
 
@@ -33,9 +33,6 @@ export function MapControls({ advisor, showsPhoto, onSwitchPhoto }: MapControlsP
           style={styles.photo}
         />
       )}
-      {advisor.waiting && (
-        <ActivityIndicator color={color.accent} aria-label="Updating the advice" style={styles.waiting} />
-      )}
       {tableOpen && <TableSheet advisor={advisor} onClose={() => setTableOpen(false)} />}
     </>
   );
@@ -45,5 +42,4 @@ const styles = StyleSheet.create({
   back: { position: "absolute", top: space.sm, left: space.sm },
   table: { position: "absolute", top: space.sm, right: space.sm },
   photo: { position: "absolute", bottom: space.sm, left: space.sm },
-  waiting: { position: "absolute", top: size.touch + space.lg, right: space.sm, width: size.touch },
 });

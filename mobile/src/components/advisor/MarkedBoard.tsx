@@ -1,5 +1,5 @@
 import { VERTICES, type Board, type Point } from "@island/shared";
-import { memo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import type { Scene } from "@/lib/advisor/marks";
@@ -16,17 +16,17 @@ interface MarkedBoardProps {
 }
 
 function Marked({ board, photo, scene, onTap }: MarkedBoardProps): ReactElement {
+  const backdrop = useMemo(() => photo && <PhotoLayer photo={photo} />, [photo]);
   return (
     <BoardView
       tiles={board.tiles}
       harbors={board.harbors}
-      backdrop={photo && <PhotoLayer photo={photo} />}
+      backdrop={backdrop}
+      overlay={<BoardMarks marks={scene.marks} />}
       reveal={scene.reveal.map((vertexId) => VERTICES[vertexId])}
       onTap={onTap}
       style={styles.board}
-    >
-      <BoardMarks marks={scene.marks} />
-    </BoardView>
+    />
   );
 }
 

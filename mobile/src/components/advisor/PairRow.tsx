@@ -2,6 +2,7 @@ import { pairReachText, spotLabel } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
+import { chipWords } from "@/lib/advisor/captions";
 import { ownPlan } from "@/lib/advisor/situation";
 import { color, space } from "@/theme";
 import { Txt } from "../ui/Txt";
@@ -27,7 +28,8 @@ export function PairRow({ advisor, place, brief, ...row }: PairRowProps): ReactE
   return (
     <Row
       {...row}
-      label={`${name}: ${spotLabel(sites, a)} with ${spotLabel(sites, b)}. Score ${score}. ${note} ${outlook ?? ""}`}
+      label={`${name}, ${score.toFixed(1)}: ${chipWords(sites, a)} + ${chipWords(sites, b)}. ${brief ? "" : note} ${outlook ?? ""}`}
+      accessibilityHint={`${spotLabel(sites, a)}, with ${spotLabel(sites, b)}`}
       style={styles.pair}
     >
       <Line>

@@ -1,7 +1,9 @@
-import { freeVertices, spotLabel } from "@island/shared";
+import { freeVertices, spotLabel, type Placement } from "@island/shared";
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
+import { bestSpots } from "@/lib/advisor/advice";
+import { chipWords } from "@/lib/advisor/captions";
 import { placeSettlement } from "@/lib/advisor/setup";
 import { space } from "@/theme";
 import { Button } from "../ui/Button";
@@ -16,7 +18,7 @@ const Corner = memo(function Corner({ sites, act, vertexId }: CornerProps): Reac
   return (
     <Row
       testID="spot-choice"
-      label={`Settle on ${spotLabel(sites, vertexId)}`}
+      label={`Settle on ${chipWords(sites, vertexId)}: ${spotLabel(sites, vertexId)}`}
       onPress={() => act((setup) => placeSettlement(setup, vertexId))}
       style={styles.corner}
     >
@@ -27,29 +29,41 @@ const Corner = memo(function Corner({ sites, act, vertexId }: CornerProps): Reac
   );
 });
 
+interface RecorderProps {
+  advisor: Advisor;
+  /** Most of its rows serve the next turn too, and building them again would slow each placement. */
+  hidden: boolean;
+}
+
 /** The twin of a tap on a corner: the best free spots, and on request all the others, for a screen reader too. */
 export function Recorder({
   advisor: { advice, placements, sites, act },
-}: {
-  advisor: Advisor;
-}): ReactElement {
-  const [showAll, setShowAll] = useState(false);
-  const corners = showAll ? freeVertices(placements) : advice.spots.map(({ vertexId }) => vertexId);
+  hidden,
+}: RecorderProps): ReactElement {
+  const [allListedAt, setAllListedAt] = useState<Placement[] | null>(null);
+  const listsAll = allListedAt === placements;
+  const corners = listsAll ? new Set([...advice.ranking, ...freeVertices(placements)]) : bestSpots(advice);
   return (
-    <>
+    <View style={hidden && styles.hidden}>
       <View style={styles.grid}>
-        {corners.map((vertexId) => (
+        {[...corners].map((vertexId) => (
           <Corner key={vertexId} sites={sites} act={act} vertexId={vertexId} />
         ))}
       </View>
-      {!showAll && (
-        <Button compact look="plain" label="List every free corner" onPress={() => setShowAll(true)} />
+      {!listsAll && (
+        <Button
+          compact
+          look="plain"
+          label="List every free corner"
+          onPress={() => setAllListedAt(placements)}
+        />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: "none" },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   corner: { flexGrow: 1, minWidth: "49%" },
   centre: { alignItems: "center" },

@@ -1,19 +1,19 @@
-import { farEnd, NO_TARGET_TEXT, roadHeading, spotLabel, VERTICES } from "@island/shared";
+import { farEnd, NO_TARGET_TEXT, roadHeading, VERTICES } from "@island/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
 import { useTextScale } from "@/hooks/useTextScale";
-import { contestCaption, edgeCaption } from "@/lib/advisor/captions";
+import { chipWords, contestCaption, edgeCaption } from "@/lib/advisor/captions";
 import { placeRoad } from "@/lib/advisor/setup";
 import { color } from "@/theme";
 import { Icon } from "../ui/Icon";
 import { Txt } from "../ui/Txt";
 import { Badge, PIN_PAINT } from "./Badge";
+import { Contest, Destination } from "./Destination";
 import { Line, Row } from "./Row";
-import { SpotName } from "./SpotName";
 
-/** Room for all that a reply can add to a row. */
-const ROW_HEIGHT = 58;
+/** Room for all that a reply can add to a row: where it leads, and for the player who else is heading there. */
+const ROW_HEIGHT = { rival: 56, own: 73 };
 
 interface RoadRowsProps {
   advisor: Advisor;
@@ -21,61 +21,57 @@ interface RoadRowsProps {
   vertexId: number;
 }
 
-/** The roads of the settlement just placed. They keep the board's order, whichever turns out best. */
-export function RoadRows({ advisor, seat, vertexId }: RoadRowsProps): ReactElement {
+function RoadRow({ advisor, seat, vertexId, edgeId }: RoadRowsProps & { edgeId: number }): ReactElement {
   const { advice, board, seating, sites, act } = advisor;
+  const own = seat === seating.seat;
+  const minHeight = ROW_HEIGHT[own ? "own" : "rival"] * Math.max(1, useTextScale()) ** 1.4;
   const roads = advice.seatPlans[seat]?.roads ?? [];
-  const minHeight = ROW_HEIGHT * useTextScale() ** 1.5;
-  const from = VERTICES[vertexId];
+  const road = roads.find((option) => option.edgeId === edgeId);
+  const best = own && edgeId === roads.at(0)?.edgeId;
+  const heading = roadHeading(vertexId, edgeId);
+  const sides = edgeCaption(board.tiles, edgeId);
+  const spoken = [
+    best ? `Best road: ${heading}` : `Road: ${heading}, ${sides}`,
+    road && (road.target === null ? NO_TARGET_TEXT : `Toward ${chipWords(sites, road.target)}`),
+    road && own && contestCaption(road, advisor),
+  ];
+  const [from, to] = [VERTICES[vertexId], VERTICES[farEnd(vertexId, edgeId)]];
   return (
-    <>
-      {from.edges.map((edgeId) => {
-        const road = roads.find((option) => option.edgeId === edgeId);
-        const target = road?.target ?? null;
-        const own = seat === seating.seat;
-        const best = own && edgeId === roads.at(0)?.edgeId;
-        const heading = roadHeading(vertexId, edgeId);
-        const contest = own && road && contestCaption(road, advisor);
-        const caption =
-          contest || (road && target === null ? NO_TARGET_TEXT : edgeCaption(board.tiles, edgeId));
-        const to = VERTICES[farEnd(vertexId, edgeId)];
-        const toward = target === null ? "" : `, toward ${spotLabel(sites, target)}`;
-        return (
-          <Row
-            key={edgeId}
-            testID="road-choice"
-            label={`${best ? "Best road" : "Road"}: ${heading}${toward}. ${caption}`}
-            chosen={best}
-            badge={
-              <View style={{ transform: [{ rotate: `${Math.atan2(to.y - from.y, to.x - from.x)}rad` }] }}>
-                <Badge paint={PIN_PAINT[best ? "lead" : "other"]} icon="arrow-forward" />
-              </View>
-            }
-            onPress={() => act((setup) => placeRoad(setup, edgeId))}
-            style={{ minHeight }}
-          >
-            <Line>
-              <Txt kind="strong">{heading[0].toUpperCase() + heading.slice(1)}</Txt>
-              {target !== null && (
-                <>
-                  <Txt kind="caption">toward</Txt>
-                  <SpotName sites={sites} vertexId={target} />
-                </>
-              )}
-              {best && (
-                <View style={styles.star}>
-                  <Icon name="star" size={16} tone={color.accent} />
-                </View>
-              )}
-            </Line>
-            <Txt kind="caption" tone={contest ? color.caution : undefined}>
-              {caption}
-            </Txt>
-          </Row>
-        );
-      })}
-    </>
+    <Row
+      testID="road-choice"
+      label={spoken.filter(Boolean).join(". ")}
+      chosen={best}
+      badge={
+        <View style={{ transform: [{ rotate: `${Math.atan2(to.y - from.y, to.x - from.x)}rad` }] }}>
+          <Badge paint={PIN_PAINT[best ? "lead" : "other"]} icon="arrow-forward" />
+        </View>
+      }
+      onPress={() => act((setup) => placeRoad(setup, edgeId))}
+      style={{ minHeight }}
+    >
+      <Line>
+        <Txt kind="label" tone={best ? color.accent : undefined}>
+          {best ? `Best road: ${heading}` : heading[0].toUpperCase() + heading.slice(1)}
+        </Txt>
+        {best ? <Icon name="star" size={14} tone={color.accent} /> : <Txt kind="caption">{sides}</Txt>}
+      </Line>
+      {road && (
+        <Line>
+          <Destination sites={sites} road={road} />
+        </Line>
+      )}
+      {road && own && <Contest advisor={advisor} road={road} />}
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ star: { marginLeft: "auto" } });
+/** The roads of the settlement just placed. They keep the board's order, whichever turns out best. */
+export function RoadRows(turn: RoadRowsProps): ReactElement {
+  return (
+    <>
+      {VERTICES[turn.vertexId].edges.map((edgeId) => (
+        <RoadRow key={edgeId} {...turn} edgeId={edgeId} />
+      ))}
+    </>
+  );
+}

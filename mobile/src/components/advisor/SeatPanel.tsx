@@ -1,9 +1,10 @@
-import { openingNote, roadHeading, SNAKE_ORDER } from "@island/shared";
+import { openingNote, roadHeading } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
+import { EXPECTED } from "@/lib/advisor/marks";
 import { heldBy } from "@/lib/advisor/seats";
-import { ownPlan } from "@/lib/advisor/situation";
+import { expectedToGo, ownChoices, ownPlan } from "@/lib/advisor/situation";
 import { space } from "@/theme";
 import { Notice } from "../ui/Notice";
 import { Txt } from "../ui/Txt";
@@ -29,35 +30,32 @@ function OwedRoad({ advisor }: { advisor: Advisor }): ReactElement | null {
 }
 
 function ExpectedToGo({ advisor }: { advisor: Advisor }): ReactElement | null {
-  const { placements, players, seating, sites } = advisor;
-  const taken = ownPlan(advisor)?.takenBefore ?? [];
+  const { seating, sites } = advisor;
+  const taken = expectedToGo(advisor);
   if (taken.length === 0) return null;
   return (
     <View testID="expected-to-go" style={styles.expected}>
-      <SectionTitle title="Expected to go first">
-        {taken.map((vertexId, wait) => (
+      <SectionTitle title="Expected to go before your turn" />
+      <Line style={styles.picks}>
+        {taken.map(({ vertexId, seat }) => (
           <View key={vertexId} style={styles.taken}>
-            <Badge
-              paint={seatPaint(seating.colours, SNAKE_ORDER[players][placements.length + wait])}
-              icon="close"
-              size={18}
-            />
+            <Badge paint={seatPaint(seating.colours, seat)} label={EXPECTED} size={20} />
             <SpotName sites={sites} vertexId={vertexId} />
           </View>
         ))}
-      </SectionTitle>
+      </Line>
     </View>
   );
 }
 
-/** The player's plan, in the order in which it will happen. */
+/** The player's plan, and the forecast that it rests on. */
 export function SeatPanel(panel: PanelProps): ReactElement {
   const { advisor } = panel;
   const { placements, players, seating, sites } = advisor;
   const held = seating.seat === null ? null : heldBy(seating.seat, placements);
   const done = held?.length === 2;
   return (
-    <AdviceList advisor={advisor} empty={held !== null && !done && !ownPlan(advisor)?.choices.length}>
+    <AdviceList advisor={advisor} empty={held !== null && !done && ownChoices(advisor).length === 0}>
       <Line>
         <SeatPicker players={players} seating={seating} />
         <View style={styles.players}>
@@ -71,8 +69,16 @@ export function SeatPanel(panel: PanelProps): ReactElement {
         </View>
       )}
       <OwedRoad advisor={advisor} />
-      <ExpectedToGo advisor={advisor} />
-      <Choices {...panel} detailed />
+      <Choices
+        {...panel}
+        detailed
+        afterBest={
+          <>
+            <ExpectedToGo advisor={advisor} />
+            <SectionTitle title="Other good choices" />
+          </>
+        }
+      />
       {done && (
         <Notice
           mood="good"
@@ -87,6 +93,7 @@ export function SeatPanel(panel: PanelProps): ReactElement {
 const styles = StyleSheet.create({
   players: { flexGrow: 1 },
   question: { gap: space.xs, padding: space.sm },
-  expected: { paddingBottom: 2 },
+  expected: { gap: 2 },
+  picks: { columnGap: space.md, rowGap: space.xs, paddingHorizontal: space.xs },
   taken: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { pieceCount } from "@/lib/advisor/setup";
-import { ownPlan } from "@/lib/advisor/situation";
+import { choiceInFocus, ownPlan } from "@/lib/advisor/situation";
 import { clearSetup } from "@/store/setupActions";
 import { Button } from "../ui/Button";
 import { AdviceList, type PanelProps } from "./AdviceList";
@@ -21,9 +21,8 @@ function OwnSettlement(panel: PanelProps): ReactElement {
   return (
     <>
       {outdated && <SectionTitle title="Earlier advice, still free" />}
-      <Choices {...panel} placeable />
-      <SectionTitle title="Best free spots" hint="or tap any corner" />
-      <Recorder advisor={advisor} />
+      <Choices {...panel} />
+      <SectionTitle title="Top scores still free" hint="or tap any corner" />
     </>
   );
 }
@@ -37,20 +36,17 @@ export function SetupPanel(panel: PanelProps): ReactElement {
   const empty = choosing && waiting;
   return (
     <>
-      <TurnBar advisor={advisor} />
-      {/* The key returns the list to its top for each new action. */}
-      <AdviceList key={pieceCount(placements)} advisor={advisor} empty={empty}>
+      <TurnBar advisor={advisor} chosen={choosing ? choiceInFocus(advisor, panel.focus) : undefined} />
+      <AdviceList advisor={advisor} empty={empty} step={pieceCount(placements)}>
         {choosing && !empty && <OwnSettlement {...panel} />}
-        {turn.step === "settlement" && !choosing && (
-          <>
-            {seating.seat === null ? (
-              <SeatQuestion advisor={advisor} />
-            ) : (
-              <Forecast advisor={advisor} seat={turn.seat} />
-            )}
-            <Recorder advisor={advisor} />
-          </>
-        )}
+        {turn.step === "settlement" &&
+          !choosing &&
+          (seating.seat === null ? (
+            <SeatQuestion advisor={advisor} />
+          ) : (
+            <Forecast advisor={advisor} seat={turn.seat} />
+          ))}
+        <Recorder advisor={advisor} hidden={turn.step !== "settlement" || empty} />
         {turn.step === "road" && <RoadRows advisor={advisor} seat={turn.seat} vertexId={turn.vertexId} />}
         {turn.step === "complete" && (
           <>

@@ -1,6 +1,7 @@
 import { spotLabel, spotName, type HarborType, type Resource, type Site } from "@island/shared";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { harborRatio } from "@/lib/advisor/captions";
 import { TERRAIN_OF } from "@/lib/board/artwork";
 import { color, face, terrainColor } from "@/theme";
 import { ResourceIcon } from "../board/ResourceIcon";
@@ -13,7 +14,7 @@ function NumberChip({ number, resource }: { number: number; resource: Resource }
   const { fill, ink } = terrainColor[TERRAIN_OF[resource]];
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
-      <ResourceIcon resource={resource} size={21} />
+      <ResourceIcon resource={resource} size={20} />
       <Txt kind="label" tone={ink} maxFontSizeMultiplier={GROWTH} style={styles.number}>
         {number}
       </Txt>
@@ -25,7 +26,7 @@ function HarborChip({ harbor }: { harbor: HarborType }): ReactElement {
   return (
     <View style={styles.harbor}>
       <Txt kind="label" maxFontSizeMultiplier={GROWTH}>
-        {harbor === "generic3" ? "3:1" : "2:1"}
+        {harborRatio(harbor)}
       </Txt>
       {harbor !== "generic3" && <ResourceIcon resource={harbor} size={16} />}
     </View>
@@ -40,7 +41,6 @@ interface SpotNameProps {
 /** A corner, by its numbers in their resources' colours. It never breaks across lines. */
 export const SpotName = memo(function SpotName({ sites, vertexId }: SpotNameProps): ReactElement {
   const { parts, harbor, where } = spotName(sites, vertexId);
-  const words = [parts.length === 0 && "Desert", where].filter(Boolean).join(", ");
   return (
     <View
       testID="spot-name"
@@ -52,10 +52,15 @@ export const SpotName = memo(function SpotName({ sites, vertexId }: SpotNameProp
       {parts.map((part, place) => (
         <NumberChip key={place} {...part} />
       ))}
+      {parts.length === 0 && (
+        <Txt kind="label" maxFontSizeMultiplier={GROWTH}>
+          Desert
+        </Txt>
+      )}
       {harbor && <HarborChip harbor={harbor} />}
-      {words !== "" && (
+      {where && (
         <Txt kind="caption" numberOfLines={1} maxFontSizeMultiplier={GROWTH} style={styles.where}>
-          {words}
+          {where}
         </Txt>
       )}
     </View>
@@ -63,8 +68,8 @@ export const SpotName = memo(function SpotName({ sites, vertexId }: SpotNameProp
 });
 
 const styles = StyleSheet.create({
-  name: { flexDirection: "row", alignItems: "center", gap: 2 },
-  chip: { flexDirection: "row", alignItems: "center", minHeight: 22, paddingRight: 5, borderRadius: 7 },
+  name: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 2 },
+  chip: { flexDirection: "row", alignItems: "center", minHeight: 22, paddingRight: 4, borderRadius: 7 },
   number: { marginLeft: -2, fontFamily: face.display },
   harbor: {
     flexDirection: "row",
@@ -76,5 +81,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: color.faint,
   },
-  where: { marginLeft: 2 },
+  where: { flexShrink: 1, marginLeft: 2 },
 });

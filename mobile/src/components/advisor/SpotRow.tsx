@@ -1,8 +1,8 @@
-import { cornerReport, pipCount, spotLabel } from "@island/shared";
+import { cornerReport, pipCount } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
-import { refusalCaption } from "@/lib/advisor/captions";
+import { chipWords, outlookCaption, refusalCaption } from "@/lib/advisor/captions";
 import { cornerRefusal } from "@/lib/advisor/setup";
 import { color, space } from "@/theme";
 import { Status } from "../ui/Status";
@@ -26,6 +26,7 @@ export function SpotRow({ advisor, vertexId, open, ...row }: SpotRowProps): Reac
   const refusal = cornerRefusal(placements, vertexId);
   const standing = refusal ? refusalCaption(refusal, seating) : comparison;
   const caption = [pipCount(site.pips), site.resources.join(", ")].filter(Boolean).join(" · ");
+  const outlook = outlookCaption(advisor, vertexId);
   const breakdown = (
     <View testID="score-breakdown" style={styles.breakdown}>
       <Status says={standing}>
@@ -44,7 +45,8 @@ export function SpotRow({ advisor, vertexId, open, ...row }: SpotRowProps): Reac
   return (
     <Row
       {...row}
-      label={`${rank ? `Spot ${rank}` : "Blocked corner"}: ${spotLabel(sites, vertexId)}. Score ${score}. ${caption}`}
+      label={`${rank ? `Spot ${rank}` : "Blocked corner"}: ${chipWords(sites, vertexId)}. ${score.toFixed(1)}. ${caption}. ${outlook?.text ?? ""}`.trim()}
+      accessibilityHint={`Shows how its score of ${score} adds up`}
       aria-expanded={open}
       chosen={open}
       badge={<Badge paint={PIN_PAINT[open ? "lead" : "other"]} label={`${rank ?? "×"}`} />}
@@ -54,7 +56,14 @@ export function SpotRow({ advisor, vertexId, open, ...row }: SpotRowProps): Reac
         <SpotName sites={sites} vertexId={vertexId} />
         <Score points={score} />
       </Line>
-      <Txt kind="caption">{caption}</Txt>
+      <Line style={styles.apart}>
+        <Txt kind="caption">{caption}</Txt>
+        {outlook && (
+          <Txt kind="label" tone={outlook.own ? color.accent : color.caution}>
+            {outlook.text}
+          </Txt>
+        )}
+      </Line>
     </Row>
   );
 }
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: color.line,
   },
+  apart: { justifyContent: "space-between" },
   part: { flexDirection: "row", gap: space.sm },
   words: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { bestSpots } from "@/lib/advisor/advice";
 import { AdviceList, useBringIntoView, type PanelProps } from "./AdviceList";
 import { PairRow } from "./PairRow";
 import { SectionTitle } from "./SectionTitle";
@@ -6,7 +7,7 @@ import { SpotRow } from "./SpotRow";
 
 function SpotRows({ advisor, focus: { spot }, onFocus }: PanelProps): ReactElement {
   const bringIntoView = useBringIntoView();
-  const best = advisor.advice.spots.map(({ vertexId }) => vertexId);
+  const best = bestSpots(advisor.advice);
   // A corner from outside the ten stands just above them, where it can be compared.
   const shown = spot === undefined || best.includes(spot) ? best : [spot, ...best];
   return (

@@ -1,14 +1,18 @@
-import { SNAKE_ORDER } from "@island/shared";
+import { SNAKE_ORDER, spotLabel, type Choice } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
 import { turnCaption } from "@/lib/advisor/captions";
+import { choiceSign } from "@/lib/advisor/marks";
+import { placeSettlement } from "@/lib/advisor/setup";
+import { ownChoices } from "@/lib/advisor/situation";
 import { undoPlacement } from "@/store/setupActions";
 import { color, corner, space } from "@/theme";
 import { IconButton } from "../ui/IconButton";
 import { Status } from "../ui/Status";
+import { Touch } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
-import { Badge, seatPaint } from "./Badge";
+import { Badge, PIN_PAINT, seatPaint } from "./Badge";
 
 const DONE = { fill: color.good, ink: color.onAccent, rim: color.good };
 /** The bar does not scroll, so its text must leave the list some room. */
@@ -45,11 +49,36 @@ function TurnOrder({
   );
 }
 
+function PlaceButton({ advisor, choice }: { advisor: Advisor; choice: Choice }): ReactElement {
+  const { sites, act } = advisor;
+  const { vertexId } = choice;
+  const place = ownChoices(advisor).indexOf(choice);
+  return (
+    <Touch
+      label={`Place ${place > 0 ? `${place + 1} ` : ""}on ${spotLabel(sites, vertexId)}`}
+      onPress={() => act((setup) => placeSettlement(setup, vertexId))}
+      style={styles.place}
+    >
+      <Txt kind="strong" tone={color.onAccent} maxFontSizeMultiplier={GROWTH}>
+        Place
+      </Txt>
+      <Badge paint={PIN_PAINT.later} label={choiceSign(place)} />
+    </Touch>
+  );
+}
+
+interface TurnBarProps {
+  advisor: Advisor;
+  /** What Place settles, while the player is choosing. */
+  chosen?: Choice;
+}
+
 /** Whose turn it is and what to tap, with Undo. */
-export function TurnBar({ advisor }: { advisor: Advisor }): ReactElement {
+export function TurnBar({ advisor, chosen }: TurnBarProps): ReactElement {
   const { turn, seating, placements } = advisor;
   const { title, prompt } = turnCaption(turn, seating);
   const playing = turn.step !== "complete";
+  const own = playing && turn.seat === seating.seat;
   return (
     <View style={styles.bar}>
       {playing ? (
@@ -59,19 +88,16 @@ export function TurnBar({ advisor }: { advisor: Advisor }): ReactElement {
       )}
       <Status testID="turn" says={`${title}. ${prompt}`} style={styles.words}>
         <View style={styles.title}>
-          <Txt
-            kind="heading"
-            tone={playing && turn.seat === seating.seat ? color.accent : color.ink}
-            maxFontSizeMultiplier={GROWTH}
-          >
+          <Txt kind="heading" tone={own ? color.accent : color.ink} maxFontSizeMultiplier={GROWTH}>
             {title}
           </Txt>
-          {playing && <TurnOrder advisor={advisor} order={turn.order} />}
+          {playing && !own && <TurnOrder advisor={advisor} order={turn.order} />}
         </View>
         <Txt kind="caption" maxFontSizeMultiplier={GROWTH}>
           {prompt}
         </Txt>
       </Status>
+      {chosen && <PlaceButton advisor={advisor} choice={chosen} />}
       <IconButton
         repeatable
         icon="arrow-undo"
@@ -88,6 +114,15 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flex: 1 },
   title: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  place: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: corner.round,
+    backgroundColor: color.accent,
+  },
   snake: { flexDirection: "row", alignItems: "center", gap: 2 },
   turn: { width: 7, height: 7, borderRadius: corner.round, borderWidth: 1, borderColor: color.muted },
   played: { opacity: 0.3 },

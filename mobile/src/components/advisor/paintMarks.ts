@@ -1,6 +1,6 @@
 import { distance, EDGES, farEnd, TILES, VERTICES, type Point } from "@island/shared";
 import type { SkCanvas, SkFont } from "@shopify/react-native-skia";
-import { HOUSE, STAR, type Mark, type PinLook } from "@/lib/advisor/marks";
+import { EXPECTED, HOUSE, STAR, type Mark, type PinLook } from "@/lib/advisor/marks";
 import type { PieceColour } from "@/lib/advisor/seats";
 import { color } from "@/theme";
 import { drawShape, paintOf, placed } from "../board/brush";
@@ -11,7 +11,6 @@ import { PIN_PAINT, seatPaint, type Paint } from "./Badge";
 const HOUSE_SHAPE = "M0 -1.05 L0.85 -0.3 V0.75 H-0.85 V-0.3 Z";
 const STAR_SHAPE =
   "M0 -1.1 L0.3 -0.38 L1.06 -0.34 L0.47 0.17 L0.64 0.89 L0 0.5 L-0.64 0.89 L-0.47 0.17 L-1.06 -0.34 L-0.3 -0.38 Z";
-const CROSS_SHAPE = "M-0.36 -0.36 L0.36 0.36 M0.36 -0.36 L-0.36 0.36";
 const SHAPES: Partial<Record<string, string>> = { [HOUSE]: HOUSE_SHAPE, [STAR]: STAR_SHAPE };
 
 const PIN_RADIUS: Record<PinLook, number> = { lead: 0.34, other: 0.26, later: 0.3 };
@@ -78,8 +77,8 @@ function paintMark(canvas: SkCanvas, font: SkFont, mark: Mark, colours: readonly
       return paintBar(canvas, mark.edgeId, PIN_PAINT[mark.lead ? "lead" : "other"]);
     case "expected": {
       const paint = seatPaint(colours, mark.seat);
-      return paintDisc(canvas, mark.vertexId, 0.22, paint, () =>
-        drawShape(canvas, CROSS_SHAPE, paintOf(paint.ink, 0.24)),
+      return paintDisc(canvas, mark.vertexId, 0.25, paint, () =>
+        paintText(canvas, font, EXPECTED, 0, 1.35, paint.ink),
       );
     }
     case "pin": {

@@ -21,6 +21,8 @@ interface BoardViewProps extends BoardArtProps {
   backdrop?: ReactNode;
   /** Skia nodes in board space, drawn on top. */
   children?: ReactNode;
+  /** Like `children`, on a canvas of their own, so that changing them does not repaint the island. */
+  overlay?: ReactNode;
   /** What fills the view. Unless given, the island with its harbors, or with room for them if it has none. */
   frame?: Frame;
   /** A tap, in board space. A pan or a pinch is never one. */
@@ -39,6 +41,7 @@ function SizedBoard({
   harbors,
   backdrop,
   children,
+  overlay,
   frame: { x, y, width, height } = harbors.length > 0 ? islandFrame(harbors) : WHOLE_COAST,
   onTap,
   reveal = [],
@@ -48,16 +51,27 @@ function SizedBoard({
   const { tap, listeners } = useBoardTap(onTap);
   const { viewport, gesture, isZoomed, reset } = useBoardViewport(fit, tap, reveal);
   const transform = useDerivedValue(() => boardTransform(viewport.get(), fit));
+  const ground = useMemo(
+    () => (
+      <Drawing size={view}>
+        <Group transform={transform}>
+          {backdrop ?? <BoardArt tiles={tiles} harbors={harbors} />}
+          {children}
+        </Group>
+      </Drawing>
+    ),
+    [view, transform, backdrop, tiles, harbors, children],
+  );
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} {...listeners} style={StyleSheet.absoluteFill}>
-          <Drawing size={view}>
-            <Group transform={transform}>
-              {backdrop ?? <BoardArt tiles={tiles} harbors={harbors} />}
-              {children}
-            </Group>
-          </Drawing>
+          {ground}
+          {overlay && (
+            <Drawing size={view}>
+              <Group transform={transform}>{overlay}</Group>
+            </Drawing>
+          )}
           <SpokenBoard parts={spoken} fit={fit} viewport={viewport} onTap={onTap} />
         </View>
       </GestureDetector>

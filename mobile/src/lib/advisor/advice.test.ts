@@ -8,7 +8,7 @@ import {
   seededRandom,
   VERTICES,
 } from "@island/shared";
-import { NO_ADVICE, survivingAdvice } from "./advice";
+import { bestSpots, NO_ADVICE, survivingAdvice } from "./advice";
 import { currentTurn, placeRoad, placeSettlement } from "./setup";
 
 /** The reply to each step of a setup in which every seat takes one of the ten best spots. */
@@ -37,7 +37,7 @@ test("what is shown during a wait is the start of what the reply will show", () 
     for (const [step, { asked, result }] of replies.entries()) {
       for (let known = 1; known <= step; known++) {
         const advice = survivingAdvice(replies.slice(0, known), asked, false);
-        assert.deepEqual(advice.spots, result.spots.slice(0, advice.spots.length));
+        assert.deepEqual(bestSpots(advice), bestSpots(result));
         assert.deepEqual(advice.pairs, result.pairs.slice(0, advice.pairs.length));
         assert.deepEqual(advice.ranking, result.ranking);
         assert.deepEqual(choicesOf(advice), []);
@@ -46,17 +46,14 @@ test("what is shown during a wait is the start of what the reply will show", () 
   }
 });
 
-test("a failure keeps every spot that is still legal, and offers none that is not", () => {
+test("a failure keeps the ten best legal spots, and offers no choice that is not legal", () => {
   let choicesKept = 0;
   for (let seed = 0; seed < 20; seed++) {
     const [first, ...later] = playedOut(seed);
-    for (const { asked } of later) {
+    for (const { asked, result } of later) {
       const free = freeVertices(asked.placements);
       const advice = survivingAdvice([first], asked, true);
-      assert.deepEqual(
-        advice.spots,
-        first.result.spots.filter(({ vertexId }) => free.includes(vertexId)),
-      );
+      assert.deepEqual(bestSpots(advice), bestSpots(result));
       for (const { vertexId } of choicesOf(advice)) assert.ok(free.includes(vertexId));
       assert.deepEqual(advice.seatPlans[1].choices, [], "a first turn's choices do not serve the second");
       choicesKept += choicesOf(advice).length;
@@ -74,12 +71,12 @@ test("a choice that is taken shows its road before the reply comes", () => {
 
 test("plans for four players are never shown to three", () => {
   const [first] = playedOut(1);
-  const { spots, seatPlans } = survivingAdvice([first], { placements: [], players: 3 }, true);
-  assert.deepEqual([spots, seatPlans], [first.result.spots, {}]);
+  const { ranking, seatPlans } = survivingAdvice([first], { placements: [], players: 3 }, true);
+  assert.deepEqual([ranking, seatPlans], [first.result.ranking, {}]);
 });
 
 test("a reply from later in the setup serves only once the request has failed", () => {
   const [first, , later] = playedOut(1);
   assert.equal(survivingAdvice([later], first.asked, false), NO_ADVICE);
-  assert.deepEqual(survivingAdvice([later], first.asked, true).spots, later.result.spots);
+  assert.deepEqual(survivingAdvice([later], first.asked, true).ranking, later.result.ranking);
 });

@@ -8,11 +8,16 @@ export interface Reply {
 }
 
 /** What may be shown for the pieces on the board. The recommended pair is the first of `pairs`. */
-export interface Advice extends Pick<AnalysisResult, "spots" | "pairs" | "ranking" | "scoreParts"> {
+export interface Advice extends Pick<AnalysisResult, "pairs" | "ranking" | "scoreParts"> {
+  spots: { vertexId: number }[];
   seatPlans: Partial<Record<number, SeatPlan>>;
 }
 
 export const NO_ADVICE: Advice = { spots: [], pairs: [], ranking: [], scoreParts: [], seatPlans: {} };
+
+export function bestSpots({ spots }: Advice): number[] {
+  return spots.map(({ vertexId }) => vertexId);
+}
 
 function leadsTo(earlier: Setup, now: Setup): boolean {
   return earlier.placements.every(({ vertexId }, turn) => vertexId === now.placements[turn]?.vertexId);
@@ -44,8 +49,8 @@ function survivingPlan(seat: number, { asked, result }: Reply, now: Setup, withC
 
 /**
  * What earlier replies on this board still say, while the newest is awaited or after it has failed. During the wait
- * that is only what the newest cannot reorder, so that no row moves under a finger: the spots that are still free
- * lead any later ranking, but choices may come in any order.
+ * that is only what the newest cannot reorder, so that no row moves under a finger: free spots and pairs keep
+ * their order, but choices may come in any order.
  */
 export function survivingAdvice(replies: readonly Reply[], now: Setup, failed: boolean): Advice {
   const inOrder = [...replies].sort(
@@ -60,11 +65,12 @@ export function survivingAdvice(replies: readonly Reply[], now: Setup, failed: b
 
   const { spots, pairs, ranking, scoreParts, seatPlans } = reply.result;
   const free = new Set(freeVertices(now.placements));
+  const stillFree = ranking.filter((vertexId) => free.has(vertexId));
   const seats = reply.asked.players === now.players ? Object.keys(seatPlans).map(Number) : [];
   return {
-    spots: spots.filter(({ vertexId }) => free.has(vertexId)),
+    spots: stillFree.slice(0, spots.length).map((vertexId) => ({ vertexId })),
     pairs: pairs.filter(({ a, b }) => free.has(a) && free.has(b)),
-    ranking: ranking.filter((vertexId) => free.has(vertexId)),
+    ranking: stillFree,
     scoreParts,
     seatPlans: Object.fromEntries(seats.map((seat) => [seat, survivingPlan(seat, reply, now, failed)])),
   };

@@ -19,6 +19,6 @@ test("a rival for a road's target is named by its colour", () => {
 
 test("edges are named by the tiles beside them", () => {
   const tiles = [makeTile(0, "forest", 6), makeTile(1, "desert", null)];
-  assert.equal(edgeCaption(tiles, 0), "Between the 6 forest and the sea");
-  assert.equal(edgeCaption(tiles, VERTICES[8].edges[0]), "Between the 6 forest and the desert");
+  assert.equal(edgeCaption(tiles, 0), "between the 6 and the sea");
+  assert.equal(edgeCaption(tiles, VERTICES[8].edges[0]), "between the 6 and the desert");
 });

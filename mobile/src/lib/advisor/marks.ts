@@ -1,6 +1,9 @@
-import { freeVertices, SNAKE_ORDER, VERTICES, type Choice, type Placement, type Road } from "@island/shared";
+import { freeVertices, VERTICES, type Choice, type Placement, type Road } from "@island/shared";
+import { bestSpots } from "./advice";
 import {
   choiceInFocus,
+  expectedToGo,
+  ownChoices,
   ownPlan,
   pairInFocus,
   type AdvisorTab,
@@ -8,12 +11,14 @@ import {
   type Situation,
 } from "./situation";
 
-/** `lead` is the spot in focus, `other` one listed beside it, and `later` a likely second settlement. */
+/** `lead` is the spot in focus, `other` one listed beside it, and `later` one for a later turn. */
 export type PinLook = "lead" | "other" | "later";
 
 /** The player's best choice, wherever it is shown. Nothing else has a star. */
 export const STAR = "★";
 export const HOUSE = "⌂";
+/** In a rival's colour, where that rival is expected to settle. */
+export const EXPECTED = "?";
 
 /** One thing drawn over the island. Lists of marks run from the bottom layer up. */
 export type Mark =
@@ -57,7 +62,7 @@ function roadMarks(vertexId: number, { edgeId, target }: Omit<Road, "contestedBy
 /** All of the player's choices, and the whole opening of the one in focus. */
 function choiceMarks(situation: Situation, shown: Choice | undefined): Mark[] {
   if (!shown) return [];
-  const choices = ownPlan(situation)?.choices ?? [];
+  const choices = ownChoices(situation);
   const marked = [...situation.placements, ...choices].some(({ vertexId }) => vertexId === shown.partner);
   return [
     ...roadMarks(shown.vertexId, shown, true),
@@ -72,7 +77,8 @@ function choiceMarks(situation: Situation, shown: Choice | undefined): Mark[] {
   ];
 }
 
-function spotsScene({ advice: { spots, pairs, ranking } }: Situation, focus: Focus): Scene {
+function spotsScene({ advice }: Situation, focus: Focus): Scene {
+  const { pairs, ranking } = advice;
   const pair = focus.spot === undefined ? pairs.at(0) : undefined;
   const leads = [pair?.a, pair?.b, focus.spot].filter((vertexId) => vertexId !== undefined);
   const ranked = (vertexId: number, look: PinLook): Mark =>
@@ -80,7 +86,7 @@ function spotsScene({ advice: { spots, pairs, ranking } }: Situation, focus: Foc
   return {
     marks: [
       ...(pair ? [{ kind: "link", a: pair.a, b: pair.b } as const] : []),
-      ...spots.flatMap(({ vertexId }) => (leads.includes(vertexId) ? [] : ranked(vertexId, "other"))),
+      ...bestSpots(advice).flatMap((vertexId) => (leads.includes(vertexId) ? [] : ranked(vertexId, "other"))),
       ...(ranking.length > 0 ? leads.map((vertexId) => ranked(vertexId, "lead")) : []),
     ],
     reveal: (focus.spot ?? focus.pair) === undefined ? [] : leads,
@@ -101,15 +107,11 @@ function pairsScene(situation: Situation, focus: Focus): Scene {
 }
 
 function seatScene(situation: Situation, focus: Focus): Scene {
-  const { placements, players, turn, seating } = situation;
+  const { turn, seating } = situation;
   const choice = choiceInFocus(situation, focus);
   const plan = ownPlan(situation);
   const owed = turn.step === "road" && turn.seat === seating.seat && plan?.roads.at(0);
-  const expected = (plan?.takenBefore ?? []).map((vertexId, wait): Mark => ({
-    kind: "expected",
-    vertexId,
-    seat: SNAKE_ORDER[players][placements.length + wait],
-  }));
+  const expected = expectedToGo(situation).map((pick): Mark => ({ kind: "expected", ...pick }));
   return {
     marks: [
       ...(owed ? roadMarks(turn.vertexId, owed, true) : []),
@@ -141,7 +143,10 @@ function setupScene(situation: Situation, focus: Focus): Scene {
   const expected = (plan?.picks ?? [])
     .slice(0, 1)
     .map(({ vertexId }): Mark => ({ kind: "expected", vertexId, seat: turn.seat }));
-  return { marks: [...free, ...expected], reveal: [] };
+  const planned = (ownPlan(situation)?.picks ?? [])
+    .slice(0, 1)
+    .map(({ vertexId }) => pin(vertexId, STAR, "later"));
+  return { marks: [...free, ...expected, ...planned], reveal: [] };
 }
 
 const SCENES = { spots: spotsScene, pairs: pairsScene, seat: seatScene, setup: setupScene };

@@ -1,4 +1,4 @@
-import type { Choice, SeatPlan } from "@island/shared";
+import { SNAKE_ORDER, type Choice, type SeatPlan } from "@island/shared";
 import type { Advice } from "./advice";
 import { heldBy, type Seating } from "./seats";
 import type { Setup, Turn } from "./setup";
@@ -23,6 +23,8 @@ export interface Situation extends Setup {
 export interface Focus {
   spot?: number;
   pair?: number;
+  /** The spot stays chosen, with its details put away. */
+  folded?: boolean;
 }
 
 /** The one plan that every tab shows. */
@@ -36,14 +38,30 @@ export function loneSettlement({ placements, seating: { seat } }: Situation): nu
   return held.length === 1 ? held[0] : null;
 }
 
+export function ownChoices(situation: Situation): Choice[] {
+  return ownPlan(situation)?.choices ?? [];
+}
+
+/** The spots expected to go before the player's next turn, each with the seat that takes it. */
+export function expectedToGo(situation: Situation): { vertexId: number; seat: number }[] {
+  const coming = SNAKE_ORDER[situation.players].slice(situation.placements.length);
+  return ownPlan(situation)?.takenBefore.map((vertexId, wait) => ({ vertexId, seat: coming[wait] })) ?? [];
+}
+
 /** The best choice, unless the player looks at another. */
 export function choiceInFocus(situation: Situation, { spot }: Focus): Choice | undefined {
-  const choices = ownPlan(situation)?.choices;
-  return choices?.find(({ vertexId }) => vertexId === spot) ?? choices?.at(0);
+  const choices = ownChoices(situation);
+  return choices.find(({ vertexId }) => vertexId === spot) ?? choices.at(0);
 }
 
 /** Null while the partners of the player's settlement lead the pairs. */
 export function pairInFocus(situation: Situation, focus: Focus): number | null {
   const partnersLead = loneSettlement(situation) !== null && choiceInFocus(situation, focus);
   return focus.pair ?? (partnersLead ? null : 0);
+}
+
+/** A tapped corner opens where it is if this tab lists it as a choice, and otherwise among the spots. */
+export function tabForCorner(tab: AdvisorTab, situation: Situation, corner: number): AdvisorTab {
+  const listsChoices = tab === "seat" || (tab === "pairs" && loneSettlement(situation) !== null);
+  return listsChoices && ownChoices(situation).some(({ vertexId }) => vertexId === corner) ? tab : "spots";
 }
