@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
-import { analyse, spotLabel, surveySites, VERTICES, type Placement } from "@island/shared";
+import { setTimeout } from "node:timers/promises";
+import { analyse, spotLabel, surveySites, VERTICES, type Placement, type Point } from "@island/shared";
 import type { Locator, Page } from "playwright-core";
 import sharp from "sharp";
-import { color } from "../../mobile/src/theme";
 import { EXAMPLE_BOARD } from "../../shared/src/advisor/testing/examples";
 import type { setUpApp } from "./app";
-import { radio, stored, type PhoneOptions } from "./phone";
+import { button, radio, stored, type PhoneOptions } from "./phone";
 import { onScreen } from "./touch";
 
 interface TableOptions extends PhoneOptions {
@@ -32,7 +32,7 @@ export async function openAnalysis(
 
 /** The latest request has been answered, or has failed. */
 export function answered(page: Page) {
-  return page.getByRole("progressbar").waitFor({ state: "detached" });
+  return page.getByLabel("Updating the advice").waitFor({ state: "detached" });
 }
 
 export async function turnTo(page: Page, tab: "Spots" | "Explore pairs" | "Your seat" | "Setup") {
@@ -40,8 +40,10 @@ export async function turnTo(page: Page, tab: "Spots" | "Explore pairs" | "Your 
   await page.getByRole("radio", { name: tab, exact: true, checked: true }).waitFor();
 }
 
-export function turnShows(page: Page, words: string) {
-  return page.getByTestId("turn").getByText(words).waitFor();
+/** Waits for a step of the setup, and for its advice. */
+export async function turnShows(page: Page, words: string) {
+  await page.getByTestId("turn").getByText(words).waitFor();
+  await answered(page);
 }
 
 export async function placementsOf(page: Page): Promise<Placement[]> {
@@ -52,7 +54,11 @@ export async function placementsOf(page: Page): Promise<Placement[]> {
 export async function rulesAdvise(page: Page) {
   const { board, placements, players } = await stored(page, "board");
   const sites = surveySites(board);
-  return { ...analyse({ board, placements, players }), name: (spot: number) => spotLabel(sites, spot) };
+  return {
+    ...analyse({ board, placements, players }),
+    sites,
+    name: (spot: number) => spotLabel(sites, spot),
+  };
 }
 
 export function labelsOf(elements: Locator) {
@@ -64,41 +70,81 @@ export function namesIn(parts: Locator) {
   return labelsOf(parts.getByTestId("spot-name"));
 }
 
-/** Waits until the corners drawn with the advice's blue, which nothing on the island has, are exactly these. */
-export async function assertPinned(page: Page, vertexIds: number[]) {
-  const [centre, east] = [await onScreen(page, { x: 0, y: 0 }), await onScreen(page, { x: 1, y: 0 })];
-  const unit = east.x - centre.x;
-  const blue = Buffer.from(color.accent.slice(1), "hex");
-  const expected = [...new Set(vertexIds)].sort((a, b) => a - b);
-  let pinned: number[] = [];
-  for (let attempt = 0; attempt < 20 && String(pinned) !== String(expected); attempt++) {
-    const { data, info } = await sharp(await page.screenshot())
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    const isBlue = (x: number, y: number): boolean => {
-      const at = (Math.floor(centre.y + y * unit) * info.width + Math.floor(centre.x + x * unit)) * info.channels;
-      return blue.every((level, channel) => Math.abs(data[at + channel] - level) < 14);
-    };
-    const offsets = Array.from({ length: 21 }, (_, step) => (step - 10) / 70);
-    pinned = VERTICES.flatMap(({ x, y }, vertexId) =>
-      offsets.some((dx) => offsets.some((dy) => isBlue(x + dx, y + dy))) ? [vertexId] : [],
-    );
+/** Repeats a check of something that the screen may still be drawing or scrolling to. */
+export async function until(check: () => Promise<void>) {
+  for (const deadline = Date.now() + 20_000; Date.now() < deadline; await setTimeout(200)) {
+    if (
+      await check().then(
+        () => true,
+        () => false,
+      )
+    )
+      return;
   }
-  assert.deepEqual(pinned, expected);
+  await check();
 }
 
-/** Waits until all of these lie whole within the list's window, as it is scrolled now. */
+/** A screenshot, as the red, green and blue at each point of board space. */
+export async function boardPixels(page: Page) {
+  const [centre, east] = [await onScreen(page, { x: 0, y: 0 }), await onScreen(page, { x: 1, y: 0 })];
+  const unit = east.x - centre.x;
+  const { data, info } = await sharp(await page.screenshot())
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return ({ x, y }: Point) => {
+    const at =
+      (Math.floor(centre.y + y * unit) * info.width + Math.floor(centre.x + x * unit)) * info.channels;
+    return [...data.subarray(at, at + 3)];
+  };
+}
+
+/** The accent, even where a thin rim blends it. No sea, tile or piece is like it. */
+const isAdviceBlue = ([red, green, blue]: number[]) => green - red > 55 && blue - green > 50;
+
+const AROUND = Array.from({ length: 12 }, (_, step) => (step * Math.PI) / 6);
+/** From beyond a dotted line's dot to the rim of the largest pin. */
+const REACHES = Array.from({ length: 36 }, (_, step) => 0.11 + 0.01 * step);
+
+/** Waits until the corners that are ringed in the advice's blue are exactly these. */
+export function assertPinned(page: Page, vertexIds: number[]) {
+  return until(async () => {
+    const colourAt = await boardPixels(page);
+    const pinned = VERTICES.flatMap(({ x, y }, vertexId) => {
+      const blueWays = AROUND.filter((angle) =>
+        REACHES.some((reach) =>
+          isAdviceBlue(colourAt({ x: x + reach * Math.cos(angle), y: y + reach * Math.sin(angle) })),
+        ),
+      );
+      return blueWays.length >= 9 ? [vertexId] : [];
+    });
+    assert.deepEqual(
+      pinned,
+      [...new Set(vertexIds)].sort((a, b) => a - b),
+    );
+  });
+}
+
+/** Waits until all of these lie whole within the list's window, with no scrolling by the player. */
 export async function assertInView(page: Page, rows: Locator) {
   await rows.first().waitFor();
-  await page.waitForFunction(
-    (elements) => {
-      const list = document.querySelector("[data-testid=advice-list]")!.getBoundingClientRect();
-      return elements.every((row) => {
-        const { top, bottom } = (row as Element).getBoundingClientRect();
-        return top >= list.top - 1 && bottom <= list.bottom + 1;
-      });
-    },
-    await rows.elementHandles(),
-    { timeout: 20_000 },
-  );
+  await until(async () => {
+    const overhangs = await rows.evaluateAll((elements) =>
+      elements.map((row) => {
+        const list = row.closest("[data-testid=advice-list]")!.getBoundingClientRect();
+        const { top, bottom } = row.getBoundingClientRect();
+        return Math.max(list.top - top, bottom - list.bottom);
+      }),
+    );
+    assert.ok(Math.max(...overhangs) <= 1, `Rows overhang the list by ${overhangs} pixels`);
+  });
+}
+
+export async function zoomIn(page: Page, around: Point) {
+  const { x, y } = await onScreen(page, around);
+  const finger = (side: number): [Point, Point] => [
+    { x: x + 15 * side, y },
+    { x: x + 90 * side, y },
+  ];
+  await swipe(page, finger(-1), finger(1));
+  await button(page, "Reset view").waitFor();
 }
