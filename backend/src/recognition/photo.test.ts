@@ -48,6 +48,12 @@ test("more than 64 megapixels is refused by the header alone", async () => {
   await assert.rejects(decodePhoto(jpeg), { code: "too_large" });
 });
 
+test("a side may have 16,384 pixels and no more", async () => {
+  assert.equal((await decodePhoto(await plain(16_384, 8).png().toBuffer())).width, 1600);
+  for (const picture of [plain(16_385, 8).png(), plain(8, 16_385).jpeg()])
+    await assert.rejects(decodePhoto(await picture.toBuffer()), { code: "too_large", message: /16,384/ });
+});
+
 test("the stored photo is small, upright and without metadata", async () => {
   const tagged = await plain(2000, 1000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
   const { width, height, exif, icc } = await sharp(await smallJpeg(await decodePhoto(tagged))).metadata();

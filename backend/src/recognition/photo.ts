@@ -1,5 +1,5 @@
-import { ApiError } from "@island/shared";
 import sharp from "sharp";
+import { checkHeader, damagedPhoto } from "./photoHeader";
 
 /** An upright sRGB picture, three bytes to a pixel. */
 export interface Photo {
@@ -8,33 +8,11 @@ export interface Photo {
   height: number;
 }
 
-const MAX_PIXELS = 64_000_000;
 const WORKING_SIZE = 1600;
 const STORED_SIZE = 720;
-const FORMATS = ["jpeg", "png", "webp"];
 
 // Every upload is new, so libvips' cache would only hold memory.
 sharp.cache(false);
-
-function damaged(): ApiError {
-  return new ApiError("damaged_image", "The photo is damaged or incomplete. Take it again.");
-}
-
-function unsupported(): ApiError {
-  return new ApiError("unsupported_media", "That file is not a JPEG, PNG or WebP photo.");
-}
-
-async function checkHeader(image: Uint8Array): Promise<void> {
-  if (image.length === 0) throw new ApiError("damaged_image", "The photo is empty. Take it again.");
-  const { format, width, height } = await sharp(image, { limitInputPixels: false })
-    .metadata()
-    .catch((error: Error) => {
-      throw error.message.includes("unsupported image format") ? unsupported() : damaged();
-    });
-  if (!FORMATS.includes(format)) throw unsupported();
-  if (width * height > MAX_PIXELS)
-    throw new ApiError("too_large", "The photo is larger than 64 megapixels. Send a smaller one.");
-}
 
 export async function decodePhoto(image: Uint8Array): Promise<Photo> {
   await checkHeader(image);
@@ -45,7 +23,7 @@ export async function decodePhoto(image: Uint8Array): Promise<Photo> {
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(() => {
-      throw damaged();
+      throw damagedPhoto();
     });
   return { pixels: data, width: info.width, height: info.height };
 }

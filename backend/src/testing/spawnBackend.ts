@@ -8,7 +8,7 @@ import { fileURLToPath } from "node:url";
 
 const MAIN = fileURLToPath(new URL("../main.ts", import.meta.url));
 
-export function fromSource(file: string): string[] {
+export function fromSource(file = MAIN): string[] {
   return [process.execPath, "--import", import.meta.resolve("tsx"), file];
 }
 
@@ -35,7 +35,7 @@ export function tempFolder(): string {
  */
 export async function spawnBackend(
   settings: Record<string, string> = {},
-  [command, ...args] = fromSource(MAIN),
+  [command, ...args] = fromSource(),
 ): Promise<BackendProcess> {
   const child = spawn(command, args, {
     cwd: tmpdir(),
