@@ -8,11 +8,9 @@ export default async function follow(task) {
   if (order === "blank") return { status: "failed", reason: "No tokens can be seen." };
   if (order === "exit") process.exit(1);
   if (order === "throw") throw new Error("The net broke");
+  if (order === "hang" || order === "wait") writeFileSync(`${gate}.reached`, "");
   while (order === "hang");
-  if (order === "wait") {
-    writeFileSync(`${gate}.reached`, "");
-    while (!existsSync(gate)) await setTimeout(5);
-  }
+  while (order === "wait" && !existsSync(gate)) await setTimeout(5);
   const suggestions = [{ index: 0, terrain: "forest", number: 6, confidence: 0.9 }];
   return { status: "review", suggestions, harborSuggestions: [], photo: task.image.slice(0, 500) };
 }

@@ -26,10 +26,11 @@ export interface TestServer extends RunningServer {
 export async function startTestServer(
   env: Record<string, string>,
   pool: Partial<PoolOptions> = { filename: SCRIPTED_WORKER },
+  startsAt = Date.UTC(2100, 0, 2),
 ): Promise<TestServer> {
   const logLines: string[] = [];
   const log = createLog("debug", { write: (line) => logLines.push(line) });
-  let ahead = Date.UTC(2100, 0, 2) - Date.now();
+  let ahead = startsAt - Date.now();
   const server = await startServer(
     readSettings({ HOST: "127.0.0.1", PORT: "0", RATE_LIMIT_SCALE: "1000", SCAN_WORKERS: "2", ...env }),
     log,
@@ -60,11 +61,11 @@ export async function eventually(holds: () => unknown): Promise<void> {
   }
 }
 
-/** A photo on which the scripted recogniser waits until the gate is opened. */
-export function gatedPhoto() {
+/** A photo on which the scripted recogniser waits until the gate is opened, or hangs for good. */
+export function gatedPhoto(order: "wait" | "hang" = "wait") {
   const gate = join(tempFolder(), "gate");
   return {
-    photo: `wait\n${gate}\n`,
+    photo: `${order}\n${gate}\n`,
     reached: () => eventually(() => existsSync(`${gate}.reached`)),
     open: () => writeFileSync(gate, ""),
   };

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ApiError } from "@island/shared";
-import sharp from "sharp";
 import { createLog } from "../log";
+import { deepPng } from "../testing/costlyPictures";
 import { CENTRED_CORNERS, sampleScan } from "../testing/samples";
 import { gatedPhoto, SCRIPTED_WORKER } from "../testing/testServer";
 import { startRecognitionPool } from "./pool";
@@ -15,10 +15,17 @@ async function poolFor(t, options) {
 }
 
 test("a stuck worker is replaced, and the scan behind it gets its own full time", async (t) => {
-  const recognise = await poolFor(t, { filename: SCRIPTED_WORKER, timeoutMs: 2000 });
-  const [stuck, next] = [recognise("hang"), recognise("board")];
+  const deadlines = [];
+  const startDeadline = () => deadlines[deadlines.push(new AbortController()) - 1].signal;
+  const recognise = await poolFor(t, { filename: SCRIPTED_WORKER, startDeadline });
+  const gate = gatedPhoto("hang");
+  const [stuck, next] = [recognise(gate.photo), recognise("board")];
+  await gate.reached();
+  assert.equal(deadlines.length, 1);
+  deadlines[0].abort();
   await assert.rejects(stuck, { code: "unavailable" });
   assert.equal((await next).status, "review");
+  assert.equal(deadlines.length, 2);
 });
 
 test("a scan that is abandoned while it waits never reaches a worker", async (t) => {
@@ -33,11 +40,10 @@ test("a scan that is abandoned while it waits never reaches a worker", async (t)
 
 test("the real recogniser's refusals keep their cause across the thread", async (t) => {
   const recognise = await poolFor(t);
-  const vast = sharp({ create: { width: 8100, height: 8000, channels: 3, background: "white" } });
   for (const [image, code] of [
     ["not a picture at all", "unsupported_media"],
     [sampleScan().image.subarray(0, 5000), "damaged_image"],
-    [await vast.jpeg({ optimiseCoding: false }).toBuffer(), "too_large"],
+    [await deepPng(16_385, 8), "too_large"],
   ]) {
     await assert.rejects(recognise(image), (error) => error instanceof ApiError && error.code === code);
   }

@@ -7,12 +7,13 @@ import type { Recognition } from "../recognition/recogniser";
 import type { RecognitionTask, TaskOutcome } from "./task";
 
 export const MAX_WAITING_SCANS = 24;
+const PHOTO_TIMEOUT_MS = 20_000;
 
 export interface PoolOptions {
   threads: number;
   filename?: string;
-  /** How long a worker may spend on one photo before it is replaced. */
-  timeoutMs?: number;
+  /** Called as a worker takes up a photo. The worker is replaced if the signal fires before it is done. */
+  startDeadline?: () => AbortSignal;
 }
 
 export interface RecognitionPool {
@@ -27,7 +28,11 @@ export function recogniserBusy(): ApiError {
 }
 
 export async function startRecognitionPool(
-  { threads, filename = RECOGNITION_WORKER, timeoutMs = 20_000 }: PoolOptions,
+  {
+    threads,
+    filename = RECOGNITION_WORKER,
+    startDeadline = () => AbortSignal.timeout(PHOTO_TIMEOUT_MS),
+  }: PoolOptions,
   log: Logger,
 ): Promise<RecognitionPool> {
   const workers = new Piscina<RecognitionTask | null, TaskOutcome>({
@@ -47,7 +52,7 @@ export async function startRecognitionPool(
 
   async function run(task: RecognitionTask): Promise<TaskOutcome> {
     try {
-      return await workers.run(task, { signal: AbortSignal.timeout(timeoutMs) });
+      return await workers.run(task, { signal: startDeadline() });
     } catch (error) {
       log.error({ error }, "A recognition worker failed");
       throw new ApiError("unavailable", "The photo could not be read just now. No scan was used. Try again.");
