@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { readdirSync, statSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join, relative } from "node:path";
 import { test } from "node:test";
 import { fileURLToPath } from "node:url";
@@ -23,6 +23,9 @@ test("the tarball, installed with npm outside the checkout, serves the app and s
   execFileSync("npm", ["install", "--prefix", home, "--no-audit", printed.trim().split("\n").at(-1)], {
     cwd: home,
   });
+
+  const enginesOf = (folder) => JSON.parse(readFileSync(join(folder, "package.json"), "utf8")).engines;
+  assert.deepEqual(enginesOf(join(home, "node_modules/island-setup")), enginesOf(join(BACKEND, "..")));
 
   const backend = await spawnBackend({}, [join(home, "node_modules/.bin/island-setup")]);
   t.after(() => backend.stop());

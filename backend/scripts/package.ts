@@ -4,6 +4,7 @@ import { createRequire } from "node:module";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { build } from "esbuild";
+import workspace from "../../package.json";
 import manifest from "../package.json";
 
 const BACKEND = fileURLToPath(new URL("..", import.meta.url));
@@ -47,6 +48,7 @@ for (const [source, bundle] of [
 
 for (const [source, copy] of [
   [join(BACKEND, "scripts/executable.mjs"), "bin/island-setup.mjs"],
+  [join(BACKEND, "src/db/tryFolder.mjs"), "lib/db/tryFolder.mjs"],
   [join(BACKEND, "drizzle"), "drizzle"],
   [join(BACKEND, "nets"), "nets"],
   [join(BACKEND, "openapi"), "openapi"],
@@ -62,7 +64,7 @@ const packed = {
   description: "The Island Setup API and web app",
   private: true,
   type: "module",
-  engines: { node: ">=20.9" },
+  engines: workspace.engines,
   bin: { "island-setup": "bin/island-setup.mjs" },
   imports: manifest.imports,
   dependencies: Object.fromEntries(dependencies.map((name) => [name, installedVersion(name)])),

@@ -3,14 +3,18 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Logger } from "pino";
 import { withoutQuery } from "../log";
-import { MIGRATIONS_DIR } from "../paths";
 import type { Database } from "./database";
+import { APPLIED_MIGRATIONS_QUERY, MIGRATIONS, refuseNewerDatabase } from "./migrations";
 
 const MIGRATION_LOCK = 19_54_72;
 const TIMEOUT_MS = 4_000;
+/** PostgreSQL gives up before the driver does. A statement that only the driver abandons goes on waiting. */
+const STATEMENT_TIMEOUT_MS = 3_000;
+const NO_SUCH_TABLE = "42P01";
 
-/** A socket's failure, or PostgreSQL's for a lost connection, exhausted resources, a shutdown or a standby. */
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|NOENT|AI_)|08|53|57|25006|25P03|55000)/;
+/** A socket's failure, or PostgreSQL's for a lost connection, exhausted resources, a timeout, a shutdown, a standby or a deadlock. */
+const OUTAGE_CODE =
+  /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|NOENT|AI_)|08|53|57|25006|25P03|55000|55P03|40P01)/;
 /** The driver's own failures have no code. */
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Query read timeout)|not queryable/;
 
@@ -29,7 +33,14 @@ async function migrateAlone(connectionString: string): Promise<void> {
   });
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    // A migration that waits for a table makes every running instance wait behind it.
+    await client.query(`set lock_timeout = ${STATEMENT_TIMEOUT_MS}`);
+    const { rows } = await client.query(APPLIED_MIGRATIONS_QUERY).catch((error: pg.DatabaseError) => {
+      if (error.code !== NO_SUCH_TABLE) throw error;
+      return { rows: [] };
+    });
+    refuseNewerDatabase(rows, "at DATABASE_URL");
+    await migrate(drizzle(client), MIGRATIONS);
   } finally {
     await client.end();
   }
@@ -41,6 +52,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     connectionString,
     connectionTimeoutMillis: TIMEOUT_MS,
     query_timeout: TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    lock_timeout: STATEMENT_TIMEOUT_MS,
     // An instance that is cut off inside a transaction must not keep its rows locked.
     idle_in_transaction_session_timeout: 4 * TIMEOUT_MS,
   });

@@ -1,21 +1,21 @@
 import { randomBytes } from "node:crypto";
 import pg from "pg";
 
+export async function runSql(databaseUrl: string, statements: string): Promise<pg.QueryResult> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  return client.query(statements).finally(() => client.end());
+}
+
 /** A database of its own on a PostgreSQL server. */
 export function scratchDatabase(serverUrl: string) {
   const name = `island_test_${randomBytes(6).toString("hex")}`;
   const url = new URL(serverUrl);
   url.pathname = name;
 
-  async function administer(statement: string): Promise<void> {
-    const client = new pg.Client(serverUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  }
-
   return {
     url: url.href,
-    create: () => administer(`create database ${name}`),
-    drop: () => administer(`drop database ${name} with (force)`),
+    create: () => runSql(serverUrl, `create database ${name}`),
+    drop: () => runSql(serverUrl, `drop database ${name} with (force)`),
   };
 }
