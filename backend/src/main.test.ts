@@ -33,7 +33,7 @@ onEachDatabase("the process", (database) => {
       for (;;) await write();
     };
     const writers = Promise.allSettled([
-      untilKilled(async () => codes.push((await guest.post("/codes", sampleBoard())).body.code)),
+      untilKilled(async () => codes.push((await guest.post("/codes", sampleBoard(codes.length))).body.code)),
       untilKilled(async () => accounts.push(await anyone.signUp())),
       untilKilled(async () => {
         const owner = await anyone.guest();
@@ -45,11 +45,8 @@ onEachDatabase("the process", (database) => {
     await writers;
 
     backend = await start();
-    const kept = (await guest.at(backend.url).get("/me/codes")).body.map(({ code }) => code);
-    assert.deepEqual(
-      codes.filter((code) => !kept.includes(code)),
-      [],
-    );
+    for (const code of codes)
+      assert.equal((await guest.at(backend.url).delete(`/codes/${code}`)).status, 204);
     for (const account of accounts) assert.equal((await account.at(backend.url).get("/quota")).status, 200);
     await anyone.at(backend.url).signIn(accounts.at(-1).session.email);
     for (const [owner, job] of jobs) {

@@ -12,7 +12,9 @@ import { loadKeyedHash } from "./services/secrets";
 import type { Settings } from "./settings";
 import { startRecognitionPool, type PoolOptions } from "./workers/pool";
 
-const REQUEST_TIMEOUT_MS = 60_000;
+/** An upload on bad wifi may be slow, as long as it keeps moving. */
+const REQUEST_TIMEOUT_MS = 300_000;
+const SILENCE_TIMEOUT_MS = 60_000;
 const DRAIN_TIMEOUT_MS = 25_000;
 
 export interface RunningServer {
@@ -46,14 +48,15 @@ export async function startServer(
     startRecognitionPool({ threads: settings.SCAN_WORKERS, ...pool }, log),
     settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : openEmbedded(settings.DATA_DIR),
   ]);
-  const context = { ...database, recognition, keyedHash: await loadKeyedHash(database.db), now };
+  const keyedHash = await loadKeyedHash(database.db);
+  const context = { ...database, recognition, keyedHash, rateLimitScale: settings.RATE_LIMIT_SCALE, now };
   const stopExpiry = await startExpiry(context, log);
 
   const server = createServer(
     // Outlasting a proxy's idle timeout keeps it from sending on a connection that is just closing.
     { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 5_000, keepAliveTimeout: 65_000 },
     createApp(context, settings, log),
-  );
+  ).setTimeout(SILENCE_TIMEOUT_MS);
   await once(server.listen(settings.PORT, settings.HOST), "listening");
 
   async function stop(): Promise<void> {

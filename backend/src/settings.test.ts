@@ -31,6 +31,8 @@ test("every bad setting is named", () => {
     TRUST_PROXY: "true",
     RATE_LIMIT_SCALE: "0",
     WEB_DIR: "no/such/folder",
+    APPLE_TEAM_ID: "My team",
+    ANDROID_CERT_SHA256: "AB:CD",
   };
   assert.throws(() => readSettings(bad), new RegExp(Object.keys(bad).join(".*"), "s"));
 });

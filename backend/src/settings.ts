@@ -6,6 +6,17 @@ import { z } from "zod";
 
 const webAddress = z.url({ protocol: /^https?$/, error: "Expected an http or https address" });
 const folder = z.string().transform((path) => resolve(path));
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const appId = z
+  .string()
+  .regex(/^[\w-]+(\.[\w-]+)+$/, "Expected an identifier such as com.example.islands")
+  .default("app.islandsetup");
+/** keytool prints a fingerprint with colons, and apksigner without. */
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:?){31}[\dA-F]{2}$/, "Expected a SHA-256 fingerprint of 64 hexadecimal digits")
+  .transform((digits) => digits.replace(/(\w\w):?(?=\w)/g, "$1:"));
 
 const settingsSchema = z
   .object({
@@ -18,11 +29,7 @@ const settingsSchema = z
       .optional(),
     DATA_DIR: folder.default(envPaths("island-setup", { suffix: "" }).data),
     PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, "")).optional(),
-    CORS_ORIGINS: z
-      .string()
-      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-      .pipe(z.array(webAddress.transform((url) => new URL(url).origin)))
-      .optional(),
+    CORS_ORIGINS: list.pipe(z.array(webAddress.transform((url) => new URL(url).origin))).optional(),
     TRUST_PROXY: z.coerce.number().int().min(0).default(0),
     RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
     SCAN_WORKERS: z.coerce
@@ -33,6 +40,14 @@ const settingsSchema = z
     WEB_DIR: folder
       .refine((path) => existsSync(join(path, "index.html")), "Expected a folder that holds index.html")
       .optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .toUpperCase()
+      .regex(/^[\dA-Z]{10}$/, "Expected 10 letters and digits")
+      .optional(),
+    APPLE_BUNDLE_ID: appId,
+    ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint).min(1)).optional(),
+    ANDROID_PACKAGE: appId,
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   })
   .refine((settings) => settings.NODE_ENV !== "production" || settings.DATABASE_URL, {

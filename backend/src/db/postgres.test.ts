@@ -1,18 +1,17 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { RATE_RULES } from "../middleware/rateLimits";
-import { newEmail, tally } from "../testing/client";
+import pg from "pg";
+import { RATE_RULES } from "../services/rateLimits";
+import { newEmail, repeat, tally } from "../testing/client";
 import { onPostgres } from "../testing/databases";
 import { startOutageProxy } from "../testing/outageProxy";
 import { PASSWORD, sampleBoard } from "../testing/samples";
-import { eventually, gatedPhoto, startTestServer } from "../testing/testServer";
+import { runSql } from "../testing/scratchDatabase";
+import { eventually, gatedPhoto, serverForSuite, startTestServer } from "../testing/testServer";
 
 onPostgres("two instances that start and migrate at once", (database) => {
   let servers;
-  const inTurns = async (count, client, call) =>
-    tally(
-      await Promise.all(Array.from({ length: count }, (_, turn) => call(client.at(servers[turn % 2].url)))),
-    );
+  const inTurns = (count, client, call) => repeat(count, (turn) => call(client.at(servers[turn % 2].url)));
   before(async () => {
     servers = await Promise.all([1, 2].map(() => startTestServer({ ...database, RATE_LIMIT_SCALE: "1" })));
   });
@@ -36,7 +35,7 @@ onPostgres("two instances that start and migrate at once", (database) => {
   });
 
   test("sign-in limits hold across both", async () => {
-    const { limit } = RATE_RULES.wrongPasswords;
+    const { limit } = RATE_RULES.guessesBySource;
     const guess = { email: newEmail(), password: "wrong" };
     const answers = await inTurns(limit + 4, servers[0].anyone, (client) =>
       client.post("/auth/signin", guess),
@@ -85,4 +84,28 @@ onPostgres("an outage", (database) => {
     }
     await server.anyone.guest();
   });
+});
+
+onPostgres("a stuck database", (database) => {
+  const server = serverForSuite(database);
+  const WAITING =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+  for (const [what, lock] of [
+    ["a table", "lock table codes"],
+    ["its rows", "select from owners for update"],
+  ]) {
+    test(`with ${what} locked, requests get 503 and leave no statement waiting`, async (t) => {
+      const guests = await Promise.all(Array.from({ length: 15 }, () => server.anyone.guest()));
+      const saveAll = () => repeat(guests.length, (index) => guests[index].post("/codes", sampleBoard()));
+      const locker = new pg.Client(database.DATABASE_URL);
+      await locker.connect();
+      t.after(() => locker.end());
+      await locker.query(`begin; ${lock}`);
+      assert.deepEqual(await saveAll(), { 503: 15 });
+      assert.equal((await runSql(database.DATABASE_URL, WAITING)).rowCount, 0);
+      await locker.query("rollback");
+      assert.deepEqual(await saveAll(), { 200: 15 });
+    });
+  }
 });

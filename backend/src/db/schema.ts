@@ -13,7 +13,6 @@ import {
   timestamp,
   unique,
   uuid,
-  type AnyPgColumn,
 } from "drizzle-orm/pg-core";
 
 const bytea = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
@@ -28,16 +27,16 @@ export const owners = pgTable(
     email: text("email").unique(),
     passwordHash: text("password_hash"),
     createdAt: timestamp("created_at", WITH_ZONE).notNull(),
+    /** When its latest session began. */
+    enteredAt: timestamp("entered_at", WITH_ZONE).notNull().defaultNow(),
     /** A keyed hash of the address from which an account last signed in. */
     addressHash: text("address_hash"),
-    /** The account that a guest last signed in to, and how often it has signed in to any. */
-    adoptedBy: uuid("adopted_by").references((): AnyPgColumn => owners.id, { onDelete: "set null" }),
+    /** The account that a guest last signed in to. No foreign key, with which a deletion would lock in the wrong order. */
+    adoptedBy: uuid("adopted_by"),
+    /** How often a guest has signed in. */
     adoptions: integer("adoptions").notNull().default(0),
   },
-  (table) => [
-    check("guest_or_account", sql`(${table.deviceHash} is null) <> (${table.email} is null)`),
-    index("guests_by_account").on(table.adoptedBy),
-  ],
+  (table) => [check("guest_or_account", sql`(${table.deviceHash} is null) <> (${table.email} is null)`)],
 );
 
 const owned = {

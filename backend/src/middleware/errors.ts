@@ -1,7 +1,8 @@
 import { ApiError, ERROR_STATUS, type ErrorBody } from "@island/shared";
-import type { ErrorRequestHandler, RequestHandler } from "express";
+import type { ErrorRequestHandler, RequestHandler, Response } from "express";
 import type { Logger } from "pino";
 import { isDatabaseOutage } from "../db/postgres";
+import { Throttled } from "../services/rateLimits";
 
 const RETRY_AFTER_SECONDS = 2;
 
@@ -23,16 +24,18 @@ function asRefusal(error: unknown, log: Logger): ApiError {
   return new ApiError("internal", "Something went wrong on the server. Try again.");
 }
 
-export function answerErrors(log: Logger): ErrorRequestHandler {
+function sendAsJson(response: Response, { code, message, details }: ApiError): void {
+  response.type("json").json({ error: { code, message, details } } satisfies ErrorBody);
+}
+
+export function answerErrors(log: Logger, send = sendAsJson): ErrorRequestHandler {
   return (error, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const { code, message, details } = asRefusal(error, log);
-    const status = ERROR_STATUS[code];
+    const refusal = asRefusal(error, log);
+    const status = ERROR_STATUS[refusal.code];
     if (status === 401) response.set("WWW-Authenticate", "Bearer");
     if (status === 503) response.set("Retry-After", String(RETRY_AFTER_SECONDS));
-    response
-      .status(status)
-      .type("json")
-      .json({ error: { code, message, details } } satisfies ErrorBody);
+    if (refusal instanceof Throttled) response.set("Retry-After", String(refusal.waitSeconds));
+    send(response.status(status), refusal);
   };
 }

@@ -1,45 +1,56 @@
-import type { IncomingMessage } from "node:http";
-import type { RequestHandler } from "express";
-import type { Owner } from "../repositories/owners";
+import type { Request, RequestHandler } from "express";
+import { ipKeyGenerator } from "express-rate-limit";
+import type { Caller } from "../repositories/tokens";
+import type { Visitor } from "../services/accounts";
 import type { Context } from "../services/context";
-import { createOwnerLookup, signedOut } from "../services/sessions";
-import type { Settings } from "../settings";
-import { createRateLimits, type RateLimits } from "./rateLimits";
+import { createThrottle, type RateRule } from "../services/rateLimits";
+import { createCallerLookup, signedOut } from "../services/sessions";
 
 declare module "express-serve-static-core" {
   interface Locals {
-    /** Set by `requireOwner`. */
-    owner: Owner;
+    /** Set by `requireCaller`. */
+    caller: Caller;
   }
 }
 
+type Guard = RequestHandler<Record<string, string>>;
+type Sender = Pick<Request, "ip" | "headers">;
+
 export interface Guards {
-  limits: RateLimits;
-  /** The holder of the request's token, if it has a valid one. */
-  findCaller(request: IncomingMessage): Promise<Owner | undefined>;
-  requireOwner: RequestHandler<Record<string, string>>;
+  /** Counts the request against its address. */
+  limit(rule: RateRule): Guard;
+  requireCaller: Guard;
+  visitorOf(request: Sender): Promise<Visitor>;
 }
 
-export function bearerToken({ headers }: IncomingMessage): string {
-  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1] ?? "";
+/** One IPv6 customer has a whole subnet, which counts as one address. */
+function addressOf({ ip = "" }: Sender): string {
+  return ipKeyGenerator(ip);
 }
 
-export function createGuards(context: Context, { RATE_LIMIT_SCALE }: Settings): Guards {
-  const findOwner = createOwnerLookup(context);
+export function createGuards(context: Context): Guards {
+  const lookUpCaller = createCallerLookup(context);
+  const throttle = createThrottle(context);
 
-  async function findCaller(request: IncomingMessage): Promise<Owner | undefined> {
-    const token = bearerToken(request);
-    return token ? findOwner(token) : undefined;
+  async function findCaller({ headers }: Sender): Promise<Caller | undefined> {
+    const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1];
+    return token ? lookUpCaller(token) : undefined;
   }
 
   return {
-    limits: createRateLimits(context, RATE_LIMIT_SCALE),
-    findCaller,
-    async requireOwner(request, response, next) {
-      const owner = await findCaller(request);
-      if (!owner) throw signedOut();
-      response.locals.owner = owner;
+    limit: (rule) => async (request, _response, next) => {
+      await throttle({ rule, by: addressOf(request) });
       next();
+    },
+    async requireCaller(request, response, next) {
+      const caller = await findCaller(request);
+      if (!caller) throw signedOut();
+      response.locals.caller = caller;
+      next();
+    },
+    async visitorOf(request) {
+      const caller = await findCaller(request);
+      return { address: addressOf(request), guest: caller?.email === null ? caller : undefined };
     },
   };
 }

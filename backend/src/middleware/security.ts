@@ -35,6 +35,6 @@ export function allowOrigins({ CORS_ORIGINS, NODE_ENV }: Settings): RequestHandl
     return ["localhost", "127.0.0.1", hostname].map((host) => `http://${host}:${EXPO_DEV_PORT}`);
   }
   return cors<Request>((request, answer) =>
-    answer(null, { origin: originsFor(request), exposedHeaders: ["Retry-After"], maxAge: 7200 }),
+    answer(null, { origin: originsFor(request), exposedHeaders: ["Retry-After", "Link"], maxAge: 7200 }),
   );
 }

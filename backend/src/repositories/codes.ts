@@ -1,5 +1,5 @@
-import type { Board } from "@island/shared";
-import { and, desc, eq } from "drizzle-orm";
+import { CODES_PER_PAGE, type Board, type CodesCursor } from "@island/shared";
+import { and, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { codes } from "../db/schema";
 
@@ -12,12 +12,31 @@ export async function insertCode(db: Db, row: CodeRow): Promise<boolean> {
   );
 }
 
-export async function findCodeBoard(db: Db, code: string): Promise<Board | undefined> {
-  return (await db.select({ board: codes.board }).from(codes).where(eq(codes.code, code)))[0]?.board;
+export async function findCodeBoards(db: Db, wanted: string[]): Promise<Map<string, Board>> {
+  const rows = await db
+    .select({ code: codes.code, board: codes.board })
+    .from(codes)
+    .where(inArray(codes.code, wanted));
+  return new Map(rows.map(({ code, board }) => [code, board]));
 }
 
-export async function findCodesOf(db: Db, ownerId: string): Promise<CodeRow[]> {
-  return db.select().from(codes).where(eq(codes.ownerId, ownerId)).orderBy(desc(codes.createdAt));
+async function newestPage(db: Db, ownerId: string, condition?: SQL): Promise<CodeRow[]> {
+  return db
+    .select()
+    .from(codes)
+    .where(and(eq(codes.ownerId, ownerId), condition))
+    .orderBy(desc(codes.createdAt), desc(codes.code))
+    .limit(CODES_PER_PAGE);
+}
+
+export function findCodesOf(db: Db, ownerId: string, before?: CodesCursor): Promise<CodeRow[]> {
+  const older =
+    before && sql`(${codes.createdAt}, ${codes.code}) < (${before.createdAt.toISOString()}, ${before.code})`;
+  return newestPage(db, ownerId, older);
+}
+
+export function findCodesOfBoard(db: Db, ownerId: string, boardId: string): Promise<CodeRow[]> {
+  return newestPage(db, ownerId, sql`${codes.board} ->> 'id' = ${boardId}`);
 }
 
 /** False when the owner has no such code. */

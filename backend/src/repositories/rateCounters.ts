@@ -1,42 +1,42 @@
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { lte, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { rateCounters } from "../db/schema";
 
-const { hits, resetsAt } = rateCounters;
+type Counter = typeof rateCounters.$inferSelect;
 
-/** Counts a hit in the key's window, or opens a new window when the last has ended. */
-export async function addHit(
+/** Sorted, so that statements which share keys lock them in one order. */
+function sumByKey(entries: Counter[]): Counter[] {
+  const sums = new Map<string, Counter>();
+  for (const entry of entries)
+    sums.set(entry.key, { ...entry, hits: entry.hits + (sums.get(entry.key)?.hits ?? 0) });
+  return [...sums.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
+}
+
+/** Adds each entry in turn to its key's window. Where that has ended, the entry opens a new one. */
+export async function addHits(
   db: Db,
-  key: string,
+  entries: Counter[],
   now: Date,
-  windowMs: number,
-): Promise<{ totalHits: number; resetTime: Date }> {
-  const ended = lte(resetsAt, now);
-  const [counter] = await db
+): Promise<{ hitsBefore: number; resetsAt: Date }[]> {
+  const ended = lte(rateCounters.resetsAt, now);
+  const totals = await db
     .insert(rateCounters)
-    .values({ key, hits: 1, resetsAt: new Date(now.getTime() + windowMs) })
+    .values(sumByKey(entries))
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
-        hits: sql`case when ${ended} then 1 else ${hits} + 1 end`,
-        resetsAt: sql`case when ${ended} then excluded.resets_at else ${resetsAt} end`,
+        hits: sql`excluded.hits + case when ${ended} then 0 else ${rateCounters.hits} end`,
+        resetsAt: sql`case when ${ended} then excluded.resets_at else ${rateCounters.resetsAt} end`,
       },
     })
-    .returning({ totalHits: hits, resetTime: resetsAt });
-  return counter;
-}
-
-export async function removeHit(db: Db, key: string): Promise<void> {
-  await db
-    .update(rateCounters)
-    .set({ hits: sql`${hits} - 1` })
-    .where(and(eq(rateCounters.key, key), gt(hits, 0)));
-}
-
-export async function deleteCounter(db: Db, key: string): Promise<void> {
-  await db.delete(rateCounters).where(eq(rateCounters.key, key));
+    .returning();
+  const counters = Object.fromEntries(totals.map((counter) => [counter.key, counter]));
+  return entries
+    .toReversed()
+    .map(({ key, hits }) => ({ hitsBefore: (counters[key].hits -= hits), resetsAt: counters[key].resetsAt }))
+    .reverse();
 }
 
 export async function expireCounters(db: Db, now: Date): Promise<void> {
-  await db.delete(rateCounters).where(lte(resetsAt, now));
+  await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
 }

@@ -1,57 +1,51 @@
 import { guestRequestSchema, signInSchema, signUpSchema } from "@island/shared";
 import { Router } from "express";
-import { bearerToken, type Guards } from "../middleware/guards";
+import type { Guards } from "../middleware/guards";
 import { jsonBody } from "../middleware/input";
-import { createGuest, deleteAccount, resumeGuest, signIn, signUp } from "../services/accounts";
+import { deleteAccount, signIn, signUp } from "../services/accounts";
 import type { Context } from "../services/context";
+import { createGuest, resumeGuest } from "../services/guests";
 import { readQuota } from "../services/quota";
 import { endSession } from "../services/sessions";
 
-export function accountRoutes(context: Context, { limits, findCaller, requireOwner }: Guards): Router {
+export function accountRoutes(context: Context, { limit, visitorOf, requireCaller }: Guards): Router {
   const router = Router();
 
   router.post(
     "/auth/guest",
     jsonBody(guestRequestSchema),
-    limits.guestSessions,
+    limit("guestSessions"),
     async ({ body: { deviceId } }, response, next) => {
       const session = deviceId && (await resumeGuest(context, deviceId));
       if (session) response.json(session);
       else next();
     },
-    limits.newGuests,
+    limit("newGuests"),
     async (_request, response) => {
       response.json(await createGuest(context));
     },
   );
 
-  router.post("/auth/signup", jsonBody(signUpSchema), limits.signUps, async (request, response) => {
-    response.json(await signUp(context, request.body, await findCaller(request)));
+  router.post("/auth/signup", jsonBody(signUpSchema), limit("signUpAttempts"), async (request, response) => {
+    response.json(await signUp(context, request.body, await visitorOf(request)));
   });
 
-  router.post(
-    "/auth/signin",
-    jsonBody(signInSchema),
-    limits.signIns,
-    limits.wrongPasswords,
-    limits.wrongPasswordsAnywhere,
-    async (request, response) => {
-      response.json(await signIn(context, request.body, await findCaller(request)));
-    },
-  );
+  router.post("/auth/signin", jsonBody(signInSchema), limit("signIns"), async (request, response) => {
+    response.json(await signIn(context, request.body, await visitorOf(request)));
+  });
 
-  router.post("/auth/signout", requireOwner, async (request, response) => {
-    await endSession(context, bearerToken(request));
+  router.post("/auth/signout", requireCaller, async (_request, response) => {
+    await endSession(context, response.locals.caller);
     response.status(204).end();
   });
 
-  router.delete("/account", requireOwner, async (_request, response) => {
-    await deleteAccount(context, response.locals.owner);
+  router.delete("/account", requireCaller, async (_request, response) => {
+    await deleteAccount(context, response.locals.caller);
     response.status(204).end();
   });
 
-  router.get("/quota", requireOwner, async (_request, response) => {
-    response.json(await readQuota(context, response.locals.owner));
+  router.get("/quota", requireCaller, async (_request, response) => {
+    response.json(await readQuota(context, response.locals.caller));
   });
 
   return router;

@@ -3,8 +3,8 @@ import { Router } from "express";
 import type { Guards } from "../middleware/guards";
 import { jsonBody } from "../middleware/input";
 
-export function analysisRoutes({ requireOwner }: Guards): Router {
-  return Router().post("/analysis", requireOwner, jsonBody(analysisRequestSchema), (request, response) => {
+export function analysisRoutes({ requireCaller }: Guards): Router {
+  return Router().post("/analysis", requireCaller, jsonBody(analysisRequestSchema), (request, response) => {
     response.json(analyseOrRefuse(request.body));
   });
 }

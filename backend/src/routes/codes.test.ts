@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readCode } from "@island/shared";
-import { saveCode } from "../services/codes";
+import { CODES_PER_PAGE, readCode } from "@island/shared";
+import { codes } from "../db/schema";
+import { randomCode, saveCode } from "../services/codes";
+import { createCallerLookup } from "../services/sessions";
 import { onEachDatabase } from "../testing/databases";
 import { sampleBoard } from "../testing/samples";
 import { serverForSuite } from "../testing/testServer";
@@ -36,12 +38,67 @@ onEachDatabase("map codes", (database) => {
   test("a collision is retried and leaves the first board alone", async () => {
     const guest = await server.anyone.guest();
     const taken = await save(guest, 1);
+    const caller = await createCallerLookup(server.context)(guest.session.token);
     const drawn = [taken, taken, "22222222"];
-    assert.equal(
-      await saveCode(server.context, guest.session.ownerId, sampleBoard(2), () => drawn.shift()),
-      "22222222",
-    );
+    assert.equal(await saveCode(server.context, caller, sampleBoard(2), () => drawn.shift()), "22222222");
     assert.equal((await guest.get(`/codes/${taken}`)).body.id, "board-1");
+  });
+
+  test("codes opened at the same moment each give their own board", async () => {
+    const guest = await server.anyone.guest();
+    const [first, second] = [await save(guest, 1), await save(guest, 2)];
+    const opened = await Promise.all(
+      [second, "ZZZZZZZZ", first, second].map((code) => guest.get(`/codes/${code}`)),
+    );
+    assert.deepEqual(
+      opened.map(({ body }) => body.id),
+      ["board-2", undefined, "board-1", "board-2"],
+    );
+  });
+
+  test("a board keeps its code in a race and after adoption, but not once changed or in other hands", async () => {
+    const guest = await server.anyone.guest();
+    const [code, ...twins] = await Promise.all([1, 1, 1].map((seed) => save(guest, seed)));
+    const account = await guest.signUp();
+    assert.deepEqual([...twins, await save(account, 1)], [code, code, code]);
+    assert.notEqual((await account.post("/codes", { ...sampleBoard(2), id: "board-1" })).body.code, code);
+    assert.notEqual(await save(await server.anyone.guest(), 1), code);
+  });
+
+  test("no field of a stored board can be made long", async () => {
+    const [guest, board, filler] = [
+      await server.anyone.guest(),
+      structuredClone(sampleBoard()),
+      "0".repeat(9000),
+    ];
+    for (const change of [{ id: filler }, { createdAt: `2025-03-01T18:00:00.${filler}Z` }])
+      assert.equal((await guest.post("/codes", { ...board, ...change })).status, 400);
+    for (const part of [board, board.options, board.tiles[0], board.harbors[0]]) part.filler = filler;
+    const { code } = (await guest.post("/codes", board)).body;
+    assert.deepEqual((await guest.get(`/codes/${code}`)).body, { ...sampleBoard(), source: "code" });
+  });
+
+  test("the list comes in pages that reach every code, also among those saved at one moment", async () => {
+    const owner = await server.anyone.guest();
+    const rows = Array.from({ length: 2 * CODES_PER_PAGE + 5 }, (_, index) => ({
+      code: randomCode(),
+      board: sampleBoard(),
+      ownerId: owner.session.ownerId,
+      createdAt: new Date(index % 3),
+    }));
+    await server.context.db.insert(codes).values(rows);
+    const pages = [];
+    for (let path = "/me/codes"; path;) {
+      const { body, headers } = await owner.get(path);
+      pages.push(body.map(({ code }) => code));
+      path = /<(.*)>; rel="next"/.exec(headers.get("Link"))?.[1];
+    }
+    assert.deepEqual(
+      pages.map(({ length }) => length),
+      [CODES_PER_PAGE, CODES_PER_PAGE, 5],
+    );
+    assert.deepEqual(pages.flat().sort(), rows.map(({ code }) => code).sort());
+    assert.equal((await owner.get("/me/codes?before=yesterday")).status, 400);
   });
 
   test("only its owner lists or deletes a code", async () => {
@@ -69,5 +126,6 @@ onEachDatabase("map codes", (database) => {
     const missing = await server.anyone.get("/b/%3Cmarquee%3E");
     assert.equal(missing.status, 404);
     assert.ok(missing.body.includes("Code not found") && !missing.body.includes("marquee"));
+    assert.match((await server.anyone.get("/b/%ff")).body, /<h1>Code not found/);
   });
 });

@@ -1,40 +1,48 @@
-import { boardSchema, type SavedCode } from "@island/shared";
+import { boardSchema, codesQuerySchema, nextCodesCursor, type SavedCode } from "@island/shared";
 import { Router } from "express";
 import { reachableOrigin } from "../address";
 import type { Guards } from "../middleware/guards";
-import { jsonBody } from "../middleware/input";
-import { codeNotFound, listCodes, openCode, removeCode, saveCode } from "../services/codes";
+import { jsonBody, parseInput } from "../middleware/input";
+import { createCodeOpener, listCodes, removeCode, saveCode } from "../services/codes";
 import type { Context } from "../services/context";
 import type { Settings } from "../settings";
-import { linkPage, MISSING_LINK_PAGE } from "./linkPage";
+import { linkPage } from "./linkPage";
 
-export function codeRoutes(context: Context, { limits, requireOwner }: Guards, settings: Settings): Router {
+export function codeRoutes(context: Context, { limit, requireCaller }: Guards, settings: Settings): Router {
   const router = Router();
+  const openCode = createCodeOpener(context);
 
-  router.post("/codes", requireOwner, jsonBody(boardSchema), limits.codeSaves, async (request, response) => {
-    const base = settings.PUBLIC_URL ?? reachableOrigin(request.socket, settings.HOST);
-    const code = await saveCode(context, response.locals.owner.id, request.body);
-    response.json({ code, url: `${base}/b/${code}` } satisfies SavedCode);
+  router.post(
+    "/codes",
+    requireCaller,
+    jsonBody(boardSchema),
+    limit("codeSaves"),
+    async (request, response) => {
+      const base = settings.PUBLIC_URL ?? reachableOrigin(request.socket, settings.HOST);
+      const code = await saveCode(context, response.locals.caller, request.body);
+      response.json({ code, url: `${base}/b/${code}` } satisfies SavedCode);
+    },
+  );
+
+  router.get("/codes/:code", limit("codeLookups"), async (request, response) => {
+    response.json((await openCode(request.params.code)).board);
   });
 
-  router.get("/codes/:code", limits.codeLookups, async (request, response) => {
-    const opened = await openCode(context, request.params.code);
-    if (!opened) throw codeNotFound();
-    response.json(opened.board);
+  router.get("/b/:code", limit("codeLookups"), async (request, response) => {
+    const { code } = await openCode(request.params.code);
+    response.send(linkPage(code, settings.WEB_DIR !== undefined));
   });
 
-  router.get("/b/:code", limits.codeLookups, async (request, response) => {
-    const opened = await openCode(context, request.params.code);
-    if (opened) response.send(linkPage(opened.code, settings.WEB_DIR !== undefined));
-    else response.status(404).send(MISSING_LINK_PAGE);
+  router.get("/me/codes", requireCaller, async (request, response) => {
+    const { before } = parseInput(codesQuerySchema, request.query, "query");
+    const page = await listCodes(context, response.locals.caller.id, before);
+    const cursor = nextCodesCursor(page);
+    if (cursor) response.links({ next: `/me/codes?before=${cursor}` });
+    response.json(page);
   });
 
-  router.get("/me/codes", requireOwner, async (_request, response) => {
-    response.json(await listCodes(context, response.locals.owner.id));
-  });
-
-  router.delete("/codes/:code", requireOwner, async (request, response) => {
-    await removeCode(context, response.locals.owner.id, request.params.code);
+  router.delete("/codes/:code", requireCaller, async (request, response) => {
+    await removeCode(context, response.locals.caller.id, request.params.code);
     response.status(204).end();
   });
 

@@ -1,4 +1,5 @@
-import { CODE_NOT_FOUND, LINK_SCHEME } from "@island/shared";
+import { CODE_NOT_FOUND, LINK_SCHEME, type ApiError } from "@island/shared";
+import type { Response } from "express";
 
 const STYLE = `
   body { margin: 0; min-height: 100vh; display: grid; place-items: center; background: #f7f9fb; color: #13213a;
@@ -36,7 +37,11 @@ ${hasWebApp ? `<a href="/open?code=${code}">Open in this browser</a>` : ""}
   );
 }
 
-export const MISSING_LINK_PAGE = page(
-  CODE_NOT_FOUND,
-  "<p>The link is incomplete, or its board was deleted. Ask for a new one.</p>",
-);
+/** A browser follows the link, so whatever goes wrong is a page too. The messages shown are the server's own. */
+export function sendRefusalPage(response: Response, { code, message }: ApiError): void {
+  const html =
+    code === "not_found" || code === "bad_request"
+      ? page(CODE_NOT_FOUND, "<p>The link is incomplete, or its board was deleted. Ask for a new one.</p>")
+      : page("This board has to wait", `<p>${message}</p><a href="">Try again</a>`);
+  response.type("html").send(html);
+}

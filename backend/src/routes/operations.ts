@@ -2,6 +2,8 @@ import {
   analysisRequestSchema,
   analysisResultSchema,
   boardSchema,
+  CODES_PER_PAGE,
+  codesQuerySchema,
   guestRequestSchema,
   guestSessionSchema,
   mapCodeSchema,
@@ -21,6 +23,7 @@ export interface Operation {
   summary: string;
   /** Needs no bearer token. */
   open?: true;
+  query?: z.ZodObject;
   takes?: z.ZodType | "scan form";
   /** A JSON schema or a media type. Without either, the answer is 204. */
   gives?: z.ZodType | "text/html" | "image/jpeg";
@@ -76,7 +79,8 @@ export const OPERATIONS: Operation[] = [
   {
     method: "post",
     path: "/codes",
-    summary: "Saves a board under a new map code",
+    summary:
+      "Saves a board under a map code. One with the same id and layout keeps the caller's earlier code",
     takes: boardSchema,
     gives: savedCodeSchema,
     refusals: ["invalid_board", "rate_limited"],
@@ -93,13 +97,14 @@ export const OPERATIONS: Operation[] = [
   {
     method: "get",
     path: "/me/codes",
-    summary: "The caller's codes, newest first",
+    summary: `The caller's codes, newest first, ${CODES_PER_PAGE} at a time. The Link header names the next page`,
+    query: codesQuerySchema,
     gives: z.array(mapCodeSchema),
   },
   {
     method: "get",
     path: "/b/{code}",
-    summary: "The page behind a shared link. An unknown code gets a page too, with status 404",
+    summary: "The page behind a shared link. Its refusals are pages too",
     open: true,
     gives: "text/html",
     refusals: ["rate_limited"],
@@ -122,12 +127,29 @@ export const OPERATIONS: Operation[] = [
     gives: boardSchema,
     refusals: ["invalid_board"],
   },
+  {
+    method: "get",
+    path: "/.well-known/apple-app-site-association",
+    summary: "Lets shared links open the iOS app, once APPLE_TEAM_ID is set",
+    open: true,
+    gives: z.object({ applinks: z.looseObject({}) }),
+    refusals: ["not_found"],
+  },
+  {
+    method: "get",
+    path: "/.well-known/assetlinks.json",
+    summary: "Lets shared links open the Android app, once ANDROID_CERT_SHA256 is set",
+    open: true,
+    gives: z.array(z.looseObject({})),
+    refusals: ["not_found"],
+  },
 ];
 
 /** An operation's own refusals, and those that follow from its shape. */
-export function refusalsOf({ open, takes, path, refusals = [] }: Operation): ErrorCode[] {
+export function refusalsOf({ open, query, takes, path, refusals = [] }: Operation): ErrorCode[] {
   const all: ErrorCode[] = [...refusals, "unavailable"];
   if (!open) all.push("unauthorized");
+  if (query) all.push("bad_request");
   if (takes) all.push("bad_request", "too_large", "unsupported_media");
   if (path.includes("{")) all.push("bad_request", "not_found");
   return [...new Set(all)];

@@ -12,27 +12,27 @@ function whenAbandoned(response: Response): AbortSignal {
   return controller.signal;
 }
 
-export function scanRoutes(context: Context, { limits, requireOwner }: Guards): Router {
+export function scanRoutes(context: Context, { limit, requireCaller }: Guards): Router {
   const router = Router();
   const readUpload = createUploadReader();
 
-  router.post("/scans", requireOwner, limits.scans, async (request, response) => {
+  router.post("/scans", requireCaller, limit("scans"), async (request, response) => {
     const abandoned = whenAbandoned(response);
     const upload = await readUpload(request, response);
-    response.json(await createScan(context, response.locals.owner, upload, abandoned));
+    response.json(await createScan(context, response.locals.caller, upload, abandoned));
   });
 
-  router.get("/scans/:id", requireOwner, async (request, response) => {
-    response.json(await readScan(context, response.locals.owner.id, request.params.id));
+  router.get("/scans/:id", requireCaller, async (request, response) => {
+    response.json(await readScan(context, response.locals.caller.id, request.params.id));
   });
 
-  router.get("/scans/:id/image", requireOwner, async (request, response) => {
-    const photo = await readPhoto(context, response.locals.owner.id, request.params.id);
+  router.get("/scans/:id/image", requireCaller, async (request, response) => {
+    const photo = await readPhoto(context, response.locals.caller.id, request.params.id);
     response.type("jpeg").send(photo);
   });
 
-  router.post("/scans/:id/confirm", requireOwner, jsonBody(boardSchema), async (request, response) => {
-    response.json(await confirmScan(context, response.locals.owner.id, request.params.id, request.body));
+  router.post("/scans/:id/confirm", requireCaller, jsonBody(boardSchema), async (request, response) => {
+    response.json(await confirmScan(context, response.locals.caller.id, request.params.id, request.body));
   });
 
   return router;

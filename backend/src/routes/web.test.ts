@@ -30,6 +30,8 @@ onEmbedded("the web app", (database) => {
   test("the API's routes, missing files and programs do not get the app", async () => {
     assert.equal((await browse("/quota")).status, 401);
     assert.equal((await browse("/_expo/static/old.js")).status, 404);
+    for (const unset of ["apple-app-site-association", "assetlinks.json"])
+      assert.equal((await browse(`/.well-known/${unset}`)).status, 404);
     assert.equal((await server.anyone.get("/nowhere")).body.error.code, "not_found");
   });
 

@@ -1,34 +1,37 @@
 import { randomBytes } from "node:crypto";
 import {
-  ApiError,
   CODE_LENGTH,
-  CODE_NOT_FOUND,
   codeFromBytes,
+  codeNotFound,
+  layoutKey,
   readCode,
+  requireValidBoard,
   type Board,
+  type CodesCursor,
   type MapCode,
 } from "@island/shared";
-import { deleteCode, findCodeBoard, findCodesOf, insertCode } from "../repositories/codes";
-import { requireValidBoard } from "./boards";
+import { deleteCode, findCodeBoards, findCodesOf, findCodesOfBoard, insertCode } from "../repositories/codes";
+import type { Caller } from "../repositories/tokens";
+import { batched } from "./batched";
 import type { Context } from "./context";
-import { asOwner } from "./sessions";
-
-export function codeNotFound(): ApiError {
-  return new ApiError("not_found", CODE_NOT_FOUND);
-}
+import { asCaller } from "./sessions";
 
 export function randomCode(): string {
   return codeFromBytes(randomBytes(CODE_LENGTH));
 }
 
+/** A board that its owner has saved before keeps its code. */
 export function saveCode(
   context: Context,
-  ownerId: string,
+  caller: Caller,
   board: Board,
   newCode = randomCode,
 ): Promise<string> {
   requireValidBoard(board);
-  return asOwner(context, ownerId, async (tx) => {
+  return asCaller(context, caller, async (tx, ownerId) => {
+    const versions = await findCodesOfBoard(tx, ownerId, board.id);
+    const earlier = versions.find((saved) => layoutKey(saved.board) === layoutKey(board));
+    if (earlier) return earlier.code;
     for (;;) {
       const code = newCode();
       if (await insertCode(tx, { code, board, ownerId, createdAt: context.now() })) return code;
@@ -36,17 +39,23 @@ export function saveCode(
   });
 }
 
-export async function openCode(
-  { db }: Context,
-  typed: string,
-): Promise<{ code: string; board: Board } | null> {
-  const code = readCode(typed);
-  const board = code && (await findCodeBoard(db, code));
-  return board ? { code, board: { ...board, source: "code" } } : null;
+export function createCodeOpener({
+  db,
+}: Context): (typed: string) => Promise<{ code: string; board: Board }> {
+  const findBoard = batched(async (codes: readonly string[]) => {
+    const boards = await findCodeBoards(db, [...codes]);
+    return codes.map((code) => boards.get(code));
+  });
+  return async (typed) => {
+    const code = readCode(typed);
+    const board = code && (await findBoard(code));
+    if (!board) throw codeNotFound();
+    return { code, board: { ...board, source: "code" } };
+  };
 }
 
-export async function listCodes({ db }: Context, ownerId: string): Promise<MapCode[]> {
-  return (await findCodesOf(db, ownerId)).map(({ code, board, createdAt }) => ({
+export async function listCodes({ db }: Context, ownerId: string, before?: CodesCursor): Promise<MapCode[]> {
+  return (await findCodesOf(db, ownerId, before)).map(({ code, board, createdAt }) => ({
     code,
     boardJson: board,
     ownerId,

@@ -6,5 +6,6 @@ export interface Context extends Omit<Database, "close"> {
   recognition: RecognitionPool;
   /** Stands for an email or an address wherever the text itself is not needed. */
   keyedHash(text: string): string;
+  rateLimitScale: number;
   now(): Date;
 }

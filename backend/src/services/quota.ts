@@ -1,4 +1,4 @@
-import { allowanceMonth, ApiError, SCAN_ALLOWANCE, type Quota } from "@island/shared";
+import { allowanceMonth, quotaExhausted, SCAN_ALLOWANCE, type Quota } from "@island/shared";
 import type { Db } from "../db/database";
 import type { Owner } from "../repositories/owners";
 import { addUsage, findUsage, type Meter } from "../repositories/usage";
@@ -17,15 +17,6 @@ function allowanceOf({ keyedHash, now }: Context, owner: Owner): { meter: Meter;
   };
 }
 
-export function quotaExhausted({ email }: Owner): ApiError {
-  return new ApiError(
-    "quota_exhausted",
-    email === null
-      ? `Your trial scan is used. Sign in for ${SCAN_ALLOWANCE.account} free scans a month.`
-      : `You have used this month's ${SCAN_ALLOWANCE.account} scans. More come on the first of next month.`,
-  );
-}
-
 export async function readQuota(context: Context, owner: Owner): Promise<Quota> {
   const { meter, limit } = allowanceOf(context, owner);
   const used = await findUsage(context.db, meter);
@@ -42,5 +33,5 @@ export async function readQuota(context: Context, owner: Owner): Promise<Quota> 
 
 export async function chargeScan(context: Context, tx: Db, owner: Owner): Promise<void> {
   const { meter, limit } = allowanceOf(context, owner);
-  if (!(await addUsage(tx, meter, limit))) throw quotaExhausted(owner);
+  if (!(await addUsage(tx, meter, limit))) throw quotaExhausted(owner.email === null);
 }

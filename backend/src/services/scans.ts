@@ -1,7 +1,14 @@
-import { ApiError, HANDLE_FAULT_MESSAGES, handleFault, type Board, type ScanJob } from "@island/shared";
+import {
+  ApiError,
+  quotaExhausted,
+  requireValidBoard,
+  requireValidHandles,
+  scanNotFound,
+  type Board,
+  type ScanJob,
+} from "@island/shared";
 import { z } from "zod";
 import type { Db } from "../db/database";
-import type { Owner } from "../repositories/owners";
 import {
   findPhoto,
   findScan,
@@ -10,12 +17,12 @@ import {
   markConfirmed,
   type ScanRow,
 } from "../repositories/scans";
+import type { Caller } from "../repositories/tokens";
 import type { RecognitionTask } from "../workers/task";
-import { requireValidBoard } from "./boards";
 import type { Context } from "./context";
 import { photoCutoff } from "./expiry";
-import { chargeScan, quotaExhausted, readQuota } from "./quota";
-import { asOwner } from "./sessions";
+import { chargeScan, readQuota } from "./quota";
+import { asCaller } from "./sessions";
 
 export interface ScanUpload extends RecognitionTask {
   idempotencyKey?: string;
@@ -41,44 +48,35 @@ function toJob(scan: ScanRow, now: Date): ScanJob {
 /** `abandoned` fires when the caller has gone. A scan whose result nobody would see is not charged. */
 export async function createScan(
   context: Context,
-  owner: Owner,
+  caller: Caller,
   { image, corners, idempotencyKey }: ScanUpload,
   abandoned: AbortSignal,
 ): Promise<ScanJob> {
-  const findEarlier = async (db: Db): Promise<ScanRow | undefined> =>
-    idempotencyKey ? findScanByKey(db, owner.id, idempotencyKey) : undefined;
+  const findEarlier = async (tx: Db, ownerId: string): Promise<ScanRow | undefined> =>
+    idempotencyKey ? findScanByKey(tx, ownerId, idempotencyKey) : undefined;
 
   // Read before the key: the other way round, a twin request could finish in between and get this one refused.
-  const { remaining } = await readQuota(context, owner);
-  const earlier = await findEarlier(context.db);
+  const { remaining, isGuest } = await readQuota(context, caller);
+  const earlier = await asCaller(context, caller, findEarlier);
   if (earlier) return toJob(earlier, context.now());
-  if (remaining === 0) throw quotaExhausted(owner);
-
-  const fault = handleFault(corners);
-  if (fault)
-    throw new ApiError("invalid_handles", HANDLE_FAULT_MESSAGES[fault], [HANDLE_FAULT_MESSAGES[fault]]);
+  if (remaining === 0) throw quotaExhausted(isGuest);
+  requireValidHandles(corners);
 
   const recognition = await context.recognition.recognise({ image, corners }, abandoned);
   abandoned.throwIfAborted();
 
-  const scan = await asOwner(context, owner.id, async (tx) => {
-    const twin = await findEarlier(tx);
+  const scan = await asCaller(context, caller, async (tx, ownerId) => {
+    const twin = await findEarlier(tx, ownerId);
     if (twin) return twin;
-    if (recognition.status === "review") await chargeScan(context, tx, owner);
-    return insertScan(tx, {
-      ...recognition,
-      corners,
-      idempotencyKey,
-      ownerId: owner.id,
-      createdAt: context.now(),
-    });
+    if (recognition.status === "review") await chargeScan(context, tx, caller);
+    return insertScan(tx, { ...recognition, corners, idempotencyKey, ownerId, createdAt: context.now() });
   });
   return toJob(scan, context.now());
 }
 
 export async function readScan({ db, now }: Context, ownerId: string, id: string): Promise<ScanJob> {
   const scan = scanIdSchema.safeParse(id).success && (await findScan(db, ownerId, id));
-  if (!scan) throw new ApiError("not_found", "Scan not found");
+  if (!scan) throw scanNotFound();
   return toJob(scan, now());
 }
 

@@ -1,12 +1,20 @@
-import { setImmediate } from "node:timers/promises";
 import { ApiError, type Session } from "@island/shared";
 import type { Db } from "../db/database";
-import { lockOwner, type Owner } from "../repositories/owners";
-import { deleteToken, findTokenOwners, insertToken } from "../repositories/tokens";
+import { lockOwner } from "../repositories/owners";
+import {
+  deleteToken,
+  findCallers,
+  insertToken,
+  markTokensUsed,
+  tokenExists,
+  type Caller,
+} from "../repositories/tokens";
+import { batched } from "./batched";
 import type { Context } from "./context";
 import { hashSecret, newSecret } from "./secrets";
 
-export type OwnerLookup = (token: string) => Promise<Owner | undefined>;
+/** So that reading stays free of writes. */
+const NOTE_USE_EVERY_MS = 24 * 3_600_000;
 
 export function signedOut(): ApiError {
   return new ApiError("unauthorized", "Your session has ended. Sign in again.");
@@ -14,41 +22,42 @@ export function signedOut(): ApiError {
 
 export async function openSession(db: Db, ownerId: string, now: Date): Promise<Session> {
   const token = newSecret();
-  await insertToken(db, { hash: hashSecret(token), ownerId, createdAt: now });
+  await insertToken(db, { hash: hashSecret(token), ownerId, createdAt: now, usedAt: now });
   return { token, ownerId };
 }
 
-export function endSession({ db }: Context, token: string): Promise<void> {
-  return deleteToken(db, hashSecret(token));
+export function endSession({ db }: Context, { tokenHash }: Caller): Promise<void> {
+  return deleteToken(db, tokenHash);
+}
+
+/** Looking a token up keeps it from expiring. */
+export function createCallerLookup({ db, now }: Context): (token: string) => Promise<Caller | undefined> {
+  return batched(async (tokens) => {
+    const hashes = tokens.map(hashSecret);
+    const callers = await findCallers(db, [...new Set(hashes)]);
+    const due = callers
+      .filter(({ tokenUsedAt }) => now().getTime() - tokenUsedAt.getTime() > NOTE_USE_EVERY_MS)
+      .map(({ tokenHash }) => tokenHash);
+    if (due.length > 0) await markTokensUsed(db, due, now());
+    const byHash = new Map(callers.map((caller) => [caller.tokenHash, caller]));
+    return hashes.map((hash) => byHash.get(hash));
+  });
 }
 
 /**
- * Requests that arrive in one turn of the event loop share one query. Unlike a cache, this lets a sign-out take
- * effect on every instance at once.
+ * A transaction for storing what a request made, however long ago it began. It is refused if the caller has since
+ * signed out or been deleted. `ownerId` is the caller's, or that of the account which has adopted it meanwhile.
+ * That owner has no other such transaction. Here as everywhere, a guest is locked before an account.
  */
-export function createOwnerLookup({ db }: Context): OwnerLookup {
-  const waiting = new Set<string>();
-  let found: Promise<Map<string, Owner>>;
-
-  async function findWaiting(): Promise<Map<string, Owner>> {
-    await setImmediate();
-    const hashes = [...waiting];
-    waiting.clear();
-    return findTokenOwners(db, hashes);
-  }
-
-  return async (token) => {
-    const hash = hashSecret(token);
-    if (waiting.size === 0) found = findWaiting();
-    waiting.add(hash);
-    return (await found).get(hash);
-  };
-}
-
-/** A transaction during which the owner cannot be deleted, and has no other such transaction. */
-export function asOwner<T>(context: Context, ownerId: string, work: (tx: Db) => Promise<T>): Promise<T> {
-  return context.transaction(async (tx) => {
-    if (!(await lockOwner(tx, ownerId))) throw signedOut();
-    return work(tx);
+export function asCaller<T>(
+  { transaction }: Context,
+  caller: Caller,
+  work: (tx: Db, ownerId: string) => Promise<T>,
+): Promise<T> {
+  return transaction(async (tx) => {
+    let owner = await lockOwner(tx, caller.id);
+    if (owner?.adoptedBy && owner.adoptions > caller.adoptions) owner = await lockOwner(tx, owner.adoptedBy);
+    if (!owner || !(await tokenExists(tx, caller.tokenHash))) throw signedOut();
+    return work(tx, owner.id);
   });
 }

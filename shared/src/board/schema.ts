@@ -57,7 +57,7 @@ export const boardSchema = z.object({
   harbors: z.array(harborSchema).max(COAST.length),
   source: z.enum(["generated", "code", "scan"]),
   options: boardOptionsSchema,
-  createdAt: z.iso.datetime({ offset: true }),
+  createdAt: z.iso.datetime({ offset: true }).max(40),
 });
 
 export type TileFace = z.infer<typeof tileFaceSchema>;
