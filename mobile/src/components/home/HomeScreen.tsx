@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
+import { useTablesWhileInFront } from "@/hooks/useTablesWhileInFront";
 import { nextStep } from "@/lib/board/nextStep";
 import { announce } from "@/services/announce";
 import { restorePreviousBoard, useBoardStore } from "@/store/useBoardStore";
@@ -29,7 +30,7 @@ function showPreviousBoard(): void {
 }
 
 export function HomeScreen(): ReactElement {
-  const table = useBoardStore();
+  const table = useTablesWhileInFront();
   const { board, placements, recent } = table;
   const next = nextStep(table);
   const [sheet, setSheet] = useState<"options" | "menu" | null>(null);
