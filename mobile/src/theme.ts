@@ -67,7 +67,7 @@ export const terrainColor: Record<Terrain, { fill: string; ink: string }> = {
 /** The players' wooden pieces. `ink` is text on one. */
 export const pieceColor = {
   Red: { fill: "#D3261F", ink: paint.white },
-  Blue: { fill: "#1B4FD1", ink: paint.white },
+  Blue: { fill: "#1A2F8F", ink: paint.white },
   Orange: { fill: "#FF9419", ink: paint.night },
   White: { fill: paint.white, ink: paint.night },
   Green: { fill: "#11803F", ink: paint.white },

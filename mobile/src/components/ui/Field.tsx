@@ -42,10 +42,11 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
     borderWidth: 1.5,
     borderColor: color.line,
+    outlineColor: color.accent,
     backgroundColor: color.card,
     color: color.ink,
     fontFamily: face.body,
     fontSize: 16,
   },
-  wrong: { borderColor: color.danger },
+  wrong: { borderColor: color.danger, outlineColor: color.danger },
 });
