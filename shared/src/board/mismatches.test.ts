@@ -31,7 +31,7 @@ test("wrong, missing and doubled tiles are named", () => {
   const twelve = tiles.findIndex((tile) => tile.number === 12);
   assert.deepEqual(tileMismatches(changed(tiles, twelve, { number: 7 })), [
     "One 7, expected none",
-    "No 12, expected one",
+    "No 12s, expected one",
   ]);
   assert.ok(
     tileMismatches(changed(tiles, twelve, { number: null })).includes(

@@ -11,7 +11,7 @@ const COUNT_WORDS = ["No", "One", "Two", "Three", "Four", "Five", "Six", "Seven"
 
 /** Starts a sentence, such as "Three 10s", where a digit would be taken for part of the name. */
 export function spelledOut(count: number, noun: string): string {
-  return `${COUNT_WORDS[count] ?? count} ${noun}${count > 1 ? "s" : ""}`;
+  return `${COUNT_WORDS[count] ?? count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 function spelledMismatch(count: number, noun: string, expected: number): string {

@@ -88,7 +88,7 @@ test("a screen reader is told each step, each question and each result", async (
   for (const name of ["Yes", "Continue", "Yes", "Continue"]) await press(name);
   const told = [
     "Step 3 of 5: Review",
-    "Forest 3. Is that right",
+    "Forest 3.\nIs that right",
     "All 19 tiles match the box",
     "Step 4 of 5: Ports",
     "Ore harbor. Is that right",
@@ -96,4 +96,8 @@ test("a screen reader is told each step, each question and each result", async (
     "Step 5 of 5: Confirm",
   ];
   expect(say.mock.calls.map(([words]) => words).join()).toMatch(new RegExp(told.join(".*"), "s"));
+
+  say.mockClear();
+  await press("Confirm");
+  expect(say.mock.calls.map(([words]) => words)).toEqual(["Board confirmed"]);
 });

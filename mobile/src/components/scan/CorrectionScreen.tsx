@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { createStore } from "zustand";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import type { Question } from "@/lib/question";
 import { editsOfLayout, isEdited } from "@/lib/scan/edits";
 import type { EditStep } from "@/lib/scan/steps";
@@ -7,6 +8,7 @@ import { goBack } from "@/services/navigation";
 import { correctBoard, useBoardStore } from "@/store/useBoardStore";
 import { ask } from "@/store/useQuestionStore";
 import { BoardEditor } from "./BoardEditor";
+import type { Editor } from "./edit/EditPage";
 
 const DISCARD: Question = {
   title: "Discard your changes?",
@@ -16,13 +18,15 @@ const DISCARD: Question = {
 };
 
 /** Corrects the present board, which changes only at Confirm. */
-export function CorrectionScreen(): ReactElement {
+export function CorrectionScreen(): ReactElement | null {
   const board = useBoardStore((table) => table.board);
+  const { confirmed, confirm } = useConfirmation(correctBoard);
+  if (confirmed) return null;
   // A shared link can put another board on the table meanwhile.
-  return <Correction key={board.id} />;
+  return <Correction key={board.id} onConfirm={confirm} />;
 }
 
-function Correction(): ReactElement {
+function Correction({ onConfirm }: Pick<Editor, "onConfirm">): ReactElement {
   const photo = useBoardStore((table) => table.photo);
   const [store] = useState(() => createStore(() => editsOfLayout(useBoardStore.getState().board)));
   const [step, setStep] = useState<EditStep>("review");
@@ -39,7 +43,7 @@ function Correction(): ReactElement {
       step={step}
       onStep={setStep}
       onLeave={() => void leave()}
-      onConfirm={correctBoard}
+      onConfirm={onConfirm}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import type { Question } from "@/lib/question";
 import { isEdited } from "@/lib/scan/edits";
 import { goBack } from "@/services/navigation";
@@ -16,10 +17,12 @@ const START_OVER: Question = {
 };
 
 /** Enters a board with no photo and no server. Leaving keeps what was entered for the next visit. */
-export function HandEntryScreen(): ReactElement {
+export function HandEntryScreen(): ReactElement | null {
   const step = useHandEntryStore((entry) => entry.step);
   const begun = useHandEntryStore(isEdited);
   const [attempt, setAttempt] = useState(0);
+  const { confirmed, confirm } = useConfirmation(confirmHandEntry);
+  if (confirmed) return null;
 
   async function startOver(): Promise<void> {
     if (!(await ask(START_OVER))) return;
@@ -40,7 +43,7 @@ export function HandEntryScreen(): ReactElement {
       step={step}
       onStep={(next) => useHandEntryStore.setState({ step: next })}
       onLeave={goBack}
-      onConfirm={confirmHandEntry}
+      onConfirm={confirm}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
-import { useLargeText } from "@/hooks/useLargeText";
+import { useEnlargedText } from "@/hooks/useEnlargedText";
 import { STEP_NAMES, type ScanStep } from "@/lib/scan/steps";
 import { announce } from "@/services/announce";
 import { color, corner, space } from "@/theme";
@@ -23,7 +23,7 @@ export interface StepPageProps {
 
 /** The frame of every step. Its body fills the screen, has no padding and does not scroll. */
 export function StepPage({ steps, step, aside, notice, children, ...page }: StepPageProps): ReactElement {
-  const large = useLargeText();
+  const large = useEnlargedText();
   const position = `Step ${steps.indexOf(step) + 1} of ${steps.length}`;
   const spoken = `${position}: ${STEP_NAMES[step]}`;
   useAndroidBack(useIsFocused(), page.onBack);

@@ -39,7 +39,7 @@ function hintFor({ corners, found, job, reviewedCorners }: ScanDraft): AlignView
     return {
       mood: "good",
       title: "Island found",
-      message: "If the outlines miss the tiles, drag a handle or the whole grid.",
+      message: "If the grid is off, drag it or one of its handles.",
     };
   }
   return { mood: "info", title: "Fit the grid to the tiles", message: WHERE };

@@ -35,7 +35,7 @@ test("the box's own set has no fault, and needs no repair", () => {
 });
 
 test("a mixed set is named by its surplus first", () => {
-  assert.deepEqual(faults(THREE_TENS, HARBORS), ["Three 10s, expected two", "No 2, expected one"]);
+  assert.deepEqual(faults(THREE_TENS, HARBORS), ["Three 10s, expected two", "No 2s, expected one"]);
 });
 
 test("harbors without a type are counted as such, and a guess is a fault too", () => {

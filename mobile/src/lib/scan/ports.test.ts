@@ -39,7 +39,7 @@ test("an answer puts in question a harbor that was read as the same type", () =>
 test("the count leaves out a guess, and the prompt says what is missing or in excess", () => {
   const said = (plan: HarborPlan) => [harborCount(fillHarbors(plan)), overviewPrompt(fillHarbors(plan))];
   assert.deepEqual(said(READ), ["8 of 9", "One harbor still needs checking"]);
-  assert.deepEqual(said(suggestedPlan([])), ["0 of 9", "Tap the coast at a harbor"]);
-  assert.deepEqual(said(removeHarbor(classicPlan(0), 3)), ["8 of 9", "Tap the coast at another harbor"]);
+  assert.deepEqual(said(suggestedPlan([])), ["0 of 9", "Tap where a harbor is"]);
+  assert.deepEqual(said(removeHarbor(classicPlan(0), 3)), ["8 of 9", "Tap where another harbor is"]);
   assert.deepEqual(said(chooseHarbor(classicPlan(0), 3, "ore")), ["9 of 9", "Two ore harbors, expected one"]);
 });

@@ -37,14 +37,23 @@ export function harborPrompt(harbors: readonly HarborPlace[], harbor: HarborPlac
 
 export function overviewPrompt(harbors: readonly HarborPlace[]): string {
   if (harbors.length < BOX_HARBORS.length)
-    return `Tap the coast at ${harbors.length > 0 ? "another" : "a"} harbor`;
+    return `Tap where ${harbors.length > 0 ? "another" : "a"} harbor is`;
   return draftHarborMismatches(harbors).at(0) ?? "Tap a harbor to change it";
 }
 
 interface PortsHint {
-  mood: "info" | "caution";
+  mood: "info" | "good" | "caution";
   title: string;
   message: string;
+}
+
+/** What stands in place of the crops where there are none to show. */
+export function overviewHint(harbors: readonly HarborPlace[]): PortsHint {
+  if (harbors.length < BOX_HARBORS.length)
+    return { mood: "info", title: "Start anywhere", message: "Set a few, and the rest are suggested." };
+  if (draftHarborMismatches(harbors).length > 0)
+    return { mood: "caution", title: "Not finished", message: "Tap a harbor that has a ring." };
+  return { mood: "good", title: "All 9 harbors are set", message: "They match the box." };
 }
 
 export function movePrompt(inTheWay: HarborPlace | null): PortsHint {

@@ -25,8 +25,8 @@ test("a doubtful tile is put as a plain question", () => {
   const tiles = read(3);
   tiles[3] = { ...tiles[3], terrain: "forest", number: 3 };
   const { title, note } = tileQuestion(tiles, 3);
-  assert.deepEqual([title, note], ["Forest 3. Is that right?", "1 tile to check"]);
-  assert.equal(tileQuestion(read(9), 9).title, "Desert. Is that right?");
+  assert.deepEqual([title, note], ["Forest 3.\nIs that right?", "1 tile to check"]);
+  assert.equal(tileQuestion(read(9), 9).title, "Desert.\nIs that right?");
 });
 
 test("the keys ask for a blank tile's terrain, and then for its number", () => {

@@ -42,7 +42,7 @@ export function reviewSummary(tiles: readonly DraftTile[]): ReviewStatus {
 
 export function tileQuestion(tiles: readonly DraftTile[], index: number): TilePrompt {
   return {
-    title: `${capitalised(tileName(tiles[index]))}. Is that right?`,
+    title: `${capitalised(tileName(tiles[index]))}.\nIs that right?`,
     note: `${counted(tiles.filter((tile) => tile.doubtful).length, "tile")} to check`,
     alarming: false,
   };

@@ -21,7 +21,7 @@ export interface Patch extends Point {
 }
 
 /** How far out to sea the middle of a harbor's sign lies, in tile radii. Editions range from 0.4 to 0.9. */
-export const SIGN_REACH = 0.6;
+export const SIGN_REACH = 0.65;
 
 /** The map from the photo's pixels to board space. */
 export function photoToBoard(corners: readonly Point[], { width, height }: Size): Homography | null {
@@ -44,5 +44,5 @@ export function tilePatch(index: number): Patch {
 /** Turned so that the island is above, as the harbor is printed for a player on that side. */
 export function harborPatch(coast: number): Patch {
   const { x, y } = COAST[coast].outward;
-  return { ...offshore(coast, SIGN_REACH), reach: 0.58, turn: (Math.atan2(x, y) * 180) / Math.PI };
+  return { ...offshore(coast, SIGN_REACH), reach: 0.65, turn: (Math.atan2(x, y) * 180) / Math.PI };
 }

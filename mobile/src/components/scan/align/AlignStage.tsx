@@ -1,5 +1,5 @@
 import type { Size } from "@island/shared";
-import { Canvas, type SkImage } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -9,6 +9,7 @@ import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { type ScanDraft, startingHandles } from "@/lib/scan/draft";
 import { moveHandles } from "@/store/useScanDraftStore";
 import { color, corner, space } from "@/theme";
+import { Drawing } from "../../ui/Drawing";
 import { IconButton } from "../../ui/IconButton";
 import { HandleRing, HandleTarget } from "./Handles";
 import { Loupe } from "./Loupe";
@@ -35,12 +36,12 @@ function SizedStage({
     <>
       <GestureDetector gesture={drag.gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Canvas style={stage}>
+          <Drawing size={stage}>
             <PhotoGrid image={image} view={drag.view} corners={drag.corners} />
             {!reading &&
               draft.corners.map((_, index) => <HandleRing key={index} drag={drag} index={index} />)}
             <Loupe image={image} stage={stage} drag={drag} />
-          </Canvas>
+          </Drawing>
           {!reading &&
             draft.corners.map((_, index) => <HandleTarget key={index} drag={drag} index={index} />)}
         </View>

@@ -3,8 +3,6 @@ import { Fragment, useMemo, useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { confirmFindings, offeredRepair, type Repair, type TappedPiece } from "@/lib/scan/confirm";
 import type { Subject } from "@/lib/scan/edits";
-import { haptics } from "@/services/haptics";
-import { goToBoard } from "@/services/navigation";
 import { editHarbors, editTiles, undoEdit } from "@/store/editActions";
 import { color } from "@/theme";
 import { IconButton } from "../../ui/IconButton";
@@ -40,12 +38,6 @@ export function ConfirmStep({ editor }: { editor: Editor }): ReactElement {
     setRepaired(repaired.slice(1));
   }
 
-  function confirm(): void {
-    haptics.success();
-    goToBoard();
-    editor.onConfirm(layout);
-  }
-
   return (
     <EditPage
       editor={editor}
@@ -56,12 +48,12 @@ export function ConfirmStep({ editor }: { editor: Editor }): ReactElement {
       footer={
         <FooterRow>
           {repaired.length > 0 && <UndoButton enabled onPress={undo} />}
-          {repair && <FooterButton label="Make this fix" onPress={() => mend(repair)} />}
+          {repair && <FooterButton label="Apply fix" onPress={() => mend(repair)} />}
           <FooterButton
             label="Confirm"
             look={repair ? "secondary" : "primary"}
             disabled={blocked}
-            onPress={confirm}
+            onPress={() => editor.onConfirm(layout)}
           />
         </FooterRow>
       }

@@ -61,7 +61,7 @@ export function EditPage({ editor, title, board, footer, topic, children }: Edit
 }
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1, flexShrink: 0, flexBasis: "36%", paddingHorizontal: space.sm },
+  board: { flexGrow: 1, flexShrink: 0, flexBasis: "34%", paddingHorizontal: space.lg },
   panel: { flexGrow: 0, flexShrink: 1, marginTop: space.sm },
   content: { gap: space.sm, paddingHorizontal: space.lg },
 });

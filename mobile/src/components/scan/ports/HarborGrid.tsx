@@ -1,7 +1,7 @@
 import { isKnown, isSurplusHarbor, type HarborPlace } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLargeText } from "@/hooks/useLargeText";
+import { useEnlargedText } from "@/hooks/useEnlargedText";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import { describeHarbor, harborStanding, shortHarborName } from "@/lib/scan/ports";
 import { harborPatch } from "@/lib/scan/straighten";
@@ -9,11 +9,10 @@ import { color, corner, space } from "@/theme";
 import { Touch } from "../../ui/Touch";
 import { Txt } from "../../ui/Txt";
 import { PhotoCrop } from "../edit/PhotoCrop";
-import { HarborIcon } from "./HarborIcon";
 
 interface HarborGridProps {
   harbors: readonly HarborPlace[];
-  photo: StraightPhoto | null;
+  photo: StraightPhoto;
   cropSide: number;
   onSelect: (coast: number) => void;
 }
@@ -26,7 +25,7 @@ function tonesOf(harbors: readonly HarborPlace[], harbor: HarborPlace): { fill: 
 
 /** Every harbor's reading beside its crop, clockwise, to be checked at a glance. */
 export function HarborGrid({ harbors, photo, cropSide, onSelect }: HarborGridProps): ReactElement {
-  const width = useLargeText() ? "50%" : "33.33%";
+  const width = useEnlargedText() ? "50%" : "33.33%";
   return (
     <View style={styles.grid}>
       {harbors.map((harbor) => {
@@ -38,17 +37,13 @@ export function HarborGrid({ harbors, photo, cropSide, onSelect }: HarborGridPro
               onPress={() => onSelect(harbor.coast)}
               style={[styles.cell, { backgroundColor: fill }]}
             >
-              <View aria-hidden style={[styles.picture, { width: cropSide, height: cropSide }]}>
-                {photo ? (
-                  <PhotoCrop
-                    photo={photo}
-                    patch={harborPatch(harbor.coast)}
-                    label="Photo"
-                    style={styles.crop}
-                  />
-                ) : (
-                  harbor.type && <HarborIcon type={harbor.type} size={32} />
-                )}
+              <View aria-hidden>
+                <PhotoCrop
+                  photo={photo}
+                  patch={harborPatch(harbor.coast)}
+                  label="Photo"
+                  style={{ width: cropSide, height: cropSide, borderRadius: corner.sm }}
+                />
               </View>
               <View>
                 <Txt kind="label">{harbor.type ? shortHarborName(harbor.type) : "?"}</Txt>
@@ -68,7 +63,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs / 2 },
   slot: { padding: space.xs / 2 },
   cell: { flexDirection: "row", alignItems: "center", gap: 6, borderRadius: corner.sm },
-  picture: { alignItems: "center", justifyContent: "center" },
-  crop: { position: "absolute", inset: 0, borderRadius: corner.sm },
   standing: { fontSize: 12, lineHeight: 15 },
 });

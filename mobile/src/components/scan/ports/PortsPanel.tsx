@@ -4,8 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import { cropSides } from "@/lib/scan/cropSides";
-import { classicPrompt, harborCount, harborPrompt, movePrompt, overviewPrompt } from "@/lib/scan/ports";
-import { color, corner, space } from "@/theme";
+import {
+  classicPrompt,
+  harborCount,
+  harborPrompt,
+  movePrompt,
+  overviewHint,
+  overviewPrompt,
+} from "@/lib/scan/ports";
+import { color, corner, size, space } from "@/theme";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
 import { Status } from "../../ui/Status";
@@ -52,14 +59,9 @@ function Body({ chooser, photo, cropSide }: PanelProps & { cropSide: number }): 
   if (focus.mode === "move") return <Notice {...movePrompt(focus.inTheWay)} />;
   if (focus.mode === "classic") return <Notice {...classicPrompt(focus.replaced)} />;
   if (focus.mode === "choose") return <TypeChooser coast={focus.coast} chooser={chooser} photo={photo} />;
-  if (harbors.length > 0)
+  if (photo && harbors.length > 0)
     return <HarborGrid harbors={harbors} photo={photo} cropSide={cropSide} onSelect={chooser.select} />;
-  return (
-    <Notice
-      title="Set a few, and the rest are offered"
-      message="If your frame is joined in the classic order, Classic frame sets all nine."
-    />
-  );
+  return <Notice {...overviewHint(harbors)} />;
 }
 
 function Tools({ chooser }: { chooser: HarborChooser }): ReactElement {
@@ -81,11 +83,12 @@ function Tools({ chooser }: { chooser: HarborChooser }): ReactElement {
 /** The overview and a question are as high as each other, so that the board stays still between them. */
 export function PortsPanel({ chooser, photo }: PanelProps): ReactElement {
   const cropSide = cropSides(useWindowDimensions().height).harbor;
+  const bodyHeight = photo ? 3 * cropSide + 2 * space.xs : 2 * size.touch + space.xs;
   const atRest = chooser.focus.mode === "overview" || chooser.focus.mode === "choose";
   return (
     <View>
       <Heading chooser={chooser} />
-      <View style={atRest && { minHeight: 3 * cropSide + 2 * space.xs }}>
+      <View style={atRest && { minHeight: bodyHeight }}>
         <Body chooser={chooser} photo={photo} cropSide={cropSide} />
       </View>
       {atRest && <Tools chooser={chooser} />}

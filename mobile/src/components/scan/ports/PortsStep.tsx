@@ -33,14 +33,20 @@ function PortsActions({
           onPress={() => chooser.tryClassic(focus.turn + 1)}
           repeatable
         />
-        <FooterButton label="Yes" onPress={() => chooser.apply(focus.plan)} />
+        <FooterButton
+          label={focus.replaced.length > 0 ? "Replace" : "Yes"}
+          onPress={() => chooser.apply(focus.plan)}
+        />
       </>
     );
   }
-  const guess = harbor && isInQuestion(harbors, harbor) && harbor.type;
+  const close = (): void => chooser.select(null);
+  if (!harbor) return <FooterButton look="secondary" label="Cancel" onPress={close} />;
+  if (harbor.type && !isInQuestion(harbors, harbor)) return <FooterButton label="Done" onPress={close} />;
+  const guess = harbor.type;
   return (
     <>
-      <FooterButton look="secondary" label="See all" onPress={() => chooser.select(null)} />
+      <FooterButton look="secondary" label="See all" onPress={close} />
       {guess && <FooterButton label="Yes" onPress={() => chooser.choose(focus.coast, guess)} />}
     </>
   );

@@ -2,7 +2,7 @@ import { HARBOR_TYPES } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
-import { useLargeText } from "@/hooks/useLargeText";
+import { useEnlargedText } from "@/hooks/useEnlargedText";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import { shortHarborName } from "@/lib/scan/ports";
 import { harborPatch } from "@/lib/scan/straighten";
@@ -20,7 +20,7 @@ interface TypeChooserProps {
 
 /** The selected harbor, magnified, beside the six types. */
 export function TypeChooser({ coast, chooser, photo }: TypeChooserProps): ReactElement {
-  const crowded = useLargeText() && photo !== null;
+  const crowded = useEnlargedText();
   return (
     <View style={styles.row}>
       {photo && (
@@ -38,7 +38,7 @@ export function TypeChooser({ coast, chooser, photo }: TypeChooserProps): ReactE
             label={shortHarborName(type)}
             chosen={chooser.harbor?.type === type}
             onPress={() => chooser.choose(coast, type)}
-            style={[styles.key, !crowded && styles.withIcon]}
+            style={[styles.key, { flexBasis: photo ? "45%" : "30%" }, !crowded && styles.withIcon]}
           >
             {!crowded && <HarborIcon type={type} size={24} />}
             <Txt kind="label" maxFontSizeMultiplier={1.8}>
@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: "row", gap: space.sm },
   crop: { width: "42%", maxWidth: 182 },
   keys: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "stretch", gap: space.xs },
-  key: { flexBasis: "45%", flexDirection: "row" },
+  key: { flexDirection: "row" },
   withIcon: { justifyContent: "flex-start", gap: 6, paddingLeft: 6 },
 });

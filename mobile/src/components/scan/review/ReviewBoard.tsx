@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from "react";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import type { TileReview } from "@/hooks/useTileReview";
 import { hexOutline } from "@/lib/board/artwork";
+import { islandFrame } from "@/lib/board/frame";
 import { spokenTiles } from "@/lib/scan/review";
 import { boardColor } from "@/theme";
 import { BoardView } from "../../board/BoardView";
@@ -13,6 +14,7 @@ import { TileOutlines } from "../edit/TileOutlines";
 import { paintReadings } from "./paintReadings";
 
 const NO_HARBORS: Harbor[] = [];
+const TILES_ALONE = islandFrame(NO_HARBORS);
 
 /** Tiles that are still blank show the photo if there is one, so that the drawn board grows over it. */
 function BlankTiles({
@@ -49,6 +51,7 @@ export function ReviewBoard({ review, photo, showPhoto }: ReviewBoardProps): Rea
     <BoardView
       tiles={entered}
       harbors={NO_HARBORS}
+      frame={TILES_ALONE}
       backdrop={showPhoto ? <PhotoLayer photo={photo} /> : undefined}
       spoken={spokenTiles(tiles)}
       reveal={held.map((index) => TILES[index])}

@@ -39,7 +39,7 @@ export function TileCard({
         <Txt kind={kind} maxFontSizeMultiplier={1.5}>
           {title}
         </Txt>
-        <Txt kind="caption" tone={alarming ? color.danger : undefined}>
+        <Txt kind="caption" tone={alarming ? color.danger : undefined} maxFontSizeMultiplier={1.5}>
           {note}
         </Txt>
       </Status>

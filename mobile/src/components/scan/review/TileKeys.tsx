@@ -1,7 +1,7 @@
 import { isRed, setNumber, setTerrain, TERRAINS, TOKEN_NUMBERS } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLargeText } from "@/hooks/useLargeText";
+import { useEnlargedText } from "@/hooks/useEnlargedText";
 import type { TileReview } from "@/hooks/useTileReview";
 import { capitalised } from "@/lib/scan/words";
 import { color, space } from "@/theme";
@@ -13,7 +13,7 @@ import { PieceChoice } from "../edit/PieceChoice";
 export function TileKeys({ index, review }: { index: number; review: TileReview }): ReactElement {
   const { tiles, change } = review;
   const tile = tiles[index];
-  const large = useLargeText();
+  const large = useEnlargedText();
   return (
     <>
       <View role="radiogroup" aria-label="Terrain" style={styles.keys}>

@@ -1,10 +1,10 @@
 import type { Size } from "@island/shared";
-import { Canvas } from "@shopify/react-native-skia";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { color, corner, space } from "@/theme";
 import { Card } from "../../ui/Card";
+import { Drawing } from "../../ui/Drawing";
 
 interface PictureCardProps {
   /** What the picture shows, for a screen reader. */
@@ -20,7 +20,7 @@ export function PictureCard({ label, draw, children }: PictureCardProps): ReactE
   return (
     <Card style={styles.card}>
       <View accessible role="img" aria-label={label} onLayout={onLayout} style={styles.picture}>
-        {size && <Canvas style={{ position: "absolute", ...size }}>{draw(size)}</Canvas>}
+        {size && <Drawing size={size}>{draw(size)}</Drawing>}
       </View>
       <View style={styles.caption}>{children}</View>
     </Card>

@@ -1,40 +1,49 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useEnlargedText } from "@/hooks/useEnlargedText";
 import type { RefusalView } from "@/lib/scan/allowance";
 import { color, corner, space } from "@/theme";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Notice } from "../../ui/Notice";
+import { Status } from "../../ui/Status";
 import { Txt } from "../../ui/Txt";
 
-export function RefusalCard({ refusal, note }: { refusal: RefusalView; note?: string }): ReactElement {
+function Dial({ remedy }: Pick<RefusalView, "remedy">): ReactElement {
   return (
-    <Card role="status" style={styles.card}>
-      <View style={styles.dial}>
-        {refusal.remedy === "retry" ? (
-          <Icon name="hourglass-outline" size={48} tone={color.accent} />
-        ) : (
-          <>
-            <Txt kind="display" maxFontSizeMultiplier={1} style={styles.count}>
-              0
-            </Txt>
-            <Txt kind="overline" maxFontSizeMultiplier={1}>
-              remaining
-            </Txt>
-          </>
-        )}
-      </View>
-      <Txt kind="title" centred>
-        {refusal.title}
-      </Txt>
-      <Txt centred>{refusal.message}</Txt>
-      {note && (
+    <View style={styles.dial}>
+      {remedy === "retry" ? (
+        <Icon name="hourglass-outline" size={48} tone={color.accent} />
+      ) : (
+        <>
+          <Txt kind="display" style={styles.count}>
+            0
+          </Txt>
+          <Txt kind="overline">remaining</Txt>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** The dial repeats the header's count, so it gives its room to enlarged text. */
+export function RefusalCard({ refusal, note }: { refusal: RefusalView; note: string }): ReactElement {
+  const { title, message, remedy } = refusal;
+  const enlarged = useEnlargedText();
+  return (
+    <Card style={styles.card}>
+      {!enlarged && <Dial remedy={remedy} />}
+      <Status says={`${title}. ${message}`} style={styles.words}>
+        <Txt kind="title" centred>
+          {title}
+        </Txt>
+        <Txt centred>{message}</Txt>
         <Txt kind="caption" centred>
           {note}
         </Txt>
-      )}
+      </Status>
     </Card>
   );
 }
@@ -67,6 +76,7 @@ export function RefusalActions({ refusal, onRetry }: RemedyProps): ReactElement 
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.sm },
+  words: { alignSelf: "stretch", gap: space.sm },
   dial: {
     width: 136,
     height: 136,

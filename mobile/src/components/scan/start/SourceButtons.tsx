@@ -1,19 +1,25 @@
 import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLargeText } from "@/hooks/useLargeText";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { PICKER_PROBLEMS } from "@/lib/scan/start";
 import { space } from "@/theme";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
+import { Status } from "../../ui/Status";
+
+const OPENING = "Finding the island…";
 
 /** Camera and Library. With `leading`, whichever of them works is the screen's main action. */
 export function SourceButtons({ leading }: { leading: boolean }): ReactElement {
   const { state, pick } = usePhotoPicker();
-  const large = useLargeText();
-  if (state === "opening")
-    return <Button busy label="Finding the island…" look="secondary" onPress={() => undefined} />;
+  if (state === "opening") {
+    return (
+      <Status says={OPENING}>
+        <Button busy label={OPENING} look="secondary" onPress={() => undefined} />
+      </Status>
+    );
+  }
 
   const problem = PICKER_PROBLEMS[state];
   const main = leading && (state === "denied" || state === "noCamera" ? "library" : "camera");
@@ -24,14 +30,14 @@ export function SourceButtons({ leading }: { leading: boolean }): ReactElement {
       <View style={styles.row}>
         <Button
           label="Library"
-          icon={large ? undefined : "images-outline"}
+          icon="images-outline"
           look={main === "library" ? "primary" : "secondary"}
           onPress={() => void pick("library")}
           style={styles.source}
         />
         <Button
           label="Camera"
-          icon={large ? undefined : "camera-outline"}
+          icon="camera-outline"
           look={main === "camera" ? "primary" : "secondary"}
           onPress={() => void pick("camera")}
           style={styles.source}

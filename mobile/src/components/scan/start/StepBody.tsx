@@ -4,7 +4,11 @@ import { space } from "@/theme";
 
 /** Fills a step's body, and scrolls where large text makes it overflow. */
 export function StepBody({ children }: { children: ReactNode }): ReactElement {
-  return <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
