@@ -86,8 +86,8 @@ test("a failed recognition is free, says why, and offers three ways on", async (
   await button(page, "Retake the photo").tap();
   await choosePhoto(page, await boardlessPhoto(), "Camera");
   await fail();
-  await button(page, "Enter the tiles by hand").tap();
-  await page.getByRole("heading", { name: "Enter the tiles" }).waitFor();
+  await button(page, "Enter by hand").tap();
+  await page.getByRole("heading", { name: "Enter tiles" }).waitFor();
   await scansLeft(page, 1);
   assert.equal(new Set(uploads).size, 3);
 });

@@ -20,6 +20,7 @@ export const FRAME =
     .map((entry, slot) => ({ slot, coast: parseInt(entry), type: entry.split(" ")[1] as HarborType }));
 
 export const DOUBTFUL = { confidence: 0.5 };
+export const UNREAD = { type: null, confidence: 0.2 };
 
 /** How a reading differs from a sure one of FACES and FRAME, by tile index and by coast. Null harbors are out of view. */
 export interface Reading {
@@ -70,8 +71,13 @@ export function coastSays(page: Page, coast: number, words: string) {
 
 /** The board takes the room that the panel leaves, and its canvas follows a moment later. */
 function boardAtRest(page: Page) {
-  return page.waitForFunction(`[...document.querySelectorAll("[data-testid=board]")].some((board) =>
-    board.clientHeight > 0 && Math.abs(board.querySelector("canvas")?.clientHeight - board.clientHeight) <= 1)`);
+  return page.waitForFunction(() =>
+    [...document.querySelectorAll("[data-testid=board]")].some(
+      (board) =>
+        board.clientHeight > 0 &&
+        Math.abs(board.querySelector("canvas")?.clientHeight - board.clientHeight) <= 1,
+    ),
+  );
 }
 
 export async function tapTile(page: Page, index: number) {

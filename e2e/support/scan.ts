@@ -17,9 +17,12 @@ export function sampleTruth() {
   return JSON.parse(readFileSync(join(ROOT, "docs/sample-board.json"), "utf8"));
 }
 
+/** A grey, which JPEG keeps exactly. */
+export const TABLE_COLOUR = "#808080";
+
 /** A photo of a bare table. */
 export function boardlessPhoto() {
-  return sharp({ create: { width: 900, height: 700, channels: 3, background: "#8a6a48" } })
+  return sharp({ create: { width: 900, height: 700, channels: 3, background: TABLE_COLOUR } })
     .jpeg()
     .toBuffer();
 }

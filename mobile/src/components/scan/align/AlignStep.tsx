@@ -26,11 +26,7 @@ function WithoutReading({ draft }: { draft: ScanDraft }): ReactElement {
   return draft.reviewedCorners ? (
     <Button label="Keep my tiles" look="plain" onPress={() => goToStep("review")} />
   ) : (
-    <Button
-      label="Enter the tiles by hand"
-      look="plain"
-      onPress={() => beginReview(draft.job, draft.corners)}
-    />
+    <Button label="Enter by hand" look="plain" onPress={() => beginReview(draft.job, draft.corners)} />
   );
 }
 
