@@ -42,6 +42,7 @@ export function ConfirmStep({ editor }: { editor: Editor }): ReactElement {
     <EditPage
       editor={editor}
       title={blocked ? "Not ready yet" : "Your board"}
+      topic={repair?.subject}
       board={
         <ConfirmBoard tiles={tiles} harbors={harbors} layout={layout} repair={repair} onTap={setTapped} />
       }

@@ -36,7 +36,7 @@ export function TileCard({
         />
       )}
       <Status says={`${title}\n${note}`} style={styles.words}>
-        <Txt kind={kind} maxFontSizeMultiplier={1.5}>
+        <Txt kind={kind} maxFontSizeMultiplier={kind === "title" ? 1.25 : 1.5}>
           {title}
         </Txt>
         <Txt kind="caption" tone={alarming ? color.danger : undefined} maxFontSizeMultiplier={1.5}>
