@@ -4,6 +4,7 @@ import { boardMismatches, coastOf, EDGES, isRed, VERTICES } from "@island/shared
 import { boardColor, pieceColor } from "../mobile/src/theme";
 import { setUpApp } from "./support/app";
 import { assertNothingClipped } from "./support/clipping";
+import { eventually } from "./support/eventually";
 import { assertAccessible, button, radio, restartWith, stored } from "./support/phone";
 import { drawnIn, seaBesideIsland } from "./support/pixels";
 import { openFromMenu, text, watchServerCalls } from "./support/screens";
@@ -169,14 +170,16 @@ test("the screen stays awake on Board, Analysis and Dice, and not on About", asy
       const lock = { held: true, release: () => (lock.held = false) };
       return locks.push(lock), lock;
     })`);
-  const onlyLockIs = (nth) =>
-    page.waitForFunction(`locks.flatMap(({ held }, index) => (held ? index : [])).join() === "${nth}"`);
+  const holds = (...locks) =>
+    eventually(async () =>
+      assert.deepEqual(await page.evaluate("locks.flatMap(({ held }, nth) => (held ? nth : []))"), locks),
+    );
   for (const [nth, control] of ["Back", "Analyze", "Back", "Dice", "Back"].entries()) {
     await button(page, control).tap();
-    await onlyLockIs(nth);
+    await holds(nth);
   }
   await openFromMenu(page, "About");
-  await onlyLockIs("");
+  await holds();
 });
 
 test("a browser without WebGL says why the board is missing, and the rest works", async () => {

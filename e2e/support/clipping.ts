@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import type { Page } from "playwright-core";
+import { eventually } from "./eventually";
 
 /** Runs in the page. Text that can be scrolled to is not clipped, provided that its scroller is whole and has room. */
 const FIND_CLIPPED_TEXT = `(() => {
@@ -37,8 +38,5 @@ const FIND_CLIPPED_TEXT = `(() => {
 /** No visible text is cut off, spills out of its control or off the screen, or breaks within a word. */
 export async function assertNothingClipped(page: Page) {
   // A sheet rises from below the screen's edge.
-  await page
-    .waitForFunction(`${FIND_CLIPPED_TEXT}.length === 0`, null, { timeout: 10_000, polling: 200 })
-    .catch(() => {});
-  assert.deepEqual(await page.evaluate(FIND_CLIPPED_TEXT), []);
+  await eventually(async () => assert.deepEqual(await page.evaluate(FIND_CLIPPED_TEXT), []));
 }

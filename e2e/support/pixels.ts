@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import type { Point } from "@island/shared";
 import type { Page } from "playwright-core";
 import sharp from "sharp";
+import { eventually } from "./eventually";
 import { onScreen } from "./touch";
 
 async function colourAt(page: Page, point: Point) {
@@ -12,11 +13,7 @@ async function colourAt(page: Page, point: Point) {
 
 /** Waits until this point of board space has this colour. */
 export async function drawnIn(page: Page, point: Point, colour: string) {
-  for (let look = 0; look < 40; look++) {
-    if ((await colourAt(page, point)) === colour) return;
-    await page.waitForTimeout(250);
-  }
-  assert.equal(await colourAt(page, point), colour);
+  await eventually(async () => assert.equal(await colourAt(page, point), colour));
 }
 
 /** How many columns of pixels at the board's left and right hold nothing but water. */
