@@ -5,9 +5,6 @@ const MAX_ZOOM = 4;
 /** Room around a point that is brought into view, in tile radii: enough for a corner's three roads. */
 const REVEAL_RADIUS = 1;
 
-/** The island with its harbors, in tile radii. */
-export const BOARD_EXTENT = { width: 11.1, height: 9.9 };
-
 /** A view, the frame that just fits in it, and the pixels per tile radius at which it does. */
 export interface Fit {
   view: Size;
