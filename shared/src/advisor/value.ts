@@ -1,3 +1,4 @@
+import type { Resource } from "../board/pieces";
 import type { Site } from "./spots";
 import fitted from "./weights.json";
 
@@ -16,15 +17,20 @@ export const WEIGHTS = termsFrom((term) => fitted.weights[term]);
 /** The terms of the average recorded opening. */
 export const TYPICAL_TERMS: Terms = fitted.typical;
 
+function pipsFor(resource: Resource, sites: readonly Site[]): number {
+  let pips = 0;
+  for (const { yields } of sites)
+    for (const tile of yields) if (tile.resource === resource) pips += tile.pips;
+  return pips;
+}
+
 function trading(weights: Terms, sites: readonly Site[]): number {
   let tradesAnything = false;
   let matchingPips = 0;
   for (const { harbor } of sites) {
     if (harbor === null) continue;
     if (harbor === "generic3") tradesAnything = true;
-    else
-      for (const { yields } of sites)
-        for (const tile of yields) if (tile.resource === harbor) matchingPips += tile.pips;
+    else matchingPips += pipsFor(harbor, sites);
   }
   return weights.genericHarbor * Number(tradesAnything) + weights.matchingHarbor * matchingPips;
 }
