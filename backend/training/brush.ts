@@ -42,6 +42,27 @@ export function oval(
   brush.fill();
 }
 
+/** A rectangle around the origin, with corners of radius `rounding`. */
+export function plaque(
+  brush: Brush,
+  fill: string,
+  halfWidth: number,
+  halfHeight: number,
+  rounding: number,
+): void {
+  brush.fillStyle = fill;
+  brush.beginPath();
+  brush.roundRect(-halfWidth, -halfHeight, 2 * halfWidth, 2 * halfHeight, rounding);
+  brush.fill();
+}
+
+/** Strokes the shape that was last filled or traced. */
+export function outline(brush: Brush, stroke: string, width: number): void {
+  brush.strokeStyle = stroke;
+  brush.lineWidth = width;
+  brush.stroke();
+}
+
 export function trace(brush: Brush, points: readonly Point[], scale = 1): void {
   brush.beginPath();
   for (const { x, y } of points) brush.lineTo(x * scale, y * scale);
@@ -55,19 +76,23 @@ export function polygon(brush: Brush, fill: string, points: readonly Point[], sc
 }
 
 export function line(brush: Brush, stroke: string, from: Point, to: Point, width: number): void {
-  brush.strokeStyle = stroke;
-  brush.lineWidth = width;
   brush.beginPath();
   brush.moveTo(from.x, from.y);
   brush.lineTo(to.x, to.y);
-  brush.stroke();
+  outline(brush, stroke, width);
 }
 
 /** Runs `draw` with the origin moved to `at` and the axes turned. */
-export function placed(brush: Brush, at: Point, turn: number, draw: () => void): void {
+export function placed<T>(brush: Brush, at: Point, turn: number, draw: () => T): T {
   brush.save();
   brush.translate(at.x, at.y);
   brush.rotate(turn);
-  draw();
+  const result = draw();
   brush.restore();
+  return result;
+}
+
+/** The point `share` of the way from one point to another. */
+export function along(from: Point, to: Point, share: number): Point {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }

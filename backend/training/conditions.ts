@@ -1,27 +1,22 @@
-import type { Nets } from "../src/recognition/nets";
-import { observeBoard, type Observation } from "../src/recognition/observe";
-import { decodePhoto, type Photo } from "../src/recognition/photo";
 import type { Point } from "@island/shared";
+import type { Photo } from "../src/recognition/photo";
 import { mean } from "../src/recognition/statistics";
-import { Sampler } from "./sampler";
-import type { LabelledPhoto } from "./labelledPhotos";
-import { encoder, relight, type Lighting } from "./lighting";
-import { slipHandles } from "./slip";
+import { encoder, harshLighting, mildLighting, relight, type Lighting } from "./lighting";
+import type { Sampler } from "./sampler";
 
 export interface Condition {
+  /** The handles' error, in tile radii, and how often it is drawn for each photo. */
   slip: number;
+  draws: number;
   spoil?: (photo: Photo, corners: readonly Point[], sampler: Sampler) => Promise<Uint8Array>;
-}
-
-export interface Sighting {
-  photo: Omit<LabelledPhoto, "image">;
-  /** Null where the scan failed. */
-  observation: Observation | null;
+  /** Whether the photo is cut down around the slipped handles, as the app does before it uploads. */
+  cropped?: boolean;
 }
 
 function lit(lighting: (middle: Point, span: number, sampler: Sampler) => Lighting): Condition {
   return {
     slip: 0.3,
+    draws: 1,
     spoil(photo, corners, sampler) {
       const middle = { x: mean(corners.map(({ x }) => x)), y: mean(corners.map(({ y }) => y)) };
       const span = mean(corners.map(({ x, y }) => Math.hypot(x - middle.x, y - middle.y)));
@@ -33,12 +28,13 @@ function lit(lighting: (middle: Point, span: number, sampler: Sampler) => Lighti
 }
 
 export const CONDITIONS = {
-  "as taken": { slip: 0.2 },
-  "slip 0.3": { slip: 0.3 },
-  "half in shadow": lit((through, _, sampler) => ({
+  taken: { slip: 0.2, draws: 3 },
+  cropped: { slip: 0.2, draws: 3, cropped: true },
+  sloppy: { slip: 0.3, draws: 1 },
+  shadow: lit((through, _, sampler) => ({
     shadow: { through, angle: sampler.angle(), softness: 0.03, gain: [0.4, 0.4, 0.45] },
   })),
-  "glare patch": lit((middle, span, sampler) => ({
+  glare: lit((middle, span, sampler) => ({
     glare: {
       at: sampler.around(middle, span * sampler.between(0, 0.7)),
       radius: 0.4 * span,
@@ -47,9 +43,10 @@ export const CONDITIONS = {
       sparkle: 0,
     },
   })),
-  "dim warm light": lit(() => ({ gain: [0.5, 0.38, 0.22], noise: 4 })),
-  "900 px, quality 55": {
+  dim: lit(() => ({ gain: [0.5, 0.38, 0.22], noise: 4 })),
+  small: {
     slip: 0.3,
+    draws: 1,
     spoil: (photo) =>
       encoder(photo)
         .resize(900, 900, { fit: "inside", withoutEnlargement: true })
@@ -58,20 +55,16 @@ export const CONDITIONS = {
   },
 } satisfies Record<string, Condition>;
 
-/** Looks at each photo once, under the condition. */
-export async function sightPhotos(
-  nets: Nets,
-  photos: readonly LabelledPhoto[],
-  { slip, spoil }: Condition,
-  seed: number,
-): Promise<Sighting[]> {
-  const sampler = new Sampler(seed);
-  const sightings: Sighting[] = [];
-  for (const { image, ...photo } of photos) {
-    let picture = await decodePhoto(image);
-    if (spoil) picture = await decodePhoto(await spoil(picture, photo.corners, sampler));
-    const seen = await observeBoard(nets, picture, slipHandles(photo.corners, slip, sampler));
-    sightings.push({ photo, observation: "reason" in seen ? null : seen });
-  }
-  return sightings;
+/** The photo as a worse camera might have taken it, in any light. */
+export async function spoilAnyhow(photo: Photo, sampler: Sampler): Promise<Uint8Array> {
+  const size = Math.round(sampler.between(650, 1400));
+  const { data, info } = await encoder(photo)
+    .resize(size, size, { fit: "inside", withoutEnlargement: true })
+    .blur(sampler.chance(0.3) && { sigma: sampler.between(0.5, 1.1), minAmplitude: 0.05 })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const lighting = sampler.chance(0.75) ? harshLighting(sampler) : mildLighting(sampler);
+  return encoder(relight({ pixels: data, ...info }, lighting, sampler))
+    .jpeg({ quality: Math.round(sampler.between(50, 92)), optimiseCoding: false })
+    .toBuffer();
 }

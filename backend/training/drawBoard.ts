@@ -1,25 +1,26 @@
 import {
-  compose,
+  composeAll,
   HANDLE_POINTS,
   invert,
+  leaning,
   project,
+  rotation,
+  scaling,
+  translation,
   type Homography,
-  type Layout,
   type Point,
 } from "@island/shared";
 import type { Sharp } from "sharp";
 import type { Photo } from "../src/recognition/photo";
 import { resample } from "../src/recognition/resample";
 import { Sampler } from "./sampler";
-import { drawScene, SCENE_REACH, type Scene, type TokenPlace } from "./drawScene";
+import { drawScene, SCENE_REACH, type Scene } from "./drawScene";
 import { encoder, harshLighting, mildLighting, relight } from "./lighting";
 
-export interface BoardPhoto {
+export interface BoardPhoto extends Omit<Scene, "canvas"> {
   jpeg: Buffer;
   /** The six handles, in fractions of the picture. */
   corners: Point[];
-  layout: Layout;
-  tokenPlaces: TokenPlace[];
 }
 
 interface Camera {
@@ -29,15 +30,15 @@ interface Camera {
   height: number;
 }
 
-/** `tilt` is in radians from straight above; `reach` is how many tile radii the picture shows each way. */
-function aimCamera(pixelsPerRadius: number, tilt: number, roll: number, reach: Point): Camera {
+/** `tilt` is in radians from straight above. The picture shows `reach` tile radii each way, from `range` away. */
+function aimCamera(pixelsPerRadius: number, tilt: number, roll: number, reach: Point, range = 22): Camera {
   const [width, height] = [reach.x, reach.y * Math.cos(tilt)].map((half) =>
     Math.round(2 * half * pixelsPerRadius),
   );
-  const rolled = [Math.cos(roll), -Math.sin(roll), 0, Math.sin(roll), Math.cos(roll), 0, 0, 0, 1];
-  const tilted = [1, 0, 0, 0, Math.cos(tilt), -0.9 * Math.sin(tilt), 0, -Math.sin(tilt) / 22, 1];
-  const framed = [pixelsPerRadius, 0, width / 2, 0, pixelsPerRadius, height / 2, 0, 0, 1];
-  return { map: compose(framed, compose(tilted, rolled)), width, height };
+  // The near shore looms larger, so the island's centre sits above the picture's.
+  const centre = { x: width / 2, y: height / 2 - 0.9 * Math.sin(tilt) * pixelsPerRadius };
+  const map = composeAll(translation(centre), scaling(pixelsPerRadius), leaning(tilt, range), rotation(roll));
+  return { map, width, height };
 }
 
 function expose({ canvas }: Scene, { map, width, height }: Camera): Photo {
@@ -46,7 +47,7 @@ function expose({ canvas }: Scene, { map, width, height }: Camera): Photo {
   for (let pixel = 0; pixel < rgba.length / 4; pixel++)
     for (let channel = 0; channel < 3; channel++) flat[3 * pixel + channel] = rgba[4 * pixel + channel];
   const [scale, middle] = [canvas.width / (2 * SCENE_REACH), canvas.width / 2];
-  const toCanvas = compose([scale, 0, middle, 0, scale, middle, 0, 0, 1], invert(map));
+  const toCanvas = composeAll(translation({ x: middle, y: middle }), scaling(scale), invert(map));
   const planes = resample(
     { pixels: flat, width: canvas.width, height: canvas.height },
     toCanvas,
@@ -70,7 +71,13 @@ async function develop(picture: Sharp, quality: number, scene: Scene, camera: Ca
     return { x: x / camera.width, y: y / camera.height };
   });
   const jpeg = await picture.jpeg({ quality, optimiseCoding: false }).toBuffer();
-  return { jpeg, corners, layout: scene.layout, tokenPlaces: scene.tokenPlaces };
+  return {
+    jpeg,
+    corners,
+    layout: scene.layout,
+    tokenPlaces: scene.tokenPlaces,
+    signPlaces: scene.signPlaces,
+  };
 }
 
 /** A fair photo of a freshly set board with a standard frame. The same seed gives the same picture. */
@@ -96,13 +103,19 @@ function shaken(picture: Sharp, sampler: Sampler): Sharp {
 /** A careless photo of an untidy board: small, steep, clipped, badly lit, blurred. The nets train on these. */
 export function drawHardPhoto(seed: number): Promise<BoardPhoto> {
   const sampler = new Sampler(seed);
-  const pixelsPerRadius = sampler.between(30, 78);
+  const pixelsPerRadius = sampler.between(30, 88);
   const scene = drawScene(Math.max(48, pixelsPerRadius), true, sampler);
   const tilt = sampler.between(0, pixelsPerRadius > 45 ? 1 : 0.5);
-  const camera = aimCamera(pixelsPerRadius, tilt, sampler.angle(), {
-    x: sampler.between(4.6, 6),
-    y: sampler.between(4.2, 6),
-  });
+  const camera = aimCamera(
+    pixelsPerRadius,
+    tilt,
+    sampler.angle(),
+    {
+      x: sampler.between(4.8, 6.4),
+      y: sampler.between(4.4, 6.4),
+    },
+    sampler.between(10, 26),
+  );
   let picture = encoder(relight(expose(scene, camera), harshLighting(sampler), sampler));
   if (pixelsPerRadius > 48 && sampler.chance(0.15)) picture = shaken(picture, sampler);
   else if (sampler.chance(0.5))

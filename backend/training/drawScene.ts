@@ -1,13 +1,11 @@
 import {
   COAST,
-  coastOf,
   coastsTouch,
   FRAME_PIECES,
   generateLayout,
   HEX_CORNERS,
   rankedHarbors,
   shuffled,
-  SIDE_LENGTH,
   TERRAINS,
   TILES,
   type Harbor,
@@ -15,12 +13,16 @@ import {
   type Point,
 } from "@island/shared";
 import { createCanvas, type Canvas } from "@napi-rs/canvas";
+import { joinPieces } from "../src/recognition/frames";
 import { ORIGIN } from "../src/recognition/patches";
-import { colourBetween, css, lighter, placed, polygon, type Brush } from "./brush";
-import type { Sampler } from "./sampler";
-import { drawHarbors, drawPieces, drawRobber, drawSea, drawTable } from "./drawSurroundings";
-import { drawTerrain, type Border } from "./drawTerrain";
+import { css, lighter, placed, polygon, type Brush } from "./brush";
+import { drawHarbors } from "./drawHarbors";
+import { drawSea } from "./drawSea";
+import { drawPieces, drawRobber, drawStrays, drawTable, drawVertexRings } from "./drawSurroundings";
+import { drawTerrain } from "./drawTerrain";
 import { drawToken, inventTokenStyle } from "./drawToken";
+import { inventEdition, type Edition } from "./edition";
+import type { Sampler } from "./sampler";
 
 /** The canvas reaches this many tile radii from the island's centre. */
 export const SCENE_REACH = 7;
@@ -36,14 +38,8 @@ export interface Scene {
   canvas: Canvas;
   layout: Layout;
   tokenPlaces: TokenPlace[];
-}
-
-function framedHarbors(sampler: Sampler): Harbor[] {
-  return rankedHarbors(
-    shuffled(FRAME_PIECES, sampler.random).flatMap((piece, side) =>
-      piece.map(({ offset, type }) => ({ coast: side * SIDE_LENGTH + offset, type })),
-    ),
-  );
+  /** Where each harbor's sign lies. */
+  signPlaces: Point[];
 }
 
 function scatteredHarbors(harbors: readonly Harbor[], sampler: Sampler): Harbor[] {
@@ -56,12 +52,12 @@ function scatteredHarbors(harbors: readonly Harbor[], sampler: Sampler): Harbor[
 function drawTiles(
   brush: Brush,
   layout: Layout,
-  border: Border,
+  edition: Edition,
   pixelsPerRadius: number,
   sampler: Sampler,
 ): void {
-  const faces = TERRAINS.map((terrain) => drawTerrain(terrain, border, pixelsPerRadius, sampler));
-  const seam = css(lighter(border.sand, -sampler.between(8, 60)));
+  const faces = TERRAINS.map((terrain) => drawTerrain(terrain, edition, pixelsPerRadius, sampler));
+  const seam = css(lighter(edition.border.sand, -sampler.between(8, 60)));
   for (const site of TILES) placed(brush, site, 0, () => polygon(brush, seam, HEX_CORNERS, 1.015));
   for (const { index, terrain } of layout.tiles) {
     const turn = (Math.floor(sampler.between(0, 6)) * Math.PI) / 3 + sampler.normal(0.006);
@@ -71,8 +67,15 @@ function drawTiles(
   }
 }
 
-function drawTokens(brush: Brush, layout: Layout, untidy: boolean, sampler: Sampler): TokenPlace[] {
-  const boxStyle = inventTokenStyle(sampler);
+function drawTokens(
+  brush: Brush,
+  layout: Layout,
+  { sea }: Edition,
+  untidy: boolean,
+  sampler: Sampler,
+): TokenPlace[] {
+  const onScreen = sea === "screen";
+  const boxStyle = inventTokenStyle(onScreen, sampler);
   const lean = sampler.around(ORIGIN, sampler.between(0.005, untidy ? 0.05 : 0.025));
   const scatter = untidy ? sampler.between(0.04, 0.24) : 0.05;
   return layout.tiles.map(({ index, number }) => {
@@ -84,7 +87,7 @@ function drawTokens(brush: Brush, layout: Layout, untidy: boolean, sampler: Samp
       return { ...at, number: null };
     }
     // Mixing styles within a board gives the reader more variety for the cost of drawing one.
-    drawToken(brush, at, number, untidy ? inventTokenStyle(sampler) : boxStyle, lean, sampler);
+    drawToken(brush, at, number, untidy ? inventTokenStyle(onScreen, sampler) : boxStyle, lean, sampler);
     if (untidy && sampler.chance(0.04)) {
       robber(sampler.near(at, 0.03));
       return { ...at, number: null };
@@ -110,18 +113,18 @@ export function drawScene(pixelsPerRadius: number, untidy: boolean, sampler: Sam
     sampler.random,
   );
   const harbors =
-    untidy && sampler.chance(0.7) ? scatteredHarbors(dealt.harbors, sampler) : framedHarbors(sampler);
+    untidy && sampler.chance(0.7)
+      ? scatteredHarbors(dealt.harbors, sampler)
+      : rankedHarbors(joinPieces(shuffled(FRAME_PIECES, sampler.random)));
   const layout = { tiles: dealt.tiles, harbors };
-  const border = {
-    sand: colourBetween([32, 35, 60], [52, 72, 82], sampler),
-    width: sampler.between(0.04, 0.13),
-    fade: sampler.chance(0.5) ? sampler.between(0.03, 0.16) : 0,
-  };
+  const edition = inventEdition(untidy, sampler);
 
   drawTable(brush, SCENE_REACH, untidy, sampler);
-  drawSea(brush, border.sand, untidy && sampler.chance(0.12), sampler);
-  drawHarbors(brush, harbors.map(coastOf), sampler);
-  drawTiles(brush, layout, border, pixelsPerRadius, sampler);
+  drawSea(brush, edition, SCENE_REACH, sampler);
+  if (untidy && sampler.chance(0.4)) drawStrays(brush, sampler.between(1, 14), sampler);
+  const signPlaces = drawHarbors(brush, harbors, edition, untidy, sampler);
+  drawTiles(brush, layout, edition, pixelsPerRadius, sampler);
+  if (edition.sea === "screen" && sampler.chance(0.35)) drawVertexRings(brush, sampler);
   if (untidy && sampler.chance(0.6)) drawPieces(brush, sampler.between(8, 60), sampler);
-  return { canvas, layout, tokenPlaces: drawTokens(brush, layout, untidy, sampler) };
+  return { canvas, layout, signPlaces, tokenPlaces: drawTokens(brush, layout, edition, untidy, sampler) };
 }

@@ -1,4 +1,4 @@
-import { HEX_CORNERS, type Point, type Terrain } from "@island/shared";
+import { HEX_CORNERS, RESOURCE_OF, type Point, type Terrain } from "@island/shared";
 import { createCanvas, type Canvas } from "@napi-rs/canvas";
 import { ORIGIN } from "../src/recognition/patches";
 import {
@@ -6,6 +6,7 @@ import {
   css,
   lighter,
   line,
+  outline,
   oval,
   placed,
   polygon,
@@ -13,15 +14,9 @@ import {
   type Brush,
   type Colour,
 } from "./brush";
+import { drawResource } from "./drawResource";
+import type { Edition } from "./edition";
 import type { Sampler } from "./sampler";
-
-/** How one imagined edition edges its tiles. */
-export interface Border {
-  sand: Colour;
-  width: number;
-  /** How far the sand fades into the picture. */
-  fade: number;
-}
 
 /** Wide enough to hold any edition's idea of each terrain. */
 const GROUNDS: Record<Terrain, [Colour, Colour]> = {
@@ -48,6 +43,31 @@ const GROUNDS: Record<Terrain, [Colour, Colour]> = {
   desert: [
     [35, 28, 54],
     [50, 66, 74],
+  ],
+};
+
+/** Early editions and screens use flatter, lighter colours for these. */
+const LIGHT_GROUNDS: Record<Terrain, [Colour, Colour]> = {
+  ...GROUNDS,
+  forest: [
+    [92, 28, 28],
+    [150, 75, 42],
+  ],
+  pasture: [
+    [64, 50, 38],
+    [95, 85, 62],
+  ],
+  field: [
+    [43, 70, 42],
+    [56, 95, 62],
+  ],
+  hill: [
+    [10, 35, 48],
+    [32, 78, 68],
+  ],
+  mountain: [
+    [150, 0, 52],
+    [290, 10, 78],
   ],
 };
 
@@ -154,10 +174,53 @@ const DETAILS: Record<Terrain, (painter: Painter) => void> = {
   },
 };
 
+/** Early editions leave most of a tile plain: treetops with dark gaps, or a few streaks and bushes. */
+function sparseDetails(terrain: Terrain, painter: Painter): void {
+  const { brush, sampler, ground } = painter;
+  if (terrain === "forest") {
+    const crown = sampler.between(0.04, 0.07);
+    for (let tree = 0; tree < 170; tree++) {
+      oval(brush, css(tint(painter, 5)), somewhere(sampler), crown);
+      outline(brush, css(lighter(ground, -22), 0.8), 0.025);
+    }
+  } else if (terrain === "mountain") {
+    dabs({ ...painter, ground: lighter(ground, -30) }, 45, 0.025, 14, 5);
+  } else if (terrain === "hill") {
+    dabs({ ...painter, ground: [ground[0] - 8, 48, 36] }, sampler.between(15, 50), 0.028, 9, 4);
+  } else if (terrain === "pasture") {
+    dabs(
+      {
+        ...painter,
+        ground: sampler.pick<Colour>([
+          [120, 45, 22],
+          [60, 15, 85],
+        ]),
+      },
+      14,
+      0.045,
+      4,
+    );
+  } else {
+    dabs({ ...painter, ground: lighter(ground, -15) }, 30, 0.01, 8, 5);
+  }
+}
+
+/** A screen shows a flat colour with an emblem of its resource. */
+function emblem(terrain: Terrain, { brush, sampler, ground }: Painter): void {
+  const resource = RESOURCE_OF[terrain];
+  if (!resource || sampler.chance(0.25)) return;
+  placed(brush, { x: 0, y: -sampler.between(0.4, 0.58) }, 0, () => {
+    const size = sampler.between(0.18, 0.3);
+    brush.scale(size, size);
+    const ink = sampler.chance(0.6) ? lighter(ground, sampler.pick([-20, 35])) : undefined;
+    drawResource(brush, resource, { ink, paper: ground }, sampler);
+  });
+}
+
 /** One tile's face, on a square two tile radii wide. */
 export function drawTerrain(
   terrain: Terrain,
-  border: Border,
+  { art, border }: Edition,
   pixelsPerRadius: number,
   sampler: Sampler,
 ): Canvas {
@@ -165,24 +228,24 @@ export function drawTerrain(
   const canvas = createCanvas(size, size);
   const brush = canvas.getContext("2d");
   brush.setTransform(size / 2, 0, 0, size / 2, size / 2, size / 2);
-  const painter = { brush, sampler, ground: colourBetween(...GROUNDS[terrain], sampler) };
+  const grounds = art === "painted" ? GROUNDS : LIGHT_GROUNDS;
+  const painter = { brush, sampler, ground: colourBetween(...grounds[terrain], sampler) };
   polygon(brush, css(painter.ground), HEX_CORNERS, 0.99);
   brush.globalCompositeOperation = "source-atop";
-  dabs(painter, 14, 0.28, 4);
-  DETAILS[terrain](painter);
+  if (art === "flat") emblem(terrain, painter);
+  else {
+    dabs(painter, 14, 0.28, 4);
+    if (art === "painted") DETAILS[terrain](painter);
+    else sparseDetails(terrain, painter);
+  }
   if (sampler.chance(0.15))
     oval(brush, css(lighter(painter.ground, 10), 0.7), ORIGIN, sampler.between(0.25, 0.42));
-  for (let step = 0; step < 5; step++) {
-    brush.strokeStyle = css(border.sand, step === 0 ? 1 : 0.2);
-    brush.lineWidth = 2 * (border.width + (border.fade * step) / 4);
-    trace(brush, HEX_CORNERS);
-    brush.stroke();
-  }
+  trace(brush, HEX_CORNERS);
+  for (let step = 0; step < 5; step++)
+    outline(brush, css(border.sand, step === 0 ? 1 : 0.2), 2 * (border.width + (border.fade * step) / 4));
   if (sampler.chance(0.5)) {
-    brush.strokeStyle = css(lighter(painter.ground, -8), 0.45);
-    brush.lineWidth = 0.02;
     trace(brush, HEX_CORNERS, 1 - border.width / 0.866);
-    brush.stroke();
+    outline(brush, css(lighter(painter.ground, -8), 0.45), 0.02);
   }
   return canvas;
 }

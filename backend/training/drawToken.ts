@@ -1,35 +1,8 @@
-import { createRequire } from "node:module";
 import { isRed, pipsOf, type Point } from "@island/shared";
-import { GlobalFonts } from "@napi-rs/canvas";
 import { ORIGIN } from "../src/recognition/patches";
-import { colourBetween, css, lighter, line, oval, placed, type Brush, type Colour } from "./brush";
+import { colourBetween, css, lighter, line, oval, placed, plaque, type Brush, type Colour } from "./brush";
+import { FONTS, print, setFont } from "./lettering";
 import type { Sampler } from "./sampler";
-
-/** Weights by family. All are under the SIL Open Font License. */
-const FAMILIES = {
-  tinos: [400, 700],
-  "crimson-text": [400, 600, 700],
-  "eb-garamond": [500, 600, 800],
-  "libre-baskerville": [400, 700],
-  "pt-serif": [400, 700],
-  gelasio: [600],
-  "old-standard-tt": [700],
-  "source-serif-4": [500, 600, 700, 900],
-  "zilla-slab": [600],
-  alegreya: [700],
-  lato: [700, 900],
-  barlow: [500, 700],
-};
-
-const FONTS = Object.entries(FAMILIES).flatMap(([family, weights]) =>
-  weights.map((weight) => {
-    const file = `@fontsource/${family}/files/${family}-latin-${weight}-normal.woff2`;
-    GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(file), `${family}-${weight}`);
-    return `${family}-${weight}`;
-  }),
-);
-
-const FONT_SIZE = 100;
 
 /** Lengths other than `radius` are in token radii. */
 export interface TokenStyle {
@@ -46,17 +19,20 @@ export interface TokenStyle {
   narrowing: number;
   pipRadius: number;
   ringed: boolean;
+  square: boolean;
 }
 
-export function inventTokenStyle(sampler: Sampler): TokenStyle {
+export function inventTokenStyle(onScreen: boolean, sampler: Sampler): TokenStyle {
   const marks = sampler.pick(["pips", "pips", "pips", "pips", "dot", "dot", "dot", "underline"] as const);
   const lettered = sampler.chance(marks === "pips" ? 0.35 : 0.12);
   const tallest = lettered ? 0.88 : marks === "pips" ? 1.12 : 1.35;
   return {
     font: sampler.pick(FONTS),
-    radius: sampler.between(0.24, 0.33),
-    face: colourBetween([30, 20, 74], [56, 72, 93], sampler),
-    black: colourBetween([0, 0, 4], [120, 20, 22], sampler),
+    radius: onScreen ? sampler.between(0.27, 0.4) : sampler.between(0.24, 0.33),
+    face: onScreen
+      ? colourBetween([30, 0, 82], [56, 50, 100], sampler)
+      : colourBetween([30, 20, 64], [56, 72, 93], sampler),
+    black: colourBetween([0, 0, 4], [140, onScreen ? 90 : 20, 22], sampler),
     red: colourBetween([-14, 55, 33], [12, 90, 54], sampler),
     marks,
     lettered,
@@ -65,24 +41,8 @@ export function inventTokenStyle(sampler: Sampler): TokenStyle {
     narrowing: sampler.between(0.8, 1.1),
     pipRadius: sampler.between(0.045, 0.08),
     ringed: sampler.chance(0.12),
+    square: onScreen && sampler.chance(0.5),
   };
-}
-
-/** Prints `text` with its ink centred on (0, y), and gives the ink's width. */
-function print(brush: Brush, text: string, y: number, height: number, narrowing: number): number {
-  const ink = brush.measureText(text);
-  const scale = height / (ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent);
-  const width = ink.actualBoundingBoxLeft + ink.actualBoundingBoxRight;
-  const across = Math.min(scale * narrowing, 1.4 / width);
-  placed(brush, { x: 0, y }, 0, () => {
-    brush.scale(across, scale);
-    brush.fillText(
-      text,
-      (ink.actualBoundingBoxLeft - ink.actualBoundingBoxRight) / 2,
-      (ink.actualBoundingBoxAscent - ink.actualBoundingBoxDescent) / 2,
-    );
-  });
-  return width * across;
 }
 
 function printFace(brush: Brush, number: number, style: TokenStyle, sampler: Sampler): void {
@@ -91,7 +51,7 @@ function printFace(brush: Brush, number: number, style: TokenStyle, sampler: Sam
   const height = style.height * (1 - (style.taper * (5 - pips)) / 4);
   const middle = (style.marks === "pips" ? -0.12 : 0) + (style.lettered ? 0.12 : 0) + sampler.normal(0.03);
   const foot = middle + height / 2;
-  brush.font = `${FONT_SIZE}px "${style.font}"`;
+  setFont(brush, style.font);
   brush.fillStyle = ink;
   const width = print(brush, String(number), middle, height, style.narrowing);
   if (style.lettered) {
@@ -120,10 +80,13 @@ export function drawToken(
 ): void {
   const { radius, face } = style;
   const below = (depth: number): Point => ({ x: at.x + lean.x * depth, y: at.y + lean.y * depth });
-  oval(brush, css([0, 0, 0], sampler.between(0.1, 0.5)), below(1.7), radius * 1.03);
-  oval(brush, css(lighter(face, -sampler.between(5, 45))), below(1), radius);
-  oval(brush, css(face), at, radius);
-  placed(brush, at, sampler.angle(), () => {
+  const turn = sampler.angle();
+  const blank = (fill: string, centre: Point, half: number): void =>
+    placed(brush, centre, turn, () => plaque(brush, fill, half, half, style.square ? half / 4 : half));
+  blank(css([0, 0, 0], sampler.between(0.1, 0.5)), below(1.7), radius * 1.03);
+  blank(css(lighter(face, -sampler.between(5, 45))), below(1), radius);
+  blank(css(face), at, radius);
+  placed(brush, at, turn, () => {
     brush.scale(radius, radius);
     if (style.ringed) {
       oval(brush, css(lighter(face, -35)), ORIGIN, 0.97);

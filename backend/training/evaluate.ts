@@ -1,34 +1,26 @@
-// Scores the recogniser on real photos, judging each source with a regression fitted on the others alone.
-import { loadNets } from "../src/recognition/nets";
-import { suggestBoard } from "../src/recognition/observe";
-import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
-import { readLabelledPhotos } from "./labelledPhotos";
-import { fitTerrainWeights, gatherLessons, LESSON_SEED } from "./regression";
-import { scoreAttempts } from "./score";
+// Scores the recogniser on real photos, judging each source by nets that never saw it: nets:evaluate [CONDITION...]
+import { CONDITIONS } from "./conditions";
+import { loadNetsWithout } from "./leaveOut";
+import { scoreTrials, type Figure } from "./score";
+import { realSpecimens } from "./specimens";
+import { runTrials, type Trial } from "./trials";
 
-const [nets, photos] = [await loadNets(), await readLabelledPhotos()];
-const lessons = await gatherLessons(nets, photos);
-const everything = Object.values(lessons).flat();
-const weightsWithout = Object.fromEntries(
-  [...new Set(everything.map(({ photo }) => photo.source))].map((source) => [
-    source,
-    fitTerrainWeights(everything.filter(({ photo }) => photo.source !== source)),
-  ]),
-);
+const [netsFor, specimens] = [await loadNetsWithout(), realSpecimens()];
+const wanted = process.argv.slice(2);
 
-function figuresOf(name: string, sightings: readonly Sighting[]): Record<string, number> {
-  const { misses, ...figures } = scoreAttempts(
-    sightings.map(({ photo, observation }) => ({
-      ...photo,
-      answer: observation && suggestBoard(observation, weightsWithout[photo.source]),
-    })),
-  );
-  if (name !== "drawn") for (const miss of misses) console.log(`${name}: ${miss}`);
-  return Object.fromEntries(Object.entries(figures).map(([key, value]) => [key, Number(value.toFixed(4))]));
+for (const [name, condition] of Object.entries(CONDITIONS)) {
+  if (wanted.length > 0 && !wanted.includes(name)) continue;
+  const trials: Trial[] = [];
+  for (let seed = 1; seed <= condition.draws; seed++)
+    trials.push(...(await runTrials(netsFor, specimens, condition, seed)));
+
+  console.log(`\n${name}`);
+  const table: Partial<Record<Figure, Record<string, string>>> = {};
+  for (const folder of new Set(trials.map((trial) => trial.folder))) {
+    const { figures, misses } = scoreTrials(trials.filter((trial) => trial.folder === folder));
+    for (const miss of misses) console.log(`  ${miss}`);
+    for (const [figure, { count, of }] of Object.entries(figures))
+      (table[figure as Figure] ??= {})[folder] = `${count} of ${of}`;
+  }
+  console.table(table);
 }
-
-for (const seed of [LESSON_SEED + 1, LESSON_SEED + 2])
-  lessons["as taken"].push(...(await sightPhotos(nets, photos, CONDITIONS["as taken"], seed)));
-console.table(
-  Object.fromEntries(Object.entries(lessons).map(([name, sightings]) => [name, figuresOf(name, sightings)])),
-);

@@ -1,11 +1,28 @@
-// Fits the terrain regression, the only part of the recogniser that learns from real photos.
-import { writeFile } from "node:fs/promises";
-import { loadNets } from "../src/recognition/nets";
-import { TERRAIN_WEIGHTS_FILE } from "../src/recognition/terrain";
-import { readLabelledPhotos } from "./labelledPhotos";
-import { fitTerrainWeights, gatherLessons } from "./regression";
+// Fits the terrain regression that ships, and each fold's: tsx training/fitTerrain.ts WORK
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { netsFile, REGRESSION_FILE } from "../src/recognition/nets";
+import { viewThrough } from "../src/recognition/patches";
+import { decodePhoto } from "../src/recognition/photo";
+import { drawHardPhoto } from "./drawBoard";
+import { measureLight } from "./examples";
+import { listFolds } from "./leaveOut";
+import { fitRegression, lessonOf, loadLessons } from "./regression";
 
-const lessons = await gatherLessons(await loadNets(), await readLabelledPhotos());
-const weights = fitTerrainWeights(Object.values(lessons).flat());
-const rounded = weights.map((row) => row.map((weight) => Number(weight.toFixed(3))));
-await writeFile(new URL(`../nets/${TERRAIN_WEIGHTS_FILE}`, import.meta.url), JSON.stringify(rounded));
+/** Drawn boards stand in for the editions that the photos lack. */
+const DRAWN = { firstSeed: 900_000, count: 100 };
+
+const lessons = loadLessons(process.argv[2]);
+for (let seed = DRAWN.firstSeed; seed < DRAWN.firstSeed + DRAWN.count; seed++) {
+  const { jpeg, corners, tokenPlaces, layout } = await drawHardPhoto(seed);
+  const view = viewThrough(await decodePhoto(jpeg), corners);
+  if (view) lessons.push(lessonOf("drawn", measureLight(view), tokenPlaces, layout.tiles));
+}
+
+function fitInto(file: string, leftOut: readonly string[]): void {
+  const weights = fitRegression(lessons.filter(({ source }) => !leftOut.includes(source)));
+  writeFileSync(file, JSON.stringify(weights.map((row) => row.map((weight) => Number(weight.toFixed(3))))));
+}
+
+fitInto(netsFile(REGRESSION_FILE), []);
+for (const { folder, leftOut } of listFolds()) fitInto(join(folder, REGRESSION_FILE), leftOut);

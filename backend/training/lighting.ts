@@ -13,6 +13,10 @@ export interface Lighting {
   shadow?: { through: Point; angle: number; softness: number; gain: readonly number[] };
   /** A reflection, which washes colours toward `colour`. */
   glare?: { at: Point; radius: number; strength: number; colour: readonly number[]; sparkle: number };
+  /** What black becomes, through haze or a photo filter. */
+  veil?: readonly number[];
+  /** The stripes of a photographed screen: waves across and down the picture, and their depth. */
+  moire?: { waves: Point; depth: number };
   noise?: number;
 }
 
@@ -28,7 +32,7 @@ export function mildLighting(sampler: Sampler): Lighting {
 
 export function harshLighting(sampler: Sampler): Lighting {
   const cast = sampler.chance(0.35) ? 0.28 : 0.08;
-  const exposure = sampler.chance(0.25) ? sampler.between(0.25, 0.7) : sampler.between(0.7, 1.2);
+  const exposure = sampler.chance(0.25) ? sampler.between(0.25, 0.7) : sampler.between(0.7, 1.3);
   const warmth = sampler.normal(cast) + cast / 2;
   const shade = sampler.between(0.3, 1);
   const tinted = (level: number, spread: number): number[] =>
@@ -57,12 +61,16 @@ export function harshLighting(sampler: Sampler): Lighting {
           sparkle: sampler.between(0, 0.35),
         }
       : undefined,
+    veil: sampler.chance(0.25) ? tinted(sampler.between(10, 55) * exposure, 0.45) : undefined,
+    moire: sampler.chance(0.06)
+      ? { waves: sampler.around(MIDDLE, sampler.between(15, 120)), depth: sampler.between(0.04, 0.14) }
+      : undefined,
     noise: sampler.between(0, 9) * Math.sqrt(exposure),
   };
 }
 
 export function relight({ pixels, width, height }: Photo, lighting: Lighting, sampler: Sampler): Photo {
-  const { gain = [1, 1, 1], saturation = 1, gamma = 1, shadow, glare, noise = 0 } = lighting;
+  const { gain = [1, 1, 1], saturation = 1, gamma = 1, shadow, glare, veil, moire, noise = 0 } = lighting;
   const curve = Float32Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** gamma);
   const [cos, sin] = [Math.cos(shadow?.angle ?? 0), Math.sin(shadow?.angle ?? 0)];
   const lit = new Uint8ClampedArray(pixels.length);
@@ -74,11 +82,15 @@ export function relight({ pixels, width, height }: Photo, lighting: Lighting, sa
     const grain = sampler.random() + sampler.random() - 1;
     const away = glare ? ((x - glare.at.x) ** 2 + (y - glare.at.y) ** 2) / glare.radius ** 2 : 0;
     const wash = glare ? glare.strength * Math.exp(-away) * (1 + glare.sparkle * grain) : 0;
+    const stripe = moire
+      ? 1 + moire.depth * Math.sin(2 * Math.PI * (x * moire.waves.x + y * moire.waves.y))
+      : 1;
     const grey = (curve[pixels[at]] + curve[pixels[at + 1]] + curve[pixels[at + 2]]) / 3;
     for (let channel = 0; channel < 3; channel++) {
-      let level = (grey + saturation * (curve[pixels[at + channel]] - grey)) * gain[channel];
+      let level = (grey + saturation * (curve[pixels[at + channel]] - grey)) * gain[channel] * stripe;
       if (shadow) level *= 1 + shade * (shadow.gain[channel] - 1);
       if (glare) level += wash * (glare.colour[channel] - level);
+      if (veil) level += veil[channel] * (1 - level / 255);
       lit[at + channel] = level + noise * (2 * grain + sampler.random() - 0.5);
     }
   }

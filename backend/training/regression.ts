@@ -1,39 +1,48 @@
-import { countOf, TERRAINS } from "@island/shared";
-import type { Nets } from "../src/recognition/nets";
+import { appendFileSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { countOf, TERRAINS, TILES, type Point, type Terrain } from "@island/shared";
+import type { Regression } from "../src/recognition/nets";
+import { tilePatch, type LitView } from "../src/recognition/patches";
 import { softmax, sum } from "../src/recognition/statistics";
-import { regressionLogits, type TerrainWeights } from "../src/recognition/terrain";
-import { CONDITIONS, sightPhotos, type Sighting } from "./conditions";
+import { regressionLogits } from "../src/recognition/terrain";
+import { describeTiles } from "../src/recognition/terrainFeatures";
 import { descend } from "./descent";
-import { drawHardPhoto } from "./drawBoard";
-import { drawLabelledPhotos, type LabelledPhoto } from "./labelledPhotos";
 
-const DRAWN = { firstSeed: 900_000, count: 150 };
-export const LESSON_SEED = 1;
 const SCHEDULE = { steps: 150, learningRate: 1, decay: 0.001 };
+const LESSONS_FILE = "terrain-lessons.jsonl";
 
-/** What the regression learns from: the photos in every condition, and drawn boards for the editions they lack. */
-export async function gatherLessons(
-  nets: Nets,
-  photos: readonly LabelledPhoto[],
-): Promise<Record<string, Sighting[]>> {
-  const lessons: Record<string, Sighting[]> = {};
-  for (const [name, condition] of Object.entries(CONDITIONS))
-    lessons[name] = await sightPhotos(nets, photos, condition, LESSON_SEED);
-  const drawn = await drawLabelledPhotos(drawHardPhoto, DRAWN.firstSeed, DRAWN.count);
-  return { ...lessons, drawn: await sightPhotos(nets, drawn, CONDITIONS["as taken"], LESSON_SEED) };
+/** What the terrain regression learns from one picture. */
+export interface Lesson {
+  source: string;
+  tiles: { features: number[]; terrain: Terrain }[];
+}
+
+export function lessonOf(
+  source: string,
+  island: LitView,
+  tokens: readonly Point[],
+  tiles: readonly { terrain: Terrain }[],
+): Lesson {
+  const patches = TILES.map((tile) => tilePatch(island, tile));
+  const features = describeTiles(patches, tokens);
+  return { source, tiles: tiles.map(({ terrain }, tile) => ({ features: features[tile], terrain })) };
+}
+
+export function saveLesson(folder: string, lesson: Lesson): void {
+  appendFileSync(join(folder, LESSONS_FILE), `${JSON.stringify(lesson)}\n`);
+}
+
+export function loadLessons(folder: string): Lesson[] {
+  const lines = readFileSync(join(folder, LESSONS_FILE), "utf8").trim().split("\n");
+  return lines.map((line) => JSON.parse(line));
 }
 
 /** Multinomial logistic regression by gradient descent. A source counts by the square root of its size. */
-export function fitTerrainWeights(lessons: readonly Sighting[]): TerrainWeights {
-  const sources = lessons.map(({ photo }) => photo.source);
-  const rows = lessons.flatMap(({ photo: { source, truth }, observation }) => {
-    if (!truth || !observation) return [];
+export function fitRegression(lessons: readonly Lesson[]): Regression {
+  const sources = lessons.map(({ source }) => source);
+  const rows = lessons.flatMap(({ source, tiles }) => {
     const share = countOf(sources, source) ** -0.5;
-    return observation.terrain.map(({ features }, tile) => ({
-      features,
-      share,
-      label: TERRAINS.indexOf(truth.tiles[tile].terrain),
-    }));
+    return tiles.map(({ features, terrain }) => ({ features, share, label: TERRAINS.indexOf(terrain) }));
   });
   const total = sum(rows.map(({ share }) => share));
   const bias = rows[0].features.length;

@@ -3,18 +3,19 @@ import {
   distance,
   fitHomography,
   HEX_CORNERS,
+  IDENTITY,
   invert,
   nearestIndex,
   project,
   TILES,
+  translation,
   type Homography,
 } from "@island/shared";
 import { moveSurvey, surveyIsland, type Mark, type Survey } from "./marks";
 import type { Net } from "./nets";
-import { indexOfMax, sum } from "./statistics";
+import { closeness, indexOfMax, sum } from "./statistics";
 import { ORIGIN, type View } from "./patches";
 
-const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 /** How far, in tile radii, a mark may pull a tile in each round of fitting. */
 const TOLERANCES = [0.5, 0.35, 0.25, 0.15, 0.15];
 const FAINTEST_CENTRE = 0.15;
@@ -32,7 +33,7 @@ function matchTiles(marks: readonly Mark[], map: Homography, tolerance: number):
   return TILES.map((tile) => {
     const expected = project(map, tile);
     const mark = marks[nearestIndex(marks, expected)];
-    return { mark, weight: mark.strength * Math.exp(-((distance(mark, expected) / tolerance) ** 2) / 2) };
+    return { mark, weight: mark.strength * closeness(distance(mark, expected), tolerance) };
   });
 }
 
@@ -50,7 +51,7 @@ export function fitLattice(centres: readonly Mark[]): Homography {
   const marks = centres.filter(({ strength }) => strength > FAINTEST_CENTRE);
   if (marks.length === 0) return IDENTITY;
   const fits = [ORIGIN, ...HEX_CORNERS].map(({ x, y }) =>
-    refine(marks, [1, 0, 0.7 * x, 0, 1, 0.7 * y, 0, 0, 1]),
+    refine(marks, translation({ x: 0.7 * x, y: 0.7 * y })),
   );
   return fits[indexOfMax(fits.map((map) => sum(matchTiles(marks, map, 0.2).map(({ weight }) => weight))))];
 }

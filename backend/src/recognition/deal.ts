@@ -1,84 +1,84 @@
-import { shares, sum } from "./statistics";
+import { sum } from "./statistics";
 
-/** States that hold a smaller share of all deals, as nearly all do, are skipped. */
-const NEGLIGIBLE = 1e-13;
+/** One way that the pieces may lie: a kind for each place. */
+export interface Deal {
+  kinds: number[];
+  weight: number;
+}
+
+export interface Verdict {
+  kind: number;
+  confidence: number;
+}
+
+/** The odds of a deal with a piece more than the box holds, against one without, and those of each further piece. */
+const SURPLUS_ODDS = { first: 1 / 100, further: 1 / 8 };
+/** No reading rules anything out beyond this. */
+const LEAST_CHANCE = 1e-4;
+const KEPT_DEALS = 200;
+const NEGLIGIBLE = 1e-6;
+/** A choice with less support in the piece's own looks was inferred. */
+const MIN_SUPPORT = 0.45;
+/** Low enough that the app asks. */
+const ASKING_CONFIDENCE = 0.6;
 
 /**
- * Every way to deal a stock of pieces to the tiles, one each, solved exactly. A state counts the pieces of each
- * kind dealt so far, in mixed radix, and their total is the next tile. Weights are by tile, then by kind.
+ * The likeliest deals, best first, by a beam search. `looks` are by place, then by kind, and `stock` is the box's
+ * count of each kind. Clear places are dealt first, so that the beam is spent on the doubtful ones.
  */
-export class Deal {
-  private readonly strides: Int32Array;
-  /** For each state, the next tile, and a bit for each kind still in stock. */
-  private readonly tiles: Uint8Array;
-  private readonly inStock: Uint16Array;
-  private readonly rest: Float64Array;
-  private readonly reached: Float64Array;
-
-  constructor(stock: readonly number[]) {
-    const statesOf = (counts: readonly number[]): number =>
-      counts.reduce((states, count) => states * (count + 1), 1);
-    const states = statesOf(stock);
-    this.strides = Int32Array.from(stock, (_, kind) => statesOf(stock.slice(0, kind)));
-    this.tiles = new Uint8Array(states);
-    this.inStock = new Uint16Array(states);
-    this.rest = new Float64Array(states);
-    this.reached = new Float64Array(states);
-    for (let state = 0; state < states; state++) {
-      const dealt = stock.map((count, kind) => Math.floor(state / this.strides[kind]) % (count + 1));
-      this.tiles[state] = sum(dealt);
-      this.inStock[state] = sum(dealt.map((count, kind) => (count < stock[kind] ? 1 << kind : 0)));
-    }
-  }
-
-  /** For each state, the summed weight of all ways to finish the deal, or that of the best way. */
-  private weighRest(weights: Float64Array, bestOnly: boolean): void {
-    const { strides, tiles, inStock, rest } = this;
-    rest[rest.length - 1] = 1;
-    for (let state = rest.length - 2; state >= 0; state--) {
-      const row = tiles[state] * strides.length;
-      let total = 0;
-      for (let kinds = inStock[state]; kinds > 0; kinds &= kinds - 1) {
-        const kind = 31 - Math.clz32(kinds & -kinds);
-        const weight = weights[row + kind] * rest[state + strides[kind]];
-        total = bestOnly ? Math.max(total, weight) : total + weight;
-      }
-      rest[state] = total;
-    }
-  }
-
-  /** Each tile's chance of holding each kind, over all deals. */
-  chances(weights: readonly number[][]): number[][] {
-    const { strides, tiles, inStock, rest, reached } = this;
-    const flat = new Float64Array(weights.flat());
-    const totals = new Float64Array(flat.length);
-    this.weighRest(flat, false);
-    reached.fill(0)[0] = 1;
-    for (let state = 0; state < rest.length - 1; state++) {
-      if (reached[state] * rest[state] < NEGLIGIBLE * rest[0]) continue;
-      const row = tiles[state] * strides.length;
-      for (let kinds = inStock[state]; kinds > 0; kinds &= kinds - 1) {
-        const kind = 31 - Math.clz32(kinds & -kinds);
-        const weight = reached[state] * flat[row + kind];
-        reached[state + strides[kind]] += weight;
-        totals[row + kind] += weight * rest[state + strides[kind]];
-      }
-    }
-    return weights.map((row, tile) => shares(row.map((_, kind) => totals[tile * strides.length + kind])));
-  }
-
-  /** Each tile's kind in the deal of greatest weight. */
-  best(weights: readonly number[][]): number[] {
-    const { strides, inStock, rest } = this;
-    this.weighRest(new Float64Array(weights.flat()), true);
-    let state = 0;
-    return weights.map((row) => {
-      const kind = row.findIndex(
-        (weight, option) =>
-          inStock[state] & (1 << option) && weight * rest[state + strides[option]] === rest[state],
-      );
-      state += strides[kind];
-      return kind;
+export function likelyDeals(looks: readonly number[][], stock: readonly number[]): Deal[] {
+  const clarity = looks.map((row) => Math.max(...row) / sum(row));
+  let deals = [{ kinds: looks.map(() => 0), weight: 1, left: stock }];
+  for (const place of [...looks.keys()].sort((a, b) => clarity[b] - clarity[a])) {
+    const steps = deals.flatMap((deal) => {
+      const surplusOdds = Math.min(...deal.left) < 0 ? SURPLUS_ODDS.further : SURPLUS_ODDS.first;
+      return looks[place].map((chance, kind) => ({
+        deal,
+        kind,
+        weight: deal.weight * (chance + LEAST_CHANCE) * (deal.left[kind] > 0 ? 1 : surplusOdds),
+      }));
     });
+    const weights = new Float64Array(steps.map(({ weight }) => weight)).sort().reverse();
+    const least = Math.max(weights.at(KEPT_DEALS) ?? 0, NEGLIGIBLE * weights[0]);
+    deals = steps
+      .filter(({ weight }) => weight >= least)
+      .sort((a, b) => b.weight - a.weight)
+      .slice(0, KEPT_DEALS)
+      .map(({ deal: { kinds, left }, kind, weight }) => ({
+        kinds: kinds.with(place, kind),
+        weight,
+        left: left.with(kind, left[kind] - 1),
+      }));
   }
+  return deals;
+}
+
+/** The weight that `likelyDeals` gives to a deal of the box's own pieces. */
+export function weighDeal(looks: readonly number[][], kinds: readonly number[]): number {
+  return kinds.reduce((weight, kind, place) => weight * (looks[place][kind] + LEAST_CHANCE), 1);
+}
+
+/**
+ * The best deal, with each piece's chance over all of them. The player is asked about a piece that was inferred, and
+ * about the least clear of a kind that outnumbers the box, since that is where a misreading would be.
+ */
+export function judgeDeals(
+  deals: readonly Deal[],
+  looks: readonly number[][],
+  stock: readonly number[],
+): Verdict[] {
+  const { kinds } = deals.reduce((best, deal) => (deal.weight > best.weight ? deal : best));
+  const total = sum(deals.map(({ weight }) => weight));
+  return kinds.map((kind, place) => {
+    const chance = sum(deals.map((deal) => (deal.kinds[place] === kind ? deal.weight : 0))) / total;
+    const alike = [...kinds.keys()].filter((other) => kinds[other] === kind);
+    const surplus = alike.sort((a, b) => looks[b][kind] - looks[a][kind]).slice(stock[kind]);
+    const suspect = looks[place][kind] < MIN_SUPPORT || surplus.includes(place);
+    return { kind, confidence: Math.min(chance, suspect ? ASKING_CONFIDENCE : 1) };
+  });
+}
+
+/** Rounded down, so that rounding never makes a piece sure. */
+export function roundConfidence(confidence: number): number {
+  return Math.floor(confidence * 1000) / 1000;
 }

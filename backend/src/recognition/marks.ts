@@ -15,8 +15,8 @@ import {
 /** The survey net's heat maps cover the island's window at half its resolution. */
 export const MARK_WINDOW: Window = { size: ISLAND_WINDOW.size / 2, reach: ISLAND_WINDOW.reach };
 
-/** A harbor is marked this many tile radii off its coastal edge. */
-export const HARBOR_MARK_REACH = 0.5;
+/** A harbor is marked between its jetties, this many tile radii off its coastal edge. Its sign has a mark of its own. */
+export const HARBOR_MARK_REACH = 0.25;
 
 /** Something that the survey net saw, with a strength from 0 to 1. */
 export interface Mark extends Point {
@@ -27,6 +27,7 @@ export interface Survey {
   centres: Mark[];
   tokens: Mark[];
   harbors: Mark[];
+  signs: Mark[];
   /** The land's mean colour. */
   light: number[];
 }
@@ -65,13 +66,19 @@ export async function surveyIsland(net: Net, view: View): Promise<Survey> {
   const light = landColour(island);
   const [logits] = await net([relativeTo(light, island)]);
   const area = MARK_WINDOW.size ** 2;
-  const [centres, tokens, harbors] = [0, 1, 2].map((plane) =>
+  const [centres, tokens, harbors, signs] = [0, 1, 2, 3].map((plane) =>
     findPeaks(logits.subarray(plane * area, (plane + 1) * area)),
   );
-  return { centres, tokens, harbors, light };
+  return { centres, tokens, harbors, signs, light };
 }
 
-export function moveSurvey({ centres, tokens, harbors, light }: Survey, map: Homography): Survey {
+export function moveSurvey({ centres, tokens, harbors, signs, light }: Survey, map: Homography): Survey {
   const moved = (marks: Mark[]): Mark[] => marks.map((mark) => ({ ...mark, ...project(map, mark) }));
-  return { centres: moved(centres), tokens: moved(tokens), harbors: moved(harbors), light };
+  return {
+    centres: moved(centres),
+    tokens: moved(tokens),
+    harbors: moved(harbors),
+    signs: moved(signs),
+    light,
+  };
 }

@@ -1,23 +1,32 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
+import { join } from "node:path";
 import { env, InferenceSession, Tensor } from "onnxruntime-web";
 
 /** Takes square pictures of three planes, and gives each one's logits. */
 export type Net = (pictures: readonly Float32Array[]) => Promise<Float32Array[]>;
 
-export interface Nets {
-  survey: Net;
-  reader: Net;
-  terrain: Net;
+export type NetName = "survey" | "token" | "sign" | "terrain";
+
+/** A logistic regression: for each class, a weight for each feature and then a bias. */
+export type Regression = number[][];
+
+/** All that the recogniser has learnt. */
+export interface Nets extends Record<NetName, Net> {
+  terrainRegression: Regression;
 }
+
+export const REGRESSION_FILE = "terrain-weights.json";
 
 /** A file of `backend/nets`, found from the sources and from a bundle alike. */
 export function netsFile(name: string): string {
   return createRequire(import.meta.url).resolve(`#nets/${name}`);
 }
 
-async function loadNet(name: keyof Nets): Promise<Net> {
-  const session = await InferenceSession.create(await readFile(netsFile(`${name}.onnx`)));
+export async function loadNet(file: string): Promise<Net> {
+  // Scans run side by side on the pool's workers, so each keeps to one thread.
+  env.wasm.numThreads = 1;
+  const session = await InferenceSession.create(await readFile(file));
   return async (pictures) => {
     if (pictures.length === 0) return [];
     const { length } = pictures[0];
@@ -32,12 +41,14 @@ async function loadNet(name: keyof Nets): Promise<Net> {
   };
 }
 
-export async function loadNets(): Promise<Nets> {
-  // Scans run side by side on the pool's workers, so each keeps to one thread.
-  env.wasm.numThreads = 1;
+/** The shipped nets, or those in another folder. */
+export async function loadNets(folder?: string): Promise<Nets> {
+  const pathOf = (file: string): string => (folder ? join(folder, file) : netsFile(file));
   return {
-    survey: await loadNet("survey"),
-    reader: await loadNet("reader"),
-    terrain: await loadNet("terrain"),
+    survey: await loadNet(pathOf("survey.onnx")),
+    token: await loadNet(pathOf("token.onnx")),
+    sign: await loadNet(pathOf("sign.onnx")),
+    terrain: await loadNet(pathOf("terrain.onnx")),
+    terrainRegression: JSON.parse(await readFile(pathOf(REGRESSION_FILE), "utf8")),
   };
 }

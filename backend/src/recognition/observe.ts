@@ -1,19 +1,20 @@
 import type { HarborSuggestion, Point, TileSuggestion } from "@island/shared";
 import { alignIsland } from "./align";
-import { examineCoast, suggestHarbors, type CoastEvidence } from "./harbors";
+import { readHarbors, settleHarbors, type HarborReading } from "./harbors";
 import type { Nets } from "./nets";
 import { handlesOf, viewThrough } from "./patches";
 import type { Photo } from "./photo";
+import type { Reading } from "./reading";
 import { refusalOf, REFUSALS, tokensBeyond } from "./refusal";
 import { settleBoard } from "./settle";
-import { examineTerrain, terrainChances, type TerrainEvidence, type TerrainWeights } from "./terrain";
-import { readPlaces, readTokens, type TokenReading } from "./tokens";
+import { examineTerrain, terrainChances, type TerrainVotes } from "./terrain";
+import { readPlaces, readTokens } from "./tokens";
 
-/** All that is measured in a photo. Nothing fitted on real photos has touched it yet. */
+/** All that is measured in a photo, before the box's set is considered. */
 export interface Observation {
-  tokens: TokenReading[];
-  terrain: TerrainEvidence[];
-  coast: CoastEvidence[];
+  tokens: Reading[];
+  terrain: TerrainVotes[];
+  harbors: HarborReading[];
   fittedCorners: Point[];
 }
 
@@ -32,25 +33,27 @@ export async function observeBoard(
   const view = viewThrough(photo, corners);
   if (!view) return { reason: REFUSALS.noIsland };
   const island = await alignIsland(nets.survey, view);
-  const tokens = await readTokens(nets.reader, island.view, island.tokens);
-  const beyond = await readPlaces(nets.reader, island.view, tokensBeyond(island));
+  const tokens = await readTokens(nets.token, island.view, island.tokens);
+  const beyond = await readPlaces(nets.token, island.view, tokensBeyond(island));
   const reason = refusalOf(island, tokens, beyond);
   if (reason) return { reason };
   const terrain = await examineTerrain(
-    nets.terrain,
+    nets,
     island,
     tokens.map(({ at }) => at),
   );
-  return { tokens, terrain, coast: examineCoast(island), fittedCorners: handlesOf(island.view) };
+  return {
+    tokens,
+    terrain,
+    harbors: await readHarbors(nets.sign, island),
+    fittedCorners: handlesOf(island.view),
+  };
 }
 
-export function suggestBoard(
-  { tokens, terrain, coast, fittedCorners }: Observation,
-  weights: TerrainWeights,
-): Suggestions {
+export function suggestBoard({ tokens, terrain, harbors, fittedCorners }: Observation): Suggestions {
   const tiles = tokens.map(({ chances }, tile) => ({
     token: chances,
-    terrain: terrainChances(weights, terrain[tile]),
+    terrain: terrainChances(terrain[tile]),
   }));
-  return { suggestions: settleBoard(tiles), harborSuggestions: suggestHarbors(coast), fittedCorners };
+  return { suggestions: settleBoard(tiles), harborSuggestions: settleHarbors(harbors), fittedCorners };
 }

@@ -1,5 +1,16 @@
 // What each net is shown. Training cuts its examples with these same functions.
-import { boardToHandles, compose, HANDLE_POINTS, project, type Homography, type Point } from "@island/shared";
+import {
+  boardToHandles,
+  compose,
+  composeAll,
+  HANDLE_POINTS,
+  project,
+  rotation,
+  scaling,
+  translation,
+  type Homography,
+  type Point,
+} from "@island/shared";
 import type { Photo } from "./photo";
 import { resample } from "./resample";
 
@@ -9,14 +20,21 @@ export interface View {
   map: Homography;
 }
 
+/** A view with its land's mean colour. */
+export interface LitView {
+  view: View;
+  light: number[];
+}
+
 /** A square of `size` pixels that reaches `reach` tile radii from its centre. */
 export interface Window {
   size: number;
   reach: number;
 }
 
-export const ISLAND_WINDOW: Window = { size: 184, reach: 5.75 };
+export const ISLAND_WINDOW: Window = { size: 184, reach: 6 };
 export const TILE_WINDOW: Window = { size: 40, reach: 1 };
+const SIGN_WINDOW: Window = { size: 40, reach: 0.36 };
 const TOKEN_WINDOW: Window = { size: 32, reach: 0.3 };
 
 export const ORIGIN: Point = { x: 0, y: 0 };
@@ -24,11 +42,13 @@ export const ORIGIN: Point = { x: 0, y: 0 };
 /** Keeps the logarithm of a dark pixel from magnifying its noise. */
 const BLACK_LEVEL = 10;
 const MAX_INPUT = 5;
+/** Twice the logarithm of each level, in quarter steps. */
+const LOG_LEVELS = Float32Array.from({ length: 1024 }, (_, step) => 2 * Math.log(step / 4 + BLACK_LEVEL));
 
 /** Null when the handles, in fractions of the photo, settle no map. */
 export function viewThrough(photo: Photo, corners: readonly Point[]): View | null {
   const map = boardToHandles(corners);
-  return map && { photo, map: compose([photo.width, 0, 0, 0, photo.height, 0, 0, 0, 1], map) };
+  return map && { photo, map: compose(scaling(photo.width, photo.height), map) };
 }
 
 /** The view's six handles, in fractions of the photo. */
@@ -56,11 +76,14 @@ const TOKEN_FACE = pixelsWhere(TOKEN_WINDOW, ({ x, y }) => Math.hypot(x, y) < 0.
 
 /** The window's three colour planes around `centre`, turned by `turn` radians. */
 export function cut({ photo, map }: View, { size, reach }: Window, centre: Point, turn = 0): Float32Array {
-  const step = (2 * reach) / size;
-  const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
-  const placed = [cos, -sin, centre.x, sin, cos, centre.y, 0, 0, 1];
-  const scaled = [step, 0, -reach, 0, step, -reach, 0, 0, 1];
-  return resample(photo, compose(map, compose(placed, scaled)), size, size);
+  const toWindow = compose(translation({ x: -reach, y: -reach }), scaling((2 * reach) / size));
+  return resample(photo, composeAll(map, translation(centre), rotation(turn), toWindow), size, size);
+}
+
+/** Whether the photo shows this point of the board. */
+export function isShown({ photo, map }: View, point: Point): boolean {
+  const { x, y } = project(map, point);
+  return x > 0 && y > 0 && x < photo.width && y < photo.height;
 }
 
 /** Each plane's mean over those of `pixels` that the photo shows. */
@@ -87,11 +110,20 @@ export function landColour(island: Float32Array): number[] {
 export function relativeTo(light: readonly number[], planes: Float32Array): Float32Array {
   const area = planes.length / 3;
   const relative = new Float32Array(planes.length);
-  light.forEach((level, channel) => {
+  for (let channel = 0; channel < 3; channel++) {
+    const base = 2 * Math.log(light[channel] + BLACK_LEVEL);
     for (let at = channel * area; at < (channel + 1) * area; at++)
-      relative[at] = 2 * Math.log((planes[at] + BLACK_LEVEL) / (level + BLACK_LEVEL)) || 0;
-  });
+      if (planes[at] >= 0) relative[at] = LOG_LEVELS[(4 * planes[at] + 0.5) | 0] - base;
+  }
   return relative;
+}
+
+export function tilePatch({ view, light }: LitView, centre: Point): Float32Array {
+  return relativeTo(light, cut(view, TILE_WINDOW, centre));
+}
+
+export function signPatch({ view, light }: LitView, centre: Point, turn = 0): Float32Array {
+  return relativeTo(light, cut(view, SIGN_WINDOW, centre, turn));
 }
 
 /** A token, balanced and stretched by its own face so that print under glare regains its contrast. */

@@ -5,6 +5,7 @@ import sharp, { type Sharp } from "sharp";
 import { drawBoardPhoto } from "../../training/drawBoard";
 import { Sampler } from "../../training/sampler";
 import { slipHandles } from "../../training/slip";
+import { sampleScan } from "../testing/samples";
 import { loadRecogniser } from "./recogniser";
 import { REFUSALS } from "./refusal";
 
@@ -23,8 +24,12 @@ async function assertReads(picture: Sharp) {
     layout.tiles.map(({ terrain, number }) => [terrain, number, true]),
   );
   assert.deepEqual(
-    result.harborSuggestions.map(({ coast }) => coast),
-    layout.harbors.map(({ coast }) => coast),
+    result.harborSuggestions.map(({ coast, type, confidence }) => [
+      coast,
+      type,
+      confidence >= SURE_CONFIDENCE,
+    ]),
+    layout.harbors.map(({ coast, type }) => [coast, type, true]),
   );
 }
 
@@ -32,6 +37,8 @@ async function reasonFor(picture: Sharp, handles: Point[] = corners) {
   const result = await recognise(await picture.toBuffer(), handles);
   return result.status === "failed" ? result.reason : null;
 }
+
+test("the README's sample reads exactly, with nothing to ask", () => assertReads(sharp(sampleScan().image)));
 
 const FORMS: Record<string, (picture: Sharp) => Sharp> = {
   "progressive JPEG": (picture) => picture.jpeg({ progressive: true }),

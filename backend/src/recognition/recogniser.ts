@@ -2,7 +2,6 @@ import type { Point } from "@island/shared";
 import { loadNets } from "./nets";
 import { observeBoard, suggestBoard, type Suggestions } from "./observe";
 import { decodePhoto, smallJpeg } from "./photo";
-import { loadTerrainWeights } from "./terrain";
 
 export type Recognition =
   | (Suggestions & {
@@ -16,12 +15,12 @@ export type Recognition =
 export type Recogniser = (image: Uint8Array, corners: Point[]) => Promise<Recognition>;
 
 export async function loadRecogniser(): Promise<Recogniser> {
-  const [nets, weights] = await Promise.all([loadNets(), loadTerrainWeights()]);
+  const nets = await loadNets();
   return async (image, corners) => {
     const photo = await decodePhoto(image);
     // sharp shrinks the photo on a thread of its own while this one reads the board.
     const [stored, seen] = await Promise.all([smallJpeg(photo), observeBoard(nets, photo, corners)]);
     if ("reason" in seen) return { status: "failed", reason: seen.reason };
-    return { status: "review", ...suggestBoard(seen, weights), photo: stored };
+    return { status: "review", ...suggestBoard(seen), photo: stored };
   };
 }

@@ -5,7 +5,13 @@ import { refusalOf, REFUSALS, tokensBeyond } from "./refusal";
 import { NO_TOKEN } from "./tokens";
 
 const marked = (points: readonly Point[]) => points.map(({ x, y }) => ({ x, y, strength: 0.9 }));
-const ISLAND = { centres: marked(TILES), tokens: marked(TILES), harbors: [], light: [130, 120, 90] };
+const ISLAND = {
+  centres: marked(TILES),
+  tokens: marked(TILES),
+  harbors: [],
+  signs: [],
+  light: [130, 120, 90],
+};
 const RING = marked([0, 5, 10, 15, 20, 25].map((coast) => offshore(coast, 0.87)));
 
 function readings(chanceOf: (label: number) => number) {

@@ -1,8 +1,9 @@
 import { distance, nearestIndex, TILES } from "@island/shared";
 
 import type { Mark, Survey } from "./marks";
+import type { Reading } from "./reading";
 import { mean } from "./statistics";
-import { countLegible, countSeen, type TokenReading } from "./tokens";
+import { countLegible, countSeen } from "./tokens";
 
 export const REFUSALS = {
   dark: "The photo is too dark to read. Turn on a light and take it again.",
@@ -38,8 +39,8 @@ export function tokensBeyond({ centres, tokens }: Survey): Mark[] {
 
 function faultOf(
   island: Survey,
-  readings: readonly TokenReading[],
-  beyond: readonly TokenReading[],
+  readings: readonly Reading[],
+  beyond: readonly Reading[],
 ): keyof typeof REFUSALS | null {
   const tiles = island.centres.filter((centre) => centre.strength > CLEAR_MARK && gapToLattice(centre) < 0.2);
   if (tiles.length < MIN_TILES) return "noIsland";
@@ -52,8 +53,8 @@ function faultOf(
 /** Why the photo cannot be read, worded for the player, or null when it can. */
 export function refusalOf(
   island: Survey,
-  readings: readonly TokenReading[],
-  beyond: readonly TokenReading[],
+  readings: readonly Reading[],
+  beyond: readonly Reading[],
 ): string | null {
   const fault = faultOf(island, readings, beyond);
   const level = mean(island.light);

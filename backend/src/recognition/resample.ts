@@ -14,52 +14,71 @@ function tapsFor(map: Homography, width: number, height: number): number {
   return Math.min(MAX_TAPS, Math.max(1, Math.round(stretch / 1.6)));
 }
 
+/** Each output pixel is blended from the four pixels around its middle. */
+function interpolate(photo: Photo, map: Homography, width: number, height: number): Float32Array {
+  const { pixels } = photo;
+  const [a, b, c, d, e, f, g, h, i] = Float64Array.from(map);
+  const area = width * height;
+  const planes = new Float32Array(3 * area).fill(NaN);
+  const [lastX, lastY, stride] = [photo.width - 1, photo.height - 1, 3 * photo.width];
+  for (let y = 0.5, at = 0; y < height; y++) {
+    for (let x = 0.5; x < width; x++, at++) {
+      const scale = 1 / (g * x + h * y + i);
+      const u = (a * x + b * y + c) * scale - 0.5;
+      const v = (d * x + e * y + f) * scale - 0.5;
+      if (!(u >= 0 && v >= 0 && u < lastX && v < lastY)) continue;
+      const right = u - (u | 0);
+      const low = v - (v | 0);
+      for (let channel = 0, top = (v | 0) * stride + (u | 0) * 3; channel < 3; channel++, top++) {
+        const upper = pixels[top] + right * (pixels[top + 3] - pixels[top]);
+        const lower = pixels[top + stride] + right * (pixels[top + stride + 3] - pixels[top + stride]);
+        planes[at + channel * area] = upper + low * (lower - upper);
+      }
+    }
+  }
+  return planes;
+}
+
+/** Each output pixel is the mean of `taps` by `taps` pixels spread over it. */
+function average(photo: Photo, map: Homography, width: number, height: number, taps: number): Float32Array {
+  const { pixels, width: columns, height: rows } = photo;
+  const [a, b, c, d, e, f, g, h, i] = Float64Array.from(map);
+  const area = width * height;
+  const planes = new Float32Array(3 * area);
+  const step = 1 / taps;
+  for (let row = 0, at = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, at++) {
+      let red = 0;
+      let green = 0;
+      let blue = 0;
+      let count = 0;
+      for (let down = 0, y = row + step / 2; down < taps; down++, y += step) {
+        for (let across = 0, x = column + step / 2; across < taps; across++, x += step) {
+          const scale = 1 / (g * x + h * y + i);
+          const u = (a * x + b * y + c) * scale;
+          const v = (d * x + e * y + f) * scale;
+          if (!(u >= 0 && v >= 0 && u < columns && v < rows)) continue;
+          const pixel = 3 * ((v | 0) * columns + (u | 0));
+          red += pixels[pixel];
+          green += pixels[pixel + 1];
+          blue += pixels[pixel + 2];
+          count++;
+        }
+      }
+      const share = 1 / count;
+      planes[at] = red * share;
+      planes[at + area] = green * share;
+      planes[at + 2 * area] = blue * share;
+    }
+  }
+  return planes;
+}
+
 /**
  * The photo seen through `map`, which takes output pixels to the photo's: a red, a green and a blue plane.
  * A pixel that falls outside the photo is NaN.
  */
 export function resample(photo: Photo, map: Homography, width: number, height: number): Float32Array {
-  const { pixels } = photo;
-  const [a, b, c, d, e, f, g, h, i] = map;
-  const area = width * height;
-  const planes = new Float32Array(3 * area);
   const taps = tapsFor(map, width, height);
-  const [lastX, lastY, stride] = [photo.width - 1, photo.height - 1, 3 * photo.width];
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      let red = 0;
-      let green = 0;
-      let blue = 0;
-      let count = 0;
-      for (let down = 0.5; down < taps; down++) {
-        for (let across = 0.5; across < taps; across++) {
-          const x = column + across / taps;
-          const y = row + down / taps;
-          const scale = 1 / (g * x + h * y + i);
-          const u = (a * x + b * y + c) * scale - 0.5;
-          const v = (d * x + e * y + f) * scale - 0.5;
-          if (!(u >= 0 && v >= 0 && u < lastX && v < lastY)) continue;
-          const right = u - (u | 0);
-          const low = v - (v | 0);
-          const top = (v | 0) * stride + (u | 0) * 3;
-          const bottom = top + stride;
-          const se = right * low;
-          const ne = right - se;
-          const sw = low - se;
-          const nw = 1 - right - sw;
-          red += nw * pixels[top] + ne * pixels[top + 3] + sw * pixels[bottom] + se * pixels[bottom + 3];
-          green +=
-            nw * pixels[top + 1] + ne * pixels[top + 4] + sw * pixels[bottom + 1] + se * pixels[bottom + 4];
-          blue +=
-            nw * pixels[top + 2] + ne * pixels[top + 5] + sw * pixels[bottom + 2] + se * pixels[bottom + 5];
-          count++;
-        }
-      }
-      const at = row * width + column;
-      planes[at] = red / count;
-      planes[at + area] = green / count;
-      planes[at + 2 * area] = blue / count;
-    }
-  }
-  return planes;
+  return taps > 1 ? average(photo, map, width, height, taps) : interpolate(photo, map, width, height);
 }

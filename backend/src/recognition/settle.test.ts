@@ -48,16 +48,31 @@ test("the set settles a doubt between two numbers", () => {
   assert.deepEqual(facesOf(settleBoard(chances)), facesOf(tiles));
 });
 
-test("with a piece from another box, no tile that differs from the photo is sure", () => {
+test("pieces from another box are shown as they lie, and one of each surplus is asked about", () => {
+  const stranger = tiles[tileWith(2)].terrain === "hill" ? "field" : "hill";
   for (const change of [
     { number: 10 },
-    { terrain: tiles[tileWith(2)].terrain === "hill" ? "field" : "hill" },
+    { terrain: stranger },
+    { terrain: "desert", number: null },
   ] as const) {
-    const seen = facesOf(tiles).with(tileWith(2), { ...facesOf(tiles)[tileWith(2)], ...change });
-    const overruled = settleWith(tileWith(2), change).filter(
-      ({ index, terrain, number }) => terrain !== seen[index].terrain || number !== seen[index].number,
+    const board = settleWith(tileWith(2), change);
+    assert.deepEqual(
+      facesOf(board),
+      facesOf(tiles).with(tileWith(2), { ...facesOf(tiles)[tileWith(2)], ...change }),
     );
-    assert.equal(overruled.length, 1);
-    assert.equal(outlined(overruled).length, 1);
+    assert.equal(outlined(board).length, 1);
+    const asked = board[outlined(board)[0]];
+    assert.deepEqual({ ...asked, ...change }, asked);
   }
+});
+
+test("four strange tokens on one board change no other tile", () => {
+  const strangers = new Map([
+    [tileWith(3), 5],
+    [tileWith(8), 5],
+    [tileWith(10), 6],
+    [tileWith(11), 12],
+  ]);
+  const faces = facesOf(tiles.map((tile) => ({ ...tile, number: strangers.get(tile.index) ?? tile.number })));
+  assert.deepEqual(facesOf(settleBoard(faces.map(clearly))), faces);
 });

@@ -25,6 +25,11 @@ export function sigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
 
+/** A bell curve: 1 for no gap, and 0.6 for a gap of `spread`. */
+export function closeness(gap: number, spread: number): number {
+  return Math.exp(-((gap / spread) ** 2) / 2);
+}
+
 /** NaN for each fraction when there are no values. */
 export function quantiles(values: readonly number[], fractions: readonly number[]): number[] {
   const sorted = new Float32Array(values).sort();

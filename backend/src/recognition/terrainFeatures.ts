@@ -1,4 +1,4 @@
-import { distance, type Point } from "@island/shared";
+import { distance, TILES, type Point } from "@island/shared";
 import { mean, median, quantiles } from "./statistics";
 import { pixelPlace, pixelsWhere, TILE_WINDOW } from "./patches";
 
@@ -13,17 +13,21 @@ function hexDistance({ x, y }: Point): number {
 }
 
 const PLACES = Array.from({ length: AREA }, (_, pixel) => pixelPlace(TILE_WINDOW, pixel));
-const INSIDE = pixelsWhere(TILE_WINDOW, (place) => hexDistance(place) < 0.66);
+/** Every third pixel tells as much as all of them. */
+const INSIDE = pixelsWhere(TILE_WINDOW, (place) => hexDistance(place) < 0.66).filter(
+  (pixel) => pixel % 3 === 0,
+);
 const BORDER = pixelsWhere(TILE_WINDOW, (place) => Math.abs(hexDistance(place) - 0.86) < 0.08);
 
 /** Brightness, red against green, and green against blue, from planes of log colour. */
 function opponentPlanes(patch: Float32Array): Float32Array[] {
-  const [red, green, blue] = [0, 1, 2].map((channel) => patch.subarray(channel * AREA, (channel + 1) * AREA));
-  return [
-    red.map((level, at) => (level + green[at] + blue[at]) / 3),
-    red.map((level, at) => level - green[at]),
-    green.map((level, at) => level - blue[at]),
-  ];
+  const planes = [0, 1, 2].map(() => new Float32Array(AREA));
+  for (let at = 0; at < AREA; at++) {
+    planes[0][at] = (patch[at] + patch[AREA + at] + patch[2 * AREA + at]) / 3;
+    planes[1][at] = patch[at] - patch[AREA + at];
+    planes[2][at] = patch[AREA + at] - patch[2 * AREA + at];
+  }
+  return planes;
 }
 
 function roughness(plane: Float32Array, pixels: readonly number[], gap: number): number {
@@ -82,6 +86,15 @@ export function standardise(tiles: readonly number[][]): number[][] {
   return tiles.map((tile) =>
     columns.map(({ centre, spread }, feature) =>
       Math.max(-MAX_SCORE, Math.min(MAX_SCORE, (tile[feature] - centre) / spread || 0)),
+    ),
+  );
+}
+
+/** The features of the 19 tiles, from their patches and where on the board their tokens lie. */
+export function describeTiles(patches: readonly Float32Array[], tokens: readonly Point[]): number[][] {
+  return standardise(
+    TILES.map(({ x, y }, tile) =>
+      describeTile(patches[tile], { x: tokens[tile].x - x, y: tokens[tile].y - y }),
     ),
   );
 }
