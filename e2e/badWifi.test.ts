@@ -86,6 +86,6 @@ test("Confirm's call outlasts a killed app and a server in trouble, and ends onc
     return route.fulfill(sent.length === 1 ? { status: 502 } : { json: board });
   });
   await page.goto(app.url);
-  await page.waitForFunction(`!localStorage.getItem("island-setup/outbox").includes("confirmScan")`);
+  await page.waitForFunction(() => !localStorage.getItem("island-setup/outbox").includes("confirmScan"));
   assert.deepEqual(sent, [board, board]);
 });
