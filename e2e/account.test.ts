@@ -4,10 +4,11 @@ import { test } from "node:test";
 import { CODES_PER_PAGE } from "@island/shared";
 import type { Page } from "playwright-core";
 import { setUpApp } from "./support/app";
+import { assertNothingClipped } from "./support/clipping";
 import { assertAccessible, button, goOffline, goOnline, radio, stored } from "./support/phone";
 import { draftOf, scanToAlign } from "./support/scan";
 import { field, openFromMenu, shareCode, text } from "./support/screens";
-import { waitForStoredPhotos } from "./support/storage";
+import { fillStorage, VERSION_ONE, waitForStoredPhotos } from "./support/storage";
 import { spokenBoard } from "./support/touch";
 
 const PASSWORD = "wool for ore";
@@ -163,7 +164,8 @@ test("a dead token is told once, with an offer to sign in, and Share goes on as 
   const page = await app.open("/account");
   const email = await signUp(page);
   await revoke((await stored(page, "session")).account.token);
-  await page.goto(`${app.url}/share`);
+  await button(page, "Back").tap();
+  await button(page, "Share").tap();
   await button(page, "Share link / code").tap();
   await text(page, "You were signed out").waitFor();
   await assertAccessible(page);
@@ -178,11 +180,12 @@ test("an account deleted elsewhere blocks no analysis, and no longer shows as si
   const page = await app.open("/account");
   await signUp(page);
   assert.equal(await statusOf("/account", (await stored(page, "session")).account.token, "DELETE"), 204);
+  await button(page, "Back").tap();
   await Promise.all([
     page.waitForResponse(
       (reply) => reply.request().method() === "POST" && reply.url().endsWith("/analysis") && reply.ok(),
     ),
-    page.goto(`${app.url}/analysis`),
+    button(page, "Analyze").tap(),
   ]);
   await button(page, "Go on as a guest").tap();
   assert.equal(await button(page, "Retry").count(), 0);
@@ -191,6 +194,15 @@ test("an account deleted elsewhere blocks no analysis, and no longer shows as si
   await text(page, "Playing as a guest").waitFor();
   await text(page, "1 scan left").waitFor();
   assert.equal(await text(page, "You were signed out").count(), 0);
+});
+
+test("a launch finds a dead token before any screen needs it", async () => {
+  const page = await app.open("/health");
+  await fillStorage(page, VERSION_ONE);
+  await page.goto(app.url);
+  await button(page, "Go on as a guest").tap();
+  assert.equal((await stored(page, "session")).account, null);
+  assert.ok(await draftOf(page));
 });
 
 test("signing out offline ends the token later, even after a kill", async () => {
@@ -259,4 +271,16 @@ test("Account needs a connection, and Retry loads it", async () => {
   await button(page, "Retry").tap();
   await text(page, "1 scan left").waitFor();
   await text(page, /^None yet/).waitFor();
+});
+
+test("Share, Account and the form hold text at 200%", async () => {
+  const page = await app.open("/", { textScale: 2 });
+  const code = await shareCode(page);
+  await assertNothingClipped(page);
+  await page.goto(`${app.url}/account`);
+  await savedCode(page, code).waitFor();
+  await assertNothingClipped(page);
+  await button(page, "Create account").tap();
+  await field(page, "Email").waitFor();
+  await assertNothingClipped(page);
 });

@@ -87,7 +87,7 @@ export function SignInScreen({ firstMode }: { firstMode: EntryMode }): ReactElem
         value={typed.password}
         error={errors.password}
         onChangeText={(text) => edit("password", text)}
-        placeholder={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+        placeholder={isNew ? `${MIN_PASSWORD_LENGTH}+ characters` : undefined}
         secureTextEntry={!passwordShown}
         autoComplete={isNew ? "new-password" : "current-password"}
         autoCapitalize="none"

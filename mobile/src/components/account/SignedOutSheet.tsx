@@ -21,7 +21,7 @@ export function SignedOutSheet(): ReactElement | null {
       }
     >
       <Txt>
-        The account {ended.email} was deleted or signed out elsewhere. Your boards are still here, and
+        The account {ended.email} was deleted, or its sign-in has ended. Your boards are still here, and
         analysis and sharing work without an account.
       </Txt>
     </Sheet>

@@ -2,7 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { color, space, type textStyle } from "@/theme";
+import { useTextScale } from "@/hooks/useTextScale";
+import { color, largeText, space, type textStyle } from "@/theme";
 import { Button } from "../ui/Button";
 import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
@@ -22,6 +23,7 @@ export function CopyRow({ name, text, kind }: CopyRowProps): ReactElement {
     data: copied,
     isError,
   } = useMutation({ mutationFn: () => setStringAsync(text) });
+  const stacked = useTextScale() >= largeText;
   useEffect(() => {
     if (!copied) return;
     const timer = setTimeout(reset, CONFIRMATION_MS);
@@ -29,8 +31,8 @@ export function CopyRow({ name, text, kind }: CopyRowProps): ReactElement {
   }, [copied, reset]);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
+    <View style={stacked ? styles.stack : styles.row}>
+      <View style={!stacked && styles.words}>
         <Txt kind="overline">{name}</Txt>
         <Txt kind={kind} tone={color.ink} selectable testID={`shared-${name}`}>
           {text}
@@ -58,6 +60,7 @@ export function CopyRow({ name, text, kind }: CopyRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  stack: { gap: space.sm },
   words: { flex: 1 },
   button: { minWidth: 108 },
 });

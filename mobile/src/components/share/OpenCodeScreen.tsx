@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { showSharedBoard, useCodeLookup } from "@/hooks/useSharedBoards";
 import { CODE_HINT, codeFault } from "@/lib/share/opening";
-import { color, face } from "@/theme";
+import { color, face, textGrowth } from "@/theme";
 import { Button } from "../ui/Button";
 import { FailureNotice } from "../ui/FailureNotice";
 import { Field } from "../ui/Field";
@@ -53,6 +53,7 @@ export function OpenCodeScreen({ linkedCode }: { linkedCode?: string }): ReactEl
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={() => open()}
+        maxFontSizeMultiplier={textGrowth.title}
         style={styles.code}
       />
       {fault?.choices.map((code) => (
