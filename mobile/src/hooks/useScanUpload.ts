@@ -8,7 +8,7 @@ import { newId } from "@/services/newId";
 import { prepareUpload } from "@/services/photoEncoding";
 import { api, queryClient } from "@/store/api";
 import { beginReview, updateDraft } from "@/store/useScanDraftStore";
-import { QUOTA_KEY } from "./useQuota";
+import { QUOTA_KEY, quotaQuery } from "./useQuota";
 
 export type UploadState =
   | { phase: "idle" }
@@ -24,10 +24,7 @@ interface Reading {
 }
 
 async function checkAllowance(): Promise<void> {
-  const { remaining } = await queryClient.ensureQueryData({
-    queryKey: QUOTA_KEY,
-    queryFn: () => api.quota(),
-  });
+  const { remaining } = await queryClient.query({ ...quotaQuery, staleTime: "static" });
   if (remaining === 0) throw new ApiError("quota_exhausted", "No scan is left.");
 }
 

@@ -15,7 +15,7 @@ export function useUpkeep(ready: boolean): void {
     saveBoard();
     resumeOutbox();
     // Any call keeps an account's token from expiring, and finds one that has died.
-    if (useSessionStore.getState().account) void queryClient.prefetchQuery(quotaQuery);
+    if (useSessionStore.getState().account) queryClient.query(quotaQuery).catch(() => undefined);
   }, [ready]);
 
   // Back in the foreground, what is on screen is fetched again and the outbox goes on.

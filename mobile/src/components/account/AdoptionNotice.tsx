@@ -11,7 +11,7 @@ export function AdoptionNotice(): ReactElement | null {
   return (
     <Notice
       title="This phone's codes move to the account"
-      message="Codes saved here as a guest stay with the account, also after you sign out."
+      message="Codes saved here as a guest stay with the account, even after you sign out."
     />
   );
 }

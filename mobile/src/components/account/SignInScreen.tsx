@@ -104,11 +104,12 @@ export function SignInScreen({ firstMode }: { firstMode: EntryMode }): ReactElem
         style={styles.reveal}
       />
       <AdoptionNotice />
-      <Txt tone={color.muted}>
-        An account is free. It gets {SCAN_ALLOWANCE.account} photo scans a month and keeps your codes on any
-        phone.
-        {isNew && " We send no email, so a lost password cannot be reset."}
-      </Txt>
+      {isNew && (
+        <Txt tone={color.muted}>
+          An account is free. It gets {SCAN_ALLOWANCE.account} photo scans a month and keeps your codes on any
+          phone. We send no email, so a lost password cannot be reset.
+        </Txt>
+      )}
     </Page>
   );
 }

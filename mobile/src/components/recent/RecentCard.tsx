@@ -54,7 +54,7 @@ export function RecentCard({ table, width, present }: RecentCardProps): ReactEle
       <Touch label={`Board: ${name}`} onPress={open} style={styles.card}>
         <Thumbnail layout={board} placements={placements} width={width - 2 * PADDING} />
         <View style={styles.words}>
-          <Txt kind="strong">{SOURCE_NAMES[board.source]}</Txt>
+          {isUsed(table) && <Txt kind="strong">{SOURCE_NAMES[board.source]}</Txt>}
           <Txt kind="caption">{madeAt}</Txt>
           {present ? (
             <Txt kind="label" tone={color.accent}>

@@ -10,12 +10,10 @@ import { markBoardChosen } from "@/store/useBoardStore";
 import { BoardArt } from "../board/BoardArt";
 import { StillBoard } from "../board/StillBoard";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
 import { FailureNotice } from "../ui/FailureNotice";
 import { Page } from "../ui/Page";
-import { Status } from "../ui/Status";
 import { Txt } from "../ui/Txt";
-import { CopyRow } from "./CopyRow";
+import { CodeCard } from "./CodeCard";
 import { drawBoardPng } from "./drawBoardPng";
 
 export function ShareScreen({ board }: { board: Board }): ReactElement {
@@ -56,13 +54,7 @@ export function ShareScreen({ board }: { board: Board }): ReactElement {
         <BoardArt tiles={board.tiles} harbors={board.harbors} />
       </StillBoard>
       {link.data ? (
-        <Card>
-          <Status says={`The code is ${[...link.data.code].join(" ")}`}>
-            <CopyRow name="code" text={link.data.code} kind="title" />
-          </Status>
-          <CopyRow name="link" text={link.data.url} kind="caption" />
-          <Txt kind="caption">Friends tap the link, or type the code under Menu, Open code.</Txt>
-        </Card>
+        <CodeCard saved={link.data} />
       ) : (
         <Txt kind="caption" centred>
           A picture needs no connection. A link or code opens this board in a friend&apos;s app.
