@@ -6,7 +6,7 @@ import sharp from "sharp";
 import { EXAMPLE_BOARD } from "../../shared/src/advisor/testing/examples";
 import type { setUpApp } from "./app";
 import { button, radio, stored, type PhoneOptions } from "./phone";
-import { onScreen } from "./touch";
+import { onScreen, swipe } from "./touch";
 
 interface TableOptions extends PhoneOptions {
   placements?: Placement[];
@@ -85,10 +85,10 @@ export async function until(check: () => Promise<void>) {
 }
 
 /** A screenshot, as the red, green and blue at each point of board space. */
-export async function boardPixels(page: Page) {
+export async function boardPixels(page: Page, style?: string) {
   const [centre, east] = [await onScreen(page, { x: 0, y: 0 }), await onScreen(page, { x: 1, y: 0 })];
   const unit = east.x - centre.x;
-  const { data, info } = await sharp(await page.screenshot())
+  const { data, info } = await sharp(await page.screenshot({ style }))
     .raw()
     .toBuffer({ resolveWithObject: true });
   return ({ x, y }: Point) => {
@@ -98,9 +98,10 @@ export async function boardPixels(page: Page) {
   };
 }
 
-/** The accent, even where a thin rim blends it. No sea, tile or piece is like it. */
-const isAdviceBlue = ([red, green, blue]: number[]) => green - red > 55 && blue - green > 50;
+/** The accent, even where a thin rim blends it. Neither the sea nor a piece is like it. */
+const isAdviceBlue = ([red, green, blue]: number[]) => green - red > 40 && blue - green > 45;
 
+const MARKS_ALONE = "[data-testid=board] :has(canvas):has(+ * canvas) { visibility: hidden }";
 const AROUND = Array.from({ length: 12 }, (_, step) => (step * Math.PI) / 6);
 /** From beyond a dotted line's dot to the rim of the largest pin. */
 const REACHES = Array.from({ length: 36 }, (_, step) => 0.11 + 0.01 * step);
@@ -108,7 +109,7 @@ const REACHES = Array.from({ length: 36 }, (_, step) => 0.11 + 0.01 * step);
 /** Waits until the corners that are ringed in the advice's blue are exactly these. */
 export function assertPinned(page: Page, vertexIds: number[]) {
   return until(async () => {
-    const colourAt = await boardPixels(page);
+    const colourAt = await boardPixels(page, MARKS_ALONE);
     const pinned = VERTICES.flatMap(({ x, y }, vertexId) => {
       const blueWays = AROUND.filter((angle) =>
         REACHES.some((reach) =>

@@ -1,10 +1,11 @@
 import { createContext, use, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
 import type { Focus } from "@/lib/advisor/situation";
 import { space } from "@/theme";
 import { FailureNotice } from "../ui/FailureNotice";
 import { Txt } from "../ui/Txt";
+import { RetryBar } from "./RetryBar";
 
 /** What each tab's panel is given. */
 export interface PanelProps {
@@ -64,12 +65,9 @@ export function AdviceList({
             Weighing up the island…
           </Txt>
         )}
+        {error && empty && <FailureNotice error={error} onRetry={retry} />}
       </ScrollView>
-      {error && (
-        <View style={styles.failure}>
-          <FailureNotice error={error} onRetry={retry} />
-        </View>
-      )}
+      {error && !empty && <RetryBar error={error} onRetry={retry} />}
     </>
   );
 }
@@ -77,5 +75,4 @@ export function AdviceList({
 const styles = StyleSheet.create({
   list: { gap: space.xs, paddingBottom: space.sm },
   waiting: { padding: space.xl },
-  failure: { paddingBottom: space.sm },
 });

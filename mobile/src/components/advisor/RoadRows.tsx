@@ -5,7 +5,7 @@ import type { Advisor } from "@/hooks/useAdvisor";
 import { useTextScale } from "@/hooks/useTextScale";
 import { chipWords, contestCaption, edgeCaption } from "@/lib/advisor/captions";
 import { placeRoad } from "@/lib/advisor/setup";
-import { color } from "@/theme";
+import { color, largeText } from "@/theme";
 import { Icon } from "../ui/Icon";
 import { Txt } from "../ui/Txt";
 import { Badge, PIN_PAINT } from "./Badge";
@@ -24,14 +24,16 @@ interface RoadRowsProps {
 function RoadRow({ advisor, seat, vertexId, edgeId }: RoadRowsProps & { edgeId: number }): ReactElement {
   const { advice, board, seating, sites, act } = advisor;
   const own = seat === seating.seat;
-  const minHeight = ROW_HEIGHT[own ? "own" : "rival"] * Math.max(1, useTextScale()) ** 1.4;
+  const scale = Math.max(1, useTextScale());
+  // Larger lines also wrap.
+  const minHeight = ROW_HEIGHT[own ? "own" : "rival"] * scale ** 1.4;
   const roads = advice.seatPlans[seat]?.roads ?? [];
   const road = roads.find((option) => option.edgeId === edgeId);
   const best = own && edgeId === roads.at(0)?.edgeId;
   const heading = roadHeading(vertexId, edgeId);
-  const sides = edgeCaption(board.tiles, edgeId);
+  const sides = !best && scale < largeText ? edgeCaption(board.tiles, edgeId) : null;
   const spoken = [
-    best ? `Best road: ${heading}` : `Road: ${heading}, ${sides}`,
+    `${best ? "Best road" : "Road"}: ${heading}${sides ? `, ${sides}` : ""}`,
     road && (road.target === null ? NO_TARGET_TEXT : `Toward ${chipWords(sites, road.target)}`),
     road && own && contestCaption(road, advisor),
   ];
@@ -53,7 +55,8 @@ function RoadRow({ advisor, seat, vertexId, edgeId }: RoadRowsProps & { edgeId: 
         <Txt kind="label" tone={best ? color.accent : undefined}>
           {best ? `Best road: ${heading}` : heading[0].toUpperCase() + heading.slice(1)}
         </Txt>
-        {best ? <Icon name="star" size={14} tone={color.accent} /> : <Txt kind="caption">{sides}</Txt>}
+        {best && <Icon name="star" size={14} tone={color.accent} />}
+        {sides && <Txt kind="caption">{sides}</Txt>}
       </Line>
       {road && (
         <Line>

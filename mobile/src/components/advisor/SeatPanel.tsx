@@ -56,18 +56,18 @@ export function SeatPanel(panel: PanelProps): ReactElement {
   const done = held?.length === 2;
   return (
     <AdviceList advisor={advisor} empty={held !== null && !done && ownChoices(advisor).length === 0}>
-      <Line>
+      {held === null && (
+        <View style={styles.question}>
+          <Txt kind="heading">Which seat is yours?</Txt>
+          <Txt>Seat 1 settles first. Choose yours to see what to take, and why.</Txt>
+        </View>
+      )}
+      <Line style={styles.pickers}>
         <SeatPicker players={players} seating={seating} />
         <View style={styles.players}>
           <PlayersPicker players={players} />
         </View>
       </Line>
-      {held === null && (
-        <View style={styles.question}>
-          <Txt kind="heading">Which seat is yours?</Txt>
-          <Txt>Seat 1 settles first. Choose yours above to see what to take, and why.</Txt>
-        </View>
-      )}
       <OwedRoad advisor={advisor} />
       <Choices
         {...panel}
@@ -91,6 +91,7 @@ export function SeatPanel(panel: PanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  pickers: { marginTop: space.xs },
   players: { flexGrow: 1 },
   question: { gap: space.xs, padding: space.sm },
   expected: { gap: 2 },

@@ -100,7 +100,7 @@ export function TurnBar({ advisor, chosen }: TurnBarProps): ReactElement {
       {chosen && <PlaceButton advisor={advisor} choice={chosen} />}
       <IconButton
         repeatable
-        icon="arrow-undo"
+        icon="arrow-undo-outline"
         label="Undo"
         tone={color.accent}
         disabled={placements.length === 0}

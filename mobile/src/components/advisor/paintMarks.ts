@@ -13,11 +13,13 @@ const STAR_SHAPE =
   "M0 -1.1 L0.3 -0.38 L1.06 -0.34 L0.47 0.17 L0.64 0.89 L0 0.5 L-0.64 0.89 L-0.47 0.17 L-1.06 -0.34 L-0.3 -0.38 Z";
 const SHAPES: Partial<Record<string, string>> = { [HOUSE]: HOUSE_SHAPE, [STAR]: STAR_SHAPE };
 
-const PIN_RADIUS: Record<PinLook, number> = { lead: 0.34, other: 0.26, later: 0.3 };
+const PIN_RADIUS: Record<PinLook, number> = { lead: 0.34, other: 0.28, later: 0.3 };
 /** A tile's icon reaches to this far below its top corner. */
 const ROOM_ABOVE_ICON = 0.2;
 const TILE_TOPS = new Set(TILES.map(({ vertices }) => vertices[0]));
 const DOT_GAP = 0.24;
+const FAINTEST = "#FFFFFF01";
+const UNSEEN: Paint = { fill: FAINTEST, ink: FAINTEST, rim: FAINTEST };
 
 function between(from: Point, to: Point, share: number): Point {
   return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
@@ -35,7 +37,7 @@ function paintDisc(
   const lift = TILE_TOPS.has(vertexId) ? Math.max(0, radius - ROOM_ABOVE_ICON) : 0;
   placed(canvas, { x, y: y - lift }, radius, () => {
     canvas.drawCircle(0, 0, 1, paintOf(paint.rim));
-    canvas.drawCircle(0, 0, 0.86, paintOf(paint.fill));
+    canvas.drawCircle(0, 0, 0.82, paintOf(paint.fill));
     inside();
   });
 }
@@ -44,6 +46,22 @@ function paintBar(canvas: SkCanvas, edgeId: number, { fill, rim }: Paint): void 
   const [from, to] = EDGES[edgeId].vertices.map((end) => between(EDGES[edgeId], VERTICES[end], 0.66));
   canvas.drawLine(from.x, from.y, to.x, to.y, paintOf(rim, 0.25));
   canvas.drawLine(from.x, from.y, to.x, to.y, paintOf(fill, 0.16));
+}
+
+/** Its halo parts it from its own road, and from a photo. */
+function paintHouse(
+  canvas: SkCanvas,
+  font: SkFont,
+  { vertexId, seat }: { vertexId: number; seat: number },
+  { fill, ink, rim }: Paint,
+  halo: string = color.card,
+): void {
+  placed(canvas, VERTICES[vertexId], 0.35, () => {
+    drawShape(canvas, HOUSE_SHAPE, paintOf(halo, 0.5));
+    drawShape(canvas, HOUSE_SHAPE, paintOf(rim, 0.22));
+    drawShape(canvas, HOUSE_SHAPE, paintOf(fill));
+    paintText(canvas, font, `${seat}`, 0.08, 1.1, ink);
+  });
 }
 
 /** A dotted line, which passes under the tiles' numbers and icons. */
@@ -69,8 +87,8 @@ function paintMark(canvas: SkCanvas, font: SkFont, mark: Mark, colours: readonly
     case "target": {
       const end = VERTICES[farEnd(mark.vertexId, mark.edgeId)];
       if (end.neighbours.includes(mark.target)) paintTrail(canvas, end, VERTICES[mark.target]);
-      return paintDisc(canvas, mark.target, mark.lead ? 0.2 : 0.17, PIN_PAINT.later, () =>
-        canvas.drawCircle(0, 0, 0.5, paintOf(color.accent)),
+      return paintDisc(canvas, mark.target, mark.lead ? 0.24 : 0.21, PIN_PAINT.later, () =>
+        canvas.drawCircle(0, 0, 0.45, paintOf(color.accent)),
       );
     }
     case "roadChoice":
@@ -93,14 +111,8 @@ function paintMark(canvas: SkCanvas, font: SkFont, mark: Mark, colours: readonly
     }
     case "road":
       return paintBar(canvas, mark.edgeId, seatPaint(colours, mark.seat));
-    case "settlement": {
-      const { fill, ink, rim } = seatPaint(colours, mark.seat);
-      return placed(canvas, VERTICES[mark.vertexId], 0.38, () => {
-        drawShape(canvas, HOUSE_SHAPE, paintOf(rim, 0.24));
-        drawShape(canvas, HOUSE_SHAPE, paintOf(fill));
-        paintText(canvas, font, `${mark.seat}`, 0.08, 1.05, ink);
-      });
-    }
+    case "settlement":
+      return paintHouse(canvas, font, mark, seatPaint(colours, mark.seat));
   }
 }
 
@@ -111,5 +123,10 @@ export function paintMarks(
   marks: readonly Mark[],
   colours: readonly PieceColour[],
 ): void {
+  // The GPU builds a shader for each new kind of shape. A piece too faint to see spares the first real one that wait.
+  if (marks.some(({ kind }) => kind === "free")) {
+    paintBar(canvas, 0, UNSEEN);
+    paintHouse(canvas, font, { vertexId: 0, seat: 1 }, UNSEEN, FAINTEST);
+  }
   for (const mark of marks) paintMark(canvas, font, mark, colours);
 }

@@ -4,6 +4,7 @@ import { analyse, DEFAULT_OPTIONS, generateLayout, seededRandom } from "@island/
 import { sceneOf, STAR } from "./marks";
 import { FIRST_SEATING } from "./seats";
 import { currentTurn, placeRoad, placeSettlement } from "./setup";
+import { tabForCorner } from "./situation";
 
 /** Seat 3's view of each step of a setup in which every seat follows its plan. */
 function* followed(seed: number) {
@@ -82,4 +83,16 @@ test("while a road is owed, the board marks where each one leads", () => {
   const ways = (list) => new Set(list.map(({ edgeId, target }) => `${edgeId} to ${target}`));
   assert.ok(roads.length > 0);
   assert.deepEqual(ways(targets), ways(roads));
+});
+
+test("a tapped choice opens on Your seat, and any other corner among the spots", () => {
+  const [start] = followed(2);
+  const spot = start.advice.seatPlans[3].choices[1].vertexId;
+  assert.equal(tabForCorner("seat", start, spot), "seat");
+  assert.deepEqual(
+    marked(sceneOf("seat", start, { spot }), ({ look }) => look === "lead"),
+    [spot],
+  );
+  assert.equal(tabForCorner("seat", start, start.advice.ranking.at(-1)), "spots");
+  assert.equal(tabForCorner("pairs", start, spot), "spots");
 });
