@@ -8,6 +8,7 @@ import type { RecognitionTask, TaskOutcome } from "./task";
 
 export const MAX_WAITING_SCANS = 24;
 const PHOTO_TIMEOUT_MS = 20_000;
+const SPARE_WORKER_IDLE_MS = 10 * 60_000;
 
 export interface PoolOptions {
   threads: number;
@@ -37,15 +38,17 @@ export async function startRecognitionPool(
 ): Promise<RecognitionPool> {
   const workers = new Piscina<RecognitionTask | null, TaskOutcome>({
     filename,
-    minThreads: threads,
+    // Each holds its own nets, so the others run only while scans overlap.
+    minThreads: 1,
     maxThreads: threads,
+    idleTimeout: SPARE_WORKER_IDLE_MS,
     execArgv: [],
     recordTiming: false,
     // By default a worker lets short-lived buffers pile up, which costs some 50 MB.
     resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   workers.on("error", (error) => log.error({ error }, "A recognition worker died while idle"));
-  await Promise.all(workers.threads.map(() => workers.run(null)));
+  await workers.run(null);
 
   // Tasks wait here and not in piscina, so that the time limit measures work and never waiting.
   const inTurn = pLimit(threads);
