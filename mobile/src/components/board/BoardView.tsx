@@ -10,6 +10,7 @@ import { useMeasuredSize } from "@/hooks/useMeasuredSize";
 import { islandFrame, WHOLE_COAST, type Frame } from "@/lib/board/frame";
 import { spokenParts, type SpokenPart } from "@/lib/board/spoken";
 import { boardTransform, fitted } from "@/lib/board/viewport";
+import { canDraw } from "@/services/graphics";
 import { boardColor, corner, space } from "@/theme";
 import { Drawing } from "../ui/Drawing";
 import { IconButton } from "../ui/IconButton";
@@ -67,7 +68,7 @@ function SizedBoard({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} {...listeners} style={StyleSheet.absoluteFill}>
           {ground}
-          {overlay && (
+          {overlay && canDraw && (
             <Drawing size={view}>
               <Group transform={transform}>{overlay}</Group>
             </Drawing>

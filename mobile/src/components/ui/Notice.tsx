@@ -32,7 +32,7 @@ export function Notice({ mood = "info", icon, title, message, action, children }
       says={message ? `${title}. ${message}` : title}
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <Icon name={icon ?? moodIcon} tone={ink} size={22} />
+      {!stacked && <Icon name={icon ?? moodIcon} tone={ink} size={22} />}
       <View style={styles.words}>
         <Txt kind="strong" tone={ink}>
           {title}
