@@ -136,14 +136,17 @@ test("a damaged stored value costs nothing but itself", async () => {
   await page.evaluate(`localStorage.setItem("island-setup/session", '{"state":{"gue');
     localStorage.setItem("island-setup/dice", localStorage.getItem("island-setup/dice").replace("manual", "?"))`);
   await page.goto(app.url);
+  await button(page, "Go on anyway").tap();
   const board = await spokenBoard(page);
   await button(page, "Dice").tap();
+  await button(page, "Go on anyway").tap();
   assert.deepEqual(await chartAt(page, 2), [0, 0, 0, 1, 0, 0, 0, 1, 0, 0, 0]);
 
   await page.evaluate(`localStorage.setItem("island-setup/dice", "not JSON")`);
   await page.goto(app.url);
   assert.deepEqual(await spokenBoard(page), board);
   await button(page, "Dice").tap();
+  await button(page, "Go on anyway").tap();
   await button(page, "Roll").tap();
   await chartAt(page, 1);
   assert.equal((await stored(page, "dice")).rolls.length, 1);
