@@ -23,7 +23,7 @@ test("a harbor beyond the photo's edge is out of view", () => {
 
 test("every harbor's crop is turned so that the sea is below", () => {
   COAST.forEach(({ outward: { x, y } }, coast) => {
-    const turn = (harborPatch(coast).turn * Math.PI) / 180;
+    const turn = (harborPatch(coast, "sign").turn * Math.PI) / 180;
     assert.ok(Math.abs(x * Math.sin(turn) + y * Math.cos(turn) - 1) < 1e-9);
   });
 });

@@ -21,7 +21,7 @@ export interface Patch extends Point {
 }
 
 /** How far out to sea the middle of a harbor's sign lies, in tile radii. Editions range from 0.4 to 0.9. */
-export const SIGN_REACH = 0.65;
+export const SIGN_REACH = 0.68;
 
 /** The map from the photo's pixels to board space. */
 export function photoToBoard(corners: readonly Point[], { width, height }: Size): Homography | null {
@@ -41,8 +41,15 @@ export function tilePatch(index: number): Patch {
   return { x, y, reach: 1, turn: 0 };
 }
 
+/** A thumbnail has room only for the sign. A question shows the piers too, by which the place is judged. */
+const HARBOR_VIEWS = { sign: 0.55, piers: 0.68 };
+
 /** Turned so that the island is above, as the harbor is printed for a player on that side. */
-export function harborPatch(coast: number): Patch {
+export function harborPatch(coast: number, view: keyof typeof HARBOR_VIEWS): Patch {
   const { x, y } = COAST[coast].outward;
-  return { ...offshore(coast, SIGN_REACH), reach: 0.65, turn: (Math.atan2(x, y) * 180) / Math.PI };
+  return {
+    ...offshore(coast, SIGN_REACH),
+    reach: HARBOR_VIEWS[view],
+    turn: (Math.atan2(x, y) * 180) / Math.PI,
+  };
 }

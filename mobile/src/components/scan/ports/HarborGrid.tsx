@@ -40,7 +40,7 @@ export function HarborGrid({ harbors, photo, cropSide, onSelect }: HarborGridPro
               <View aria-hidden>
                 <PhotoCrop
                   photo={photo}
-                  patch={harborPatch(harbor.coast)}
+                  patch={harborPatch(harbor.coast, "sign")}
                   label="Photo"
                   style={{ width: cropSide, height: cropSide, borderRadius: corner.sm }}
                 />

@@ -1,6 +1,7 @@
 import { draftHarborMismatches } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useEnlargedText } from "@/hooks/useEnlargedText";
 import type { HarborChooser } from "@/hooks/useHarborChooser";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import { cropSides } from "@/lib/scan/cropSides";
@@ -54,14 +55,16 @@ function Heading({ chooser }: { chooser: HarborChooser }): ReactElement {
   );
 }
 
-function Body({ chooser, photo, cropSide }: PanelProps & { cropSide: number }): ReactElement {
+function Body({ chooser, photo, cropSide }: PanelProps & { cropSide: number }): ReactElement | null {
   const { focus, harbors } = chooser;
+  const enlarged = useEnlargedText();
   if (focus.mode === "move") return <Notice {...movePrompt(focus.inTheWay)} />;
   if (focus.mode === "classic") return <Notice {...classicPrompt(focus.replaced)} />;
   if (focus.mode === "choose") return <TypeChooser coast={focus.coast} chooser={chooser} photo={photo} />;
   if (photo && harbors.length > 0)
     return <HarborGrid harbors={harbors} photo={photo} cropSide={cropSide} onSelect={chooser.select} />;
-  return <Notice {...overviewHint(harbors)} />;
+  // An enlarged hint would leave the coast too small to tap.
+  return enlarged ? null : <Notice {...overviewHint(harbors)} />;
 }
 
 function Tools({ chooser }: { chooser: HarborChooser }): ReactElement {
@@ -83,7 +86,8 @@ function Tools({ chooser }: { chooser: HarborChooser }): ReactElement {
 /** The overview and a question are as high as each other, so that the board stays still between them. */
 export function PortsPanel({ chooser, photo }: PanelProps): ReactElement {
   const cropSide = cropSides(useWindowDimensions().height).harbor;
-  const bodyHeight = photo ? 3 * cropSide + 2 * space.xs : 2 * size.touch + space.xs;
+  const hasCrops = photo && (chooser.harbors.length > 0 || chooser.focus.mode === "choose");
+  const bodyHeight = hasCrops ? 3 * cropSide + 2 * space.xs : 2 * size.touch + space.xs;
   const atRest = chooser.focus.mode === "overview" || chooser.focus.mode === "choose";
   return (
     <View>

@@ -26,7 +26,7 @@ export function TypeChooser({ coast, chooser, photo }: TypeChooserProps): ReactE
       {photo && (
         <PhotoCrop
           photo={photo}
-          patch={harborPatch(coast)}
+          patch={harborPatch(coast, "piers")}
           label={`Photo of coast ${coast + 1}`}
           style={styles.crop}
         />

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     minHeight: 120,
     overflow: "hidden",
     borderRadius: corner.lg,
-    backgroundColor: color.ink,
+    backgroundColor: color.well,
   },
   caption: {
     flexDirection: "row",
