@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { distance, handleFault, type ScanJob } from "@island/shared";
 import { alignView, progressView } from "./align";
-import { centredHandles, newDraft } from "./draft";
+import { centredHandles, newDraft, startingHandles } from "./draft";
 import { holdsWork, lossQuestion, resumeComesFirst } from "./start";
 
 const photo = { name: "a.jpg", width: 1600, height: 900 };
@@ -48,6 +48,12 @@ test("once there are tiles Continue never uploads, and a new reading is offered 
     drafts.map((view) => view.offersRereading),
     [false, true, true],
   );
+});
+
+test("after a reading, Reset returns to the handles that the server fitted", () => {
+  const fitted = { ...reviewed, corners: nudged, reviewedCorners: nudged };
+  assert.equal(alignView(fitted).canReset, false);
+  assert.deepEqual(startingHandles({ ...fitted, corners: found }), nudged);
 });
 
 test("giving up a draft says what it cost", () => {

@@ -30,12 +30,13 @@ export function centredHandles({ width, height }: Size): Point[] {
   return HANDLE_POINTS.map(({ x, y }) => ({ x: 0.5 + (x * unit) / width, y: 0.5 + (y * unit) / height }));
 }
 
-export function startingHandles({ found, photo }: Pick<ScanDraft, "found" | "photo">): Point[] {
-  return found ?? centredHandles(photo);
+/** Where Reset puts the handles. The server's fit is better than the phone's first guess. */
+export function startingHandles({ reviewedCorners, found, photo }: ScanDraft): Point[] {
+  return reviewedCorners ?? found ?? centredHandles(photo);
 }
 
 export function newDraft(id: string, photo: DraftPhoto, found: Point[] | null): ScanDraft {
-  const corners = startingHandles({ found, photo });
+  const corners = found ?? centredHandles(photo);
   return { id, photo, corners, found, unanswered: null, job: null, reviewedCorners: null, step: "align" };
 }
 
