@@ -1,18 +1,8 @@
 import type { Homography } from "@island/shared";
-import {
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  type SkImage,
-  type SkSurface,
-} from "@shopify/react-native-skia";
+import { FilterMode, ImageFormat, MipmapMode, Skia, type SkImage } from "@shopify/react-native-skia";
 import type { Patch } from "@/lib/scan/straighten";
 
-const SIDE = 288;
 const QUALITY = 88;
-
-let surface: SkSurface | null = null;
 
 /**
  * A patch of the straightened photo as a data address. Drawn off screen for a plain Image, because
@@ -24,13 +14,14 @@ export function cropPhoto(
   patch: Patch,
   backdrop: string,
 ): string | null {
-  surface ??= Skia.Surface.Make(SIDE, SIDE);
+  const side = patch.pixels;
+  const surface = Skia.Surface.Make(side, side);
   if (!surface) return null;
   const canvas = surface.getCanvas();
-  const scale = SIDE / 2 / patch.reach;
+  const scale = side / 2 / patch.reach;
   canvas.clear(Skia.Color(backdrop));
   canvas.save();
-  canvas.translate(SIDE / 2, SIDE / 2);
+  canvas.translate(side / 2, side / 2);
   canvas.scale(scale, scale);
   canvas.rotate(patch.turn, 0, 0);
   canvas.translate(-patch.x, -patch.y);
@@ -40,5 +31,6 @@ export function cropPhoto(
   const crop = surface.makeImageSnapshot();
   const encoded = crop.encodeToBase64(ImageFormat.JPEG, QUALITY);
   crop.dispose();
+  surface.dispose();
   return `data:image/jpeg;base64,${encoded}`;
 }

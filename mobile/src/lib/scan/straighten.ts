@@ -18,6 +18,8 @@ export interface Patch extends Point {
   reach: number;
   /** How far it is turned clockwise for showing, in degrees. */
   turn: number;
+  /** Its side when drawn. */
+  pixels: number;
 }
 
 /** How far out to sea the middle of a harbor's sign lies, in tile radii. Editions range from 0.4 to 0.9. */
@@ -38,18 +40,18 @@ export function isInPhoto(corners: readonly Point[], point: Point): boolean {
 
 export function tilePatch(index: number): Patch {
   const { x, y } = TILES[index];
-  return { x, y, reach: 1, turn: 0 };
+  return { x, y, reach: 1, turn: 0, pixels: 288 };
 }
 
 /** A thumbnail has room only for the sign. A question shows the piers too, by which the place is judged. */
-const HARBOR_VIEWS = { sign: 0.55, piers: 0.68 };
+const HARBOR_VIEWS = { sign: { reach: 0.55, pixels: 144 }, piers: { reach: 0.68, pixels: 288 } };
 
 /** Turned so that the island is above, as the harbor is printed for a player on that side. */
 export function harborPatch(coast: number, view: keyof typeof HARBOR_VIEWS): Patch {
   const { x, y } = COAST[coast].outward;
   return {
     ...offshore(coast, SIGN_REACH),
-    reach: HARBOR_VIEWS[view],
+    ...HARBOR_VIEWS[view],
     turn: (Math.atan2(x, y) * 180) / Math.PI,
   };
 }

@@ -15,10 +15,10 @@ interface PhotoCropProps {
 
 /** One tile or harbor, magnified from the photo. */
 export function PhotoCrop({ photo, patch, label, style }: PhotoCropProps): ReactElement {
-  const { x, y, reach, turn } = patch;
+  const { x, y, reach, turn, pixels } = patch;
   const uri = useMemo(
-    () => cropPhoto(photo.image, photo.toBoard, { x, y, reach, turn }, color.well),
-    [photo, x, y, reach, turn],
+    () => cropPhoto(photo.image, photo.toBoard, { x, y, reach, turn, pixels }, color.well),
+    [photo, x, y, reach, turn, pixels],
   );
   const outOfView = !isInPhoto(photo.corners, patch);
   return (
