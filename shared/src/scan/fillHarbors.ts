@@ -58,7 +58,7 @@ export function fillHarbors({ places, cleared }: HarborPlan): HarborPlace[] {
   const last = lastType(harbors);
 
   return harbors.map((harbor): HarborPlace => {
-    if (harbor.type && (!harbor.doubtful || harborsLeft(known, harbor.type) > 0)) return harbor;
+    if (harbor.type) return harbor;
     if (last) return { ...harbor, type: last, origin: "implied" };
     const type = sharedType(byType, harbor.coast);
     return type ? { ...harbor, type, origin: "implied", doubtful: true } : { ...harbor, type };

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { SLOT_COASTS } from "../board/harbors";
-import { BOX_HARBORS, HARBOR_TYPES, type HarborType } from "../board/pieces";
+import { BOX_HARBORS, type HarborType } from "../board/pieces";
 import { fillHarbors } from "./fillHarbors";
 import { FRAME_PIECES } from "./frame";
 import {
@@ -137,6 +137,19 @@ test("a guess gives way to an answer, and a sure reading does not", () => {
   assert.equal(draftHarborMismatches(fillHarbors(twice))[0], "Two ore harbors, expected one");
   assert.equal(nextHarborToCheck(fillHarbors(twice), 3), 7);
   assert.equal(nextHarborToCheck(fillHarbors(chooseHarbor(twice, 7, "ore")), 7), null);
+});
+
+test("in a mixed set, agreeing to one ore leaves the other as it was read", () => {
+  const types = BOX_HARBORS.with(1, "ore");
+  const plan = suggestedPlan(
+    SLOT_COASTS.map((coast, slot) => ({
+      coast,
+      type: types[slot],
+      confidence: types[slot] === "ore" ? 0.6 : 1,
+    })),
+  );
+  const other = fillHarbors(chooseHarbor(plan, 3, "ore"))[2];
+  assert.deepEqual(other, { coast: 7, type: "ore", origin: "read", doubtful: true });
 });
 
 test("unfinished harbors are described by what they still need", () => {

@@ -5,6 +5,7 @@ import { fillHarbors } from "./fillHarbors";
 import { FRAME_PIECES, SIDE_LENGTH } from "./frame";
 import {
   chosenHarbor,
+  harborsLeft,
   isKnown,
   isSurplusHarbor,
   type HarborPlace,
@@ -28,8 +29,15 @@ function put(plan: HarborPlan, harbor: HarborPlace): HarborPlan {
   return { places: [...others, harbor], cleared: plan.cleared.filter((coast) => coast !== harbor.coast) };
 }
 
+/** A correction that takes the last of a type withdraws the guesses of that type. Agreeing to a reading does not. */
 export function chooseHarbor(plan: HarborPlan, coast: number, type: HarborType): HarborPlan {
-  return put(plan, chosenHarbor(coast, type));
+  const next = put(plan, chosenHarbor(coast, type));
+  const agrees = plan.places.some((place) => place.coast === coast && place.type === type);
+  if (agrees || harborsLeft(next.places, type) > 0) return next;
+  const places = next.places.map((place) =>
+    place.doubtful && place.type === type ? { ...place, type: null } : place,
+  );
+  return { ...next, places };
 }
 
 /** The other harbors keep the places at which they are shown, although these may no longer fit a frame. */

@@ -22,11 +22,13 @@ const read = (doubtful = -1) =>
   );
 
 test("a doubtful tile is put as a plain question", () => {
-  const tiles = read(3);
-  tiles[3] = { ...tiles[3], terrain: "forest", number: 3 };
-  const { title, note } = tileQuestion(tiles, 3);
-  assert.deepEqual([title, note], ["Forest 3.\nIs that right?", "1 tile to check"]);
-  assert.equal(tileQuestion(read(9), 9).title, "Desert.\nIs that right?");
+  const { title, note } = tileQuestion(read(9), 9);
+  assert.deepEqual([title, note], ["Desert.\nIs that right?", "1 tile to check"]);
+  const surplus = tileQuestion(read().with(9, { index: 9, terrain: "forest", number: 3, doubtful: true }), 9);
+  assert.deepEqual(
+    [surplus.title, surplus.note],
+    ["Forest 3.\nIs that right?", "One of too many\n1 tile to check"],
+  );
 });
 
 test("the keys ask for a blank tile's terrain, and then for its number", () => {

@@ -40,10 +40,12 @@ export function reviewSummary(tiles: readonly DraftTile[]): ReviewStatus {
   return { mood: "danger", title: "Tiles don't match the box", lines: [...mismatches, advice] };
 }
 
+/** A plain tile is asked about too if it is one of too many, which the note then explains. */
 export function tileQuestion(tiles: readonly DraftTile[], index: number): TilePrompt {
+  const count = `${counted(tiles.filter((tile) => tile.doubtful).length, "tile")} to check`;
   return {
     title: `${capitalised(tileName(tiles[index]))}.\nIs that right?`,
-    note: `${counted(tiles.filter((tile) => tile.doubtful).length, "tile")} to check`,
+    note: isSurplus(tiles, tiles[index]) ? `One of too many\n${count}` : count,
     alarming: false,
   };
 }
