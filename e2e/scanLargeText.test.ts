@@ -47,6 +47,7 @@ test("at 200% on a small phone, nothing is clipped in Review, Ports and Confirm"
   const page = await reviewReading(await app.open("/", LARGE), reading);
   await walk(page, "Change", "Swap", "Cancel swap", "Done", "Continue");
   await walk(page, "Move", "Cancel move", "Yes", "Classic frame", "Cancel", "Continue");
+  await page.getByTestId("more-below").waitFor();
   await walk(page, "Apply fix", "Confirm", "Analyze this board");
 });
 

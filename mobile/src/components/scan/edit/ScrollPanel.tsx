@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/useMeasuredSize";
-import { shadow, space } from "@/theme";
-import { IconButton } from "../../ui/IconButton";
+import { color, space } from "@/theme";
+import { Icon } from "../../ui/Icon";
 
 export interface ScrollPanelProps {
   /** What the panel is about. It returns to its top when this changes. */
@@ -18,12 +18,11 @@ export function ScrollPanel({ topic, children }: ScrollPanelProps): ReactElement
   const [atTop, setAtTop] = useState(true);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [topic]);
   return (
-    <View style={styles.panel}>
+    <View onLayout={onLayout} style={styles.panel}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
         alwaysBounceVertical={false}
-        onLayout={onLayout}
         onContentSizeChange={(_, height) => setContentHeight(height)}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
         scrollEventThrottle={16}
@@ -31,13 +30,10 @@ export function ScrollPanel({ topic, children }: ScrollPanelProps): ReactElement
       >
         {children}
       </ScrollView>
-      {view && atTop && contentHeight > view.height + space.xl && (
-        <IconButton
-          label="Show more"
-          icon="arrow-down"
-          onPress={() => scroller.current?.scrollTo({ y: view.height - space.xxl })}
-          style={styles.more}
-        />
+      {view && contentHeight > view.height + space.sm && (
+        <View testID="more-below" style={[styles.more, !atTop && styles.seen]}>
+          <Icon name="chevron-down" tone={color.accent} />
+        </View>
       )}
     </View>
   );
@@ -46,5 +42,6 @@ export function ScrollPanel({ topic, children }: ScrollPanelProps): ReactElement
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, marginTop: space.sm },
   content: { gap: space.sm, paddingHorizontal: space.lg },
-  more: { position: "absolute", right: space.xs, bottom: 0, ...shadow.raised },
+  more: { alignItems: "center", borderTopWidth: 1, borderColor: color.line },
+  seen: { opacity: 0 },
 });
