@@ -6,10 +6,18 @@ function folder(): Directory {
   return new Directory(Paths.document, "scan");
 }
 
+function deleteIfThere(file: File): void {
+  if (file.exists) file.delete();
+}
+
 /** Moves a temporary picture into lasting storage. */
 export async function keepPhoto(name: string, uri: string): Promise<void> {
   folder().create({ idempotent: true });
   await new File(uri).move(new File(folder(), name));
+}
+
+export function discardTemporary(uri: string): void {
+  deleteIfThere(new File(uri));
 }
 
 /** An address at which the stored photo can be read, or null when it is gone. */
@@ -19,8 +27,7 @@ export async function photoUri(name: string): Promise<string | null> {
 }
 
 export async function removePhoto(name: string): Promise<void> {
-  const file = new File(folder(), name);
-  if (file.exists) file.delete();
+  deleteIfThere(new File(folder(), name));
 }
 
 export async function byteSize(uri: string): Promise<number> {

@@ -6,8 +6,13 @@ export async function asFormFile(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
+export function discardTemporary(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 export async function keepPhoto(name: string, uri: string): Promise<void> {
   await set(name, await asFormFile(uri), photos);
+  discardTemporary(uri);
 }
 
 export async function photoUri(name: string): Promise<string | null> {
