@@ -1,9 +1,7 @@
-import { findIsland, type Point, shrunkTo } from "@island/shared";
+import { findIsland, type Point, shrunkTo, THUMBNAIL_SIDE } from "@island/shared";
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, type SkImage } from "@shopify/react-native-skia";
 import type { DraftPhoto } from "@/lib/scan/draft";
 import { storedUri } from "./photoEncoding";
-
-const THUMBNAIL_SIDE = 320;
 
 export async function decodePhoto(photo: DraftPhoto): Promise<SkImage> {
   const image = Skia.Image.MakeImageFromEncoded(await Skia.Data.fromURI(await storedUri(photo)));

@@ -1,97 +1,45 @@
 import { HEX_CORNERS } from "../board/geometry";
 import { compose, type Homography } from "../scan/homography";
-import { ISLAND_RADIUS, tilt, turn } from "./moves";
-import type { Plane } from "./planes";
+import { rotation, tilt } from "../scan/moves";
+import { samePlace, type Fit } from "./fits";
+import { findLandmasses } from "./landmasses";
+import { ranked } from "./likeness";
+import { centreShift, ISLAND_RADIUS } from "./perspective";
+import type { Planes } from "./planes";
+import { findRings } from "./rings";
 
-const GRID_LENGTH = 80;
-/** Where land may end and sea begin, from the picture's warmest colour to its bluest. */
-const SEA_LEVELS = [0.3, 0.45, 0.6, 0.75];
-/** Of the picture's area. */
-const MIN_ISLAND_SHARE = 0.02;
+/** The island looks the same after each 60 degrees. */
+const ROTATIONS = [0, 1, 2, 3, 4].map((step) => rotation((step * Math.PI) / 15));
+/** Of the perspective that is expected. A cropped or zoomed photo has less, and a screenshot none. */
+const PERSPECTIVES = [0, 0.45, 0.75, 1, 1.25];
+/** How far a phone that is held askew moves the centre tile, in tile radii. */
+const ASKEW = 0.55;
+/** In tile radii. */
+const SAME_OUTLINE = 0.4;
+const GUESSES_PER_OUTLINE = 2;
 
-/** An outline gives neither the island's rotation, which repeats every 60 degrees, nor its perspective. */
-const POSES = [{ x: 0, y: 0 }, ...HEX_CORNERS].flatMap(({ x, y }) =>
-  [0, 1, 2, 3, 4].map((step) => compose(tilt({ x: 0.6 * x, y: 0.6 * y }), turn((step * Math.PI) / 15))),
-);
-
-function thinned({ values, width, height }: Plane, stride: number): Plane {
-  const columns = Math.floor(width / stride);
-  const rows = Math.floor(height / stride);
-  const kept = new Float32Array(columns * rows);
-  const middle = (stride >> 1) * (width + 1);
-  for (let row = 0; row < rows; row++) {
-    for (let column = 0; column < columns; column++)
-      kept[row * columns + column] = values[middle + stride * (row * width + column)];
-  }
-  return { values: kept, width: columns, height: rows };
+/** The ways to lay the island in an outline, which gives neither rotation nor perspective. Best first. */
+function fillOutline(planes: Planes, outline: Homography): Fit[] {
+  const rise = centreShift(outline, planes);
+  const centres = [
+    ...PERSPECTIVES.map((share) => ({ x: 0, y: -share * rise })),
+    ...HEX_CORNERS.map(({ x, y }) => ({ x: ASKEW * x, y: ASKEW * y - 0.75 * rise })),
+  ];
+  const tilted = centres.map((centre) => compose(outline, tilt(centre, ISLAND_RADIUS)));
+  return ranked(
+    planes,
+    tilted.flatMap((map) => ROTATIONS.map((turn) => compose(map, turn))),
+  );
 }
 
-/** Marks land with sea on both sides, in its row or its column. A gap in the frame then lets no table in. */
-function landBetweenSeas({ values, width, height }: Plane, seaLevel: number): Uint8Array {
-  const land = new Uint8Array(values.length);
-  function markLine(first: number, last: number, stride: number): void {
-    while (first < last && values[first] < seaLevel) first += stride;
-    while (first < last && values[last] < seaLevel) last -= stride;
-    for (let at = first; at < last; at += stride) if (values[at] < seaLevel) land[at] = 1;
-  }
-  for (let row = 1; row < height - 1; row++) markLine(row * width, (row + 1) * width - 1, 1);
-  for (let column = 1; column < width - 1; column++) markLine(column, (height - 1) * width + column, width);
-  return land;
-}
-
-/** The cells of the two largest connected parts. It clears the mask, whose border must be empty. */
-function largestRegions(mask: Uint8Array, width: number): number[][] {
-  const sides = [-1, 1, -width, width];
-  const regions: number[][] = [];
-  for (let start = mask.indexOf(1); start >= 0; start = mask.indexOf(1, start)) {
-    const region = [start];
-    mask[start] = 0;
-    for (let next = 0; next < region.length; next++) {
-      for (let side = 0; side < 4; side++) {
-        const at = region[next] + sides[side];
-        if (!mask[at]) continue;
-        mask[at] = 0;
-        region.push(at);
-      }
+/** Landmasses are quick to find, but only rings show an island that is small, clipped or in a dull sea. */
+export function* guessFromCoast(planes: Planes): Generator<Fit> {
+  const tried: Homography[] = [];
+  for (const findOutlines of [findLandmasses, findRings]) {
+    for (const outline of findOutlines(planes)) {
+      if (tried.some((other) => samePlace(other, outline, SAME_OUTLINE))) continue;
+      tried.push(outline);
+      yield* fillOutline(planes, outline).slice(0, GUESSES_PER_OUTLINE);
     }
-    if (region.length >= MIN_ISLAND_SHARE * mask.length) regions.push(region);
   }
-  return regions.sort((a, b) => b.length - a.length).slice(0, 2);
-}
-
-/** The affine map that gives the island a region's centre and spread. */
-function matchMoments(region: readonly number[], width: number, stride: number): Homography {
-  let [x, y, xx, xy, yy] = [0, 0, 0, 0, 0];
-  for (let index = 0; index < region.length; index++) {
-    const column = region[index] % width;
-    const row = (region[index] - column) / width;
-    x += column;
-    y += row;
-    xx += column * column;
-    xy += column * row;
-    yy += row * row;
-  }
-  const count = region.length;
-  x /= count;
-  y /= count;
-  // A disc's standard deviation is half its radius.
-  const scale = (2 * stride) / ISLAND_RADIUS;
-  const across = Math.sqrt(xx / count - x * x);
-  const skew = (xy / count - x * y) / across;
-  const down = Math.sqrt(yy / count - y * y - skew * skew);
-  return [scale * across, 0, (x + 0.5) * stride, scale * skew, scale * down, (y + 0.5) * stride, 0, 0, 1];
-}
-
-/** For each stretch of land that the sea surrounds, the maps from board space that would put the island on it. */
-export function guessFromCoast(blueness: Plane): Homography[][] {
-  const stride = Math.ceil(Math.max(blueness.width, blueness.height) / GRID_LENGTH);
-  const grid = thinned(blueness, stride);
-  const sorted = thinned(grid, 2).values.sort();
-  const [warmest, bluest] = [0.02, 0.98].map((share) => sorted[Math.floor(share * sorted.length)]);
-  return SEA_LEVELS.flatMap((level) =>
-    largestRegions(landBetweenSeas(grid, warmest + level * (bluest - warmest)), grid.width),
-  ).map((region) => {
-    const outline = matchMoments(region, grid.width, stride);
-    return POSES.map((pose) => compose(outline, pose));
-  });
 }

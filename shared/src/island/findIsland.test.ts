@@ -4,57 +4,78 @@ import fc from "fast-check";
 import { nearestIndex } from "../board/geometry";
 import { seededRandom } from "../random";
 import { handleFault } from "../scan/handles";
+import { labelledPhotos, NEEDS_PHOTOS } from "../testing";
 import { findIsland } from "./findIsland";
-import { drawBoard } from "./testing/drawing";
-import { handleError, loadPhotos, loadSample, TOLERANCE, type Picture } from "./testing/photos";
+import { busyTable, drawnBoard, ON_SCREEN, WOOD } from "./testing/boards";
+import { photograph } from "./testing/camera";
+import { DRAWINGS, handleError, loadPicture, thumbnailOf, TOLERANCE, type Picture } from "./testing/pictures";
 import { VARIATIONS } from "./testing/variations";
 
-const find = ({ rgba, width, height }: Picture) => findIsland(rgba, width, height);
-
-function assertFound(picture: Picture) {
-  const error = handleError(find(picture), picture.corners);
-  assert.ok(error <= TOLERANCE, `a handle is ${error} tile radii off`);
+async function find(picture: Picture) {
+  const { rgba, width, height } = await thumbnailOf(picture);
+  return findIsland(rgba, width, height);
 }
 
-test("finds a board at any rotation, lean and size, clockwise from the top left", () => {
-  const scenes = fc.record({
-    seed: fc.nat(),
-    angle: fc.nat(359).map((degrees) => (degrees * Math.PI) / 180),
-    lean: fc.nat(50).map((degrees) => (degrees * Math.PI) / 180),
-    tileRadius: fc.integer({ min: 12, max: 25 }),
+async function assertFound(picture: Picture) {
+  const corners = await find(picture);
+  const error = handleError(corners, picture.corners);
+  assert.ok(corners && error <= TOLERANCE, `a handle is ${error} tile radii off`);
+  return corners;
+}
+
+test("finds a board at any rotation, lean and size, clockwise from the top left", async () => {
+  const cameras = fc.record({
+    angle: fc.nat(359),
+    lean: fc.nat(60),
+    fill: fc.integer({ min: 25, max: 75 }).map((percent) => percent / 100),
   });
-  const property = fc.property(scenes, (scene) => {
-    const picture = drawBoard(scene);
-    const corners = find(picture) ?? [];
-    assertFound(picture);
+  const property = fc.asyncProperty(fc.nat(), cameras, async (seed, camera) => {
+    const picture = photograph(drawnBoard({ seed }), camera);
+    const corners = await assertFound(picture);
     assert.equal(handleFault(corners), null);
     const pixels = corners.map(({ x, y }) => ({ x: x * picture.width, y: y * picture.height }));
     assert.equal(nearestIndex(pixels, { x: 0, y: 0 }), 0);
   });
-  fc.assert(property, { seed: 1, numRuns: 10 });
+  await fc.assert(property, { seed: 1, numRuns: 10 });
 });
 
-test("finds a board without tokens by its coast", () =>
-  assertFound(drawBoard({ tokens: false, angle: 0.3 })));
+const ARTWORKS = {
+  "without tokens by its coast": { tokenRadius: 0 },
+  "without a frame by its tokens": { sea: WOOD },
+  "on a screen, whose tiles are brighter than their borders": ON_SCREEN,
+  "on a screen, with dark lines between its tiles": { ...ON_SCREEN, border: [40, 30, 20], borderWidth: 0.09 },
+};
 
-test("finds a board without a frame by its tokens", () =>
-  assertFound(drawBoard({ sea: [120, 85, 55], angle: 0.3 })));
+for (const [name, artwork] of Object.entries(ARTWORKS)) {
+  test(`finds a board ${name}`, async () => {
+    for (const angle of [0, 17]) await assertFound(photograph(drawnBoard(artwork), { angle }));
+  });
+}
 
-test("finds a board on a blue table", () => assertFound(drawBoard({ table: [30, 100, 210], lean: 0.5 })));
-
-test("puts a clipped island's handles outside the picture", () => {
-  const picture = drawBoard({ tileRadius: 26, centre: { x: 85, y: 120 } });
-  assertFound(picture);
-  assert.ok(find(picture)?.some(({ x }) => x < 0));
+test("puts a clipped island's handles outside the picture", async () => {
+  const corners = await assertFound(photograph(drawnBoard(), { fill: 0.7, centre: { x: 0.27, y: 0.5 } }));
+  assert.ok(corners.some(({ x }) => x < 0));
 });
 
-test("finds the sample board, however it is changed", async (context) => {
-  const sample = await loadSample();
-  for (const [name, vary] of Object.entries(VARIATIONS))
-    await context.test(name, async () => assertFound(await vary(sample)));
+for (const drawing of DRAWINGS) {
+  test(`finds the board in ${drawing.name}, however it is changed`, async (context) => {
+    const picture = await loadPicture(drawing);
+    for (const [name, vary] of Object.entries(VARIATIONS))
+      await context.test(name, async () => void (await assertFound(await vary(picture, seededRandom(1)))));
+  });
+}
+
+test("finds nothing in bare land on blue", async () => {
+  const sand = [225, 200, 145];
+  assert.equal(await find(photograph(drawnBoard({ terrains: [sand], border: sand, tokenRadius: 0 }))), null);
 });
 
-test("finds nothing in bare land on blue", () => assert.equal(find(drawBoard({ tiles: false })), null));
+test("finds nothing on a busy table", async () => {
+  for (let seed = 0; seed < 8; seed++) {
+    const table = photograph(busyTable(seededRandom(seed)), { angle: 40 * seed, fill: 0.2 + 0.1 * seed });
+    assert.equal(await find(table), null);
+  }
+});
 
 test("finds nothing in blank or noisy pictures of any shape", () => {
   const random = seededRandom(1);
@@ -78,13 +99,15 @@ test("refuses pixels that do not match the size", () => {
   assert.throws(() => findIsland(new Uint8Array(300), 10, 10), /400 bytes, not 300/);
 });
 
-const folder = process.env.SCAN_PHOTOS_DIR;
-
-test("finds 95% of whole boards and 80% of clipped ones in real photos", { skip: !folder }, async () => {
-  const boards = (await loadPhotos(folder ?? "")).filter((photo) => !photo.refuse);
-  for (const clipped of [false, true]) {
-    const group = boards.filter((photo) => photo.clipped === clipped);
-    const found = group.filter((photo) => handleError(find(photo), photo.corners) <= TOLERANCE);
-    assert.ok(found.length >= (clipped ? 0.8 : 0.95) * group.length, `${found.length} of ${group.length}`);
+test("finds every board in the real photos that its constants were chosen on", NEEDS_PHOTOS, async () => {
+  const missed = [];
+  for (const photo of labelledPhotos().filter(({ truth }) => truth)) {
+    if (handleError(await find(await loadPicture(photo)), photo.corners) > TOLERANCE) missed.push(photo.name);
   }
+  assert.deepEqual(missed, []);
+});
+
+test("finds nothing in real photos of a box or a covered board", NEEDS_PHOTOS, async () => {
+  for (const photo of labelledPhotos().filter(({ name }) => /^refuse-(box|covered)/.test(name)))
+    assert.equal(await find(await loadPicture(photo)), null, photo.name);
 });

@@ -1,155 +1,84 @@
 import { CENTRE_TILE, distance, TILES, type Point } from "../board/geometry";
-import { compose, fitHomography, invert, project, type Homography } from "../scan/homography";
-import { inlandLikeness } from "./likeness";
-import { shift } from "./moves";
+import { compose, invert, project, type Homography } from "../scan/homography";
+import { translation } from "../scan/moves";
+import { bestFirst, type Fit } from "./fits";
+import { ranked, tileLikeness } from "./likeness";
 import type { Planes } from "./planes";
-import { findSpots, type Spot, type SpotLayer } from "./spots";
+import { SEED_TILES } from "./seeds";
+import { bestSlide, moved, pulled } from "./slides";
 
-/** Spots that lie as tiles do. It says nothing yet of which tile is the centre. */
-interface Lattice {
-  map: Homography;
-  /** The tile centres that hold a spot, in board space. */
-  cells: Point[];
-  spots: Spot[];
-}
-
-const TILE_GAP = Math.sqrt(3);
-const ROW_GAP = 1.5;
-const FIRST_RING = TILES[CENTRE_TILE].neighbours.map((tile) => TILES[tile]);
-/** The centre tile, the one to its right, and the one below both. */
-const SEED_TILES = [9, 10, 14];
-
-/** How many of a layer's spots start triangles, and how many triangles of all layers may grow. */
-const SEED_SPOTS = 20;
-const SEEDS_TRIED = 60;
-const SEED_NEIGHBOURS = 8;
-/** Neighbouring tokens lie about six token radii apart; a slanted view and a rough radius widen that. */
-const SPACING = { min: 2.7, max: 10 };
-/** How far a token may lie from its tile's centre, in tile radii. */
-const MAX_OFFSET = 0.5;
-/** How far from the seed each round of growth looks, in tile radii. */
-const GROWTH = [2.2, 3.2, 4, 5.6, 7.4];
-const MIN_SPOTS = 6;
-const LATTICES = 8;
-const PLACES_PER_LATTICE = 7;
-
-/** The map that puts `SEED_TILES` on three spots, or null when no view of a board would. */
-function seedMap(seed: Spot, first: Spot, second: Spot): Homography | null {
-  const a = (first.x - seed.x) / TILE_GAP;
-  const c = (first.y - seed.y) / TILE_GAP;
-  const b = (second.x - (seed.x + first.x) / 2) / ROW_GAP;
-  const d = (second.y - (seed.y + first.y) / 2) / ROW_GAP;
-  // 1 from straight above, 0.65 when foreshortened to 37%, and negative for a mirror image.
-  const roundness = (2 * (a * d - b * c)) / (a * a + b * b + c * c + d * d);
-  return roundness > 0.65 ? [a, b, seed.x, c, d, seed.y, 0, 0, 1] : null;
-}
-
-/** Gives each tile centre within `reach` of the origin the clearest spot that lies on it. */
-function snap(map: Homography, candidates: readonly Spot[], reach: number): Lattice {
-  const [a, b, c, d, e, f, g, h, i] = invert(map);
-  const lattice: Lattice = { map, cells: [], spots: [] };
-  const taken: number[] = [];
-  for (const spot of candidates) {
-    const depth = g * spot.x + h * spot.y + i;
-    const x = (a * spot.x + b * spot.y + c) / depth;
-    const y = (d * spot.x + e * spot.y + f) / depth;
-    if (x * x + y * y > reach * reach) continue;
-    const row = Math.round(y / ROW_GAP);
-    const column = Math.round(x / TILE_GAP - row / 2);
-    const cell = { x: TILE_GAP * (column + row / 2), y: ROW_GAP * row };
-    const key = 32 * row + column;
-    if ((x - cell.x) ** 2 + (y - cell.y) ** 2 > MAX_OFFSET ** 2 || taken.includes(key)) continue;
-    taken.push(key);
-    lattice.cells.push(cell);
-    lattice.spots.push(spot);
-  }
-  return lattice;
-}
-
-/** Refits the map to its spots. A faint pull toward the old map keeps a few spots from bending it wildly. */
-function refit({ map, cells, spots }: Lattice): Homography {
-  const anchors = FIRST_RING.map(({ x, y }) => ({ x: 2 * x, y: 2 * y }));
-  const weights = cells.map(() => 1).concat(anchors.map(() => 0.01));
-  const images: Point[] = [...spots, ...anchors.map((anchor) => project(map, anchor))];
-  return fitHomography(cells.concat(anchors), images, weights) ?? map;
-}
-
-function grow(map: Homography, candidates: readonly Spot[]): Lattice | null {
-  let lattice = snap(map, candidates, GROWTH[0]);
-  for (let round = 1; round < GROWTH.length; round++) {
-    if (lattice.spots.length < SEED_TILES.length + round) return null;
-    lattice = snap(refit(lattice), candidates, GROWTH[round]);
-  }
-  return lattice.spots.length >= MIN_SPOTS ? lattice : null;
-}
-
-interface Seed {
-  map: Homography;
-  triangle: Spot[];
-  layer: SpotLayer;
+/** A cell of the endless grid of tiles, and the pixel near it that looks most like a tile's centre. */
+interface Sighting {
+  cell: Point;
+  pixel: Point;
   likeness: number;
 }
 
-/** Triangles of spots around which the picture shows the borders of three tiles. */
-function findSeeds(planes: Planes, layer: SpotLayer): Seed[] {
-  const seeds: Seed[] = [];
-  layer.spots.slice(0, SEED_SPOTS).forEach((seed, rank) => {
-    const neighbours = layer.spots
-      .slice(rank + 1)
-      .filter((spot) => {
-        const gap = distance(spot, seed) / layer.radius;
-        return gap > SPACING.min && gap < SPACING.max;
-      })
-      .slice(0, SEED_NEIGHBOURS);
-    for (const first of neighbours) {
-      for (const second of neighbours) {
-        const map = seedMap(seed, first, second);
-        if (map)
-          seeds.push({
-            map,
-            triangle: [seed, first, second],
-            layer,
-            likeness: SEED_TILES.reduce((sum, tile) => sum + inlandLikeness(planes, map, tile), 0),
-          });
-      }
-    }
-  });
-  return seeds;
+export const TO_NEIGHBOURS: readonly Point[] = TILES[CENTRE_TILE].neighbours.map((tile) => TILES[tile]);
+
+const GROWTH_ROUNDS = 4;
+const TILES_PER_ROUND = 4;
+/** In tile radii. */
+const SIGHTING_STEP = 0.2;
+/** What the best of a few places scores where there is no tile. */
+const CHANCE_LIKENESS = 0.21;
+/** A faint pull toward the map so far keeps a few tiles from bending it wildly. */
+const ANCHORS = TO_NEIGHBOURS.map((step) => moved(step, step)).map((from) => ({
+  from,
+  to: from,
+  weight: 0.015,
+}));
+/** From the centre tile to just past the farthest, in tile radii. */
+const ISLAND_REACH = 3.6;
+const PLACES_TRIED = 5;
+
+function sight(planes: Planes, map: Homography, cell: Point): Sighting {
+  const { slide, likeness } = bestSlide(SIGHTING_STEP, (tried) =>
+    tileLikeness(planes, map, moved(cell, tried)),
+  );
+  return { cell, pixel: project(map, moved(cell, slide)), likeness };
 }
 
-function holds({ cells, spots }: Lattice, triangle: readonly Spot[]): boolean {
-  const [a, b, c] = triangle.map((spot) => cells[spots.indexOf(spot)]);
-  return a && b && c && distance(a, b) + distance(b, c) + distance(c, a) < 3.1 * TILE_GAP;
+function refit(map: Homography, sightings: readonly Sighting[]): Homography {
+  const toBoard = invert(map);
+  const pulls = sightings.map(({ cell, pixel, likeness }) => ({
+    from: cell,
+    to: project(toBoard, pixel),
+    weight: Math.max(0.05, likeness - CHANCE_LIKENESS),
+  }));
+  return pulled(map, [...pulls, ...ANCHORS], SIGHTING_STEP);
 }
 
-/** The places for the island on a lattice that cover most of its spots. */
-function placeIsland({ map, cells, spots }: Lattice): Homography[] {
-  return TILES.map((centre) => {
-    const covered = cells.flatMap((cell, index) => (distance(cell, centre) < 2.1 * TILE_GAP ? [index] : []));
-    return { centre, covered };
-  })
-    .sort((a, b) => b.covered.length - a.covered.length)
-    .slice(0, PLACES_PER_LATTICE)
-    .map(({ centre, covered }) =>
-      refit({
-        map: compose(map, shift(centre)),
-        cells: covered.map((index) => ({ x: cells[index].x - centre.x, y: cells[index].y - centre.y })),
-        spots: covered.map((index) => spots[index]),
-      }),
-    );
+function cellsAround(sightings: readonly Sighting[]): Point[] {
+  const key = ({ x, y }: Point): number => 100 * Math.round(2 * y) + Math.round((2 * x) / Math.sqrt(3));
+  const near = sightings.flatMap(({ cell }) => TO_NEIGHBOURS.map((step) => moved(cell, step)));
+  const cells = new Map(near.map((cell) => [key(cell), cell]));
+  for (const { cell } of sightings) cells.delete(key(cell));
+  return [...cells.values()];
 }
 
-/** For each lattice of tokens, the maps from board space that would put the island on it. */
-export function guessFromTokens(planes: Planes): Homography[][] {
-  const seeds = findSpots(planes.paleness)
-    .flatMap((layer) => findSeeds(planes, layer))
-    .sort((a, b) => b.likeness - a.likeness)
-    .slice(0, SEEDS_TRIED);
-  const lattices: Lattice[] = [];
-  for (const { map, triangle, layer } of seeds) {
-    if (lattices.some((lattice) => holds(lattice, triangle))) continue;
-    const lattice = grow(map, layer.spots);
-    if (lattice && lattices.push(lattice) === LATTICES) break;
+/** Grows a seed by the clearest tiles around it, and lays the island where it covers most of them. */
+export function growIsland(planes: Planes, seed: Homography): Fit {
+  const sightings = SEED_TILES.map((cell) => sight(planes, seed, cell));
+  let map = refit(seed, sightings);
+  for (let round = 0; round < GROWTH_ROUNDS; round++) {
+    const clear = cellsAround(sightings)
+      .map((cell) => sight(planes, map, cell))
+      .filter(({ likeness }) => likeness > CHANCE_LIKENESS);
+    if (clear.length === 0) break;
+    sightings.push(...clear.sort(bestFirst).slice(0, TILES_PER_ROUND));
+    map = refit(map, sightings);
   }
-  return lattices.map(placeIsland);
+  const places = TILES.map((centre) => ({
+    centre,
+    likeness: sightings.reduce(
+      (sum, { cell, likeness }) => (distance(cell, centre) < ISLAND_REACH ? sum + likeness : sum),
+      0,
+    ),
+  }));
+  const maps = places
+    .sort(bestFirst)
+    .slice(0, PLACES_TRIED)
+    .map(({ centre }) => compose(map, translation(centre)));
+  return ranked(planes, maps)[0];
 }

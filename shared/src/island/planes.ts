@@ -1,3 +1,5 @@
+import type { Size } from "../scan/crop";
+
 /** One value per pixel, row by row. */
 export interface Plane {
   values: Float32Array;
@@ -5,39 +7,45 @@ export interface Plane {
   height: number;
 }
 
-/** What tells the parts of a board apart. All are logarithms, so their differences ignore exposure and cast. */
-export interface Planes {
-  /** High on number tokens: every terrain is dark in blue, even a yellow field. */
-  paleness: Plane;
-  /** High on the sand around each tile. */
-  brightness: Plane;
-  /** High on the sea. */
-  blueness: Plane;
+export type Rgba = Uint8Array | Uint8ClampedArray;
+
+/** The logarithm of each colour, so that differences between pixels ignore exposure and cast. */
+export interface Planes extends Size {
+  red: Float32Array;
+  green: Float32Array;
+  blue: Float32Array;
 }
 
-// Keeps the noise of dark pixels from counting as contrast.
-const BLACK_LEVEL = 16;
-const LOG = Float32Array.from({ length: 256 }, (_, level) => Math.log(level + BLACK_LEVEL));
+const LEVEL_SAMPLES = 1009;
+/** Of a colour's range. It keeps the noise of dark pixels from counting as contrast. */
+const NOISE_FLOOR = 0.1;
+const MIN_RANGE = 24;
 
 function blankPlane(width: number, height: number): Plane {
   return { values: new Float32Array(width * height), width, height };
 }
 
+/** The logarithm of each level of a colour, counted from the picture's darkest so that haze cancels too. */
+function logarithms(rgba: Rgba, channel: number): Float32Array {
+  const stride = rgba.length / 4 / LEVEL_SAMPLES;
+  const levels = new Uint8Array(LEVEL_SAMPLES)
+    .map((_, at) => rgba[4 * Math.floor(at * stride) + channel])
+    .sort();
+  const [darkest, lightest] = [0.005, 0.99].map((share) => levels[Math.floor(share * LEVEL_SAMPLES)]);
+  const floor = NOISE_FLOOR * Math.max(MIN_RANGE, lightest - darkest);
+  return new Float32Array(256).map((_, level) => Math.log(Math.max(0, level - darkest) + floor));
+}
+
 /** The planes of a picture, lightly blurred. */
-export function splitPlanes(rgba: Uint8Array | Uint8ClampedArray, width: number, height: number): Planes {
-  const [paleness, brightness, blueness] = [0, 1, 2].map(() => blankPlane(width, height));
-  const pale = paleness.values;
-  const bright = brightness.values;
-  const blue = blueness.values;
-  for (let pixel = 0, count = width * height; pixel < count; pixel++) {
-    const r = LOG[rgba[4 * pixel]];
-    const g = LOG[rgba[4 * pixel + 1]];
-    const b = LOG[rgba[4 * pixel + 2]];
-    pale[pixel] = b;
-    bright[pixel] = 0.4 * r + 0.3 * (g + b);
-    blue[pixel] = b - r;
-  }
-  return { paleness: blurred(paleness), brightness: blurred(brightness), blueness: blurred(blueness) };
+export function splitPlanes(rgba: Rgba, width: number, height: number): Planes {
+  const [red, green, blue] = [0, 1, 2].map((channel) => {
+    const log = logarithms(rgba, channel);
+    const values = new Float32Array(width * height);
+    for (let pixel = 0, count = values.length; pixel < count; pixel++)
+      values[pixel] = log[rgba[4 * pixel + channel]];
+    return blurred({ values, width, height }).values;
+  });
+  return { red, green, blue, width, height };
 }
 
 /** A 3x3 binomial blur that repeats the border. */

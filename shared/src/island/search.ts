@@ -1,55 +1,61 @@
-import { distance } from "../board/geometry";
-import { HANDLE_POINTS } from "../scan/handles";
-import { compose, invert, project, type Homography } from "../scan/homography";
+import { compose } from "../scan/homography";
+import { translation } from "../scan/moves";
 import { guessFromCoast } from "./coast";
-import { guessFromTokens } from "./lattice";
+import { bestFirst, samePlace, type Fit } from "./fits";
+import { growIsland, TO_NEIGHBOURS } from "./lattice";
+import { ranked } from "./likeness";
 import type { Planes } from "./planes";
-import { bestFirst, judge, refine, type Fit } from "./refine";
+import { refine } from "./refine";
+import { findSeeds } from "./seeds";
 
-/** A guess this good needs no rivals, which saves much of the work on a clear photo. */
-const CONVINCING = 0.55;
-const FITS_PER_CUE = 3;
-/** Each round refines fewer fits, in finer steps (in tile radii). */
-const ROUNDS = [
-  { fits: 2 * FITS_PER_CUE, step: 0.27 },
-  { fits: 2, step: 0.13 },
-  { fits: 1, step: 0.06 },
-];
-/** Fits whose handles are this close, in tile radii, would climb to the same place. */
-const SAME_PLACE = 0.4;
+/** A fit this good needs no rivals, which saves most of the work on a clear photo. */
+const CONVINCING = 0.46;
+/** Nor does one this good that two guesses have led to. */
+const CONVINCING_TWICE = 0.37;
+/** Of the best likeness so far. A guess that starts lower does not catch up. */
+const WORTH_CLIMBING = 0.4;
+/** In tile radii. */
+const SAME_FIT = 0.4;
+const STEPS = { rough: 0.27, close: 0.13, last: 0.06 };
+const EARLY_SEEDS = 2;
+const FINALISTS = 2;
 
-function samePlace(a: Fit, b: Fit): boolean {
-  const between = compose(invert(a.map), b.map);
-  return HANDLE_POINTS.every((handle) => {
-    const moved = project(between, handle);
-    return HANDLE_POINTS.some((other) => distance(moved, other) < SAME_PLACE);
-  });
+/** Likeliest first, and each worked out only when it is asked for. */
+function* guesses(planes: Planes): Generator<Fit> {
+  const seeds = findSeeds(planes);
+  for (const seed of seeds.slice(0, EARLY_SEEDS)) yield growIsland(planes, seed);
+  yield* guessFromCoast(planes);
+  for (const seed of seeds.slice(EARLY_SEEDS)) yield growIsland(planes, seed);
 }
 
-function bestDistinct(fits: Fit[], count: number): Fit[] {
-  const kept: Fit[] = [];
-  for (const fit of fits.sort(bestFirst)) {
-    if (kept.length < count && !kept.some((other) => samePlace(fit, other))) kept.push(fit);
+/** A guess that is a whole tile off still fits most tiles, so its six neighbours are tried as well. */
+function climb(planes: Planes, guess: Fit): Fit {
+  const fit = refine(planes, guess, STEPS.rough);
+  const neighbours = TO_NEIGHBOURS.map((step) => compose(fit.map, translation(step)));
+  const [rival] = ranked(planes, neighbours);
+  if (rival.likeness < 0.8 * fit.likeness) return fit;
+  return [fit, refine(planes, rival, STEPS.rough)].sort(bestFirst)[0];
+}
+
+function roughFits(planes: Planes): Fit[] {
+  const fits: Fit[] = [];
+  for (const guess of guesses(planes)) {
+    const best = fits.at(0);
+    if (best && guess.likeness < WORTH_CLIMBING * best.likeness) continue;
+    const fit = climb(planes, guess);
+    fits.push(fit);
+    fits.sort(bestFirst);
+    const enough = best && samePlace(best.map, fit.map, SAME_FIT) ? CONVINCING_TWICE : CONVINCING;
+    if (fits[0].likeness >= enough) return [fits[0]];
   }
-  return kept;
-}
-
-function shortlist(planes: Planes, guesses: Homography[][]): Fit[] {
-  const fits = guesses.map((maps) => maps.map((map) => judge(planes, map)).sort(bestFirst)[0]);
-  return bestDistinct(fits, FITS_PER_CUE);
-}
-
-function startingFits(planes: Planes): Fit[] {
-  const fromTokens = shortlist(planes, guessFromTokens(planes));
-  if (fromTokens.length > 0 && fromTokens[0].likeness >= CONVINCING) return [fromTokens[0]];
-  // Guesses from the coast start rougher, so the two cues compete only after a first climb.
-  return [...fromTokens, ...shortlist(planes, guessFromCoast(planes.blueness))];
+  return fits.slice(0, FINALISTS);
 }
 
 /** The place where the picture looks most like an island, however little that is. */
 export function searchIsland(planes: Planes): Fit | undefined {
-  let fits = startingFits(planes);
-  for (const round of ROUNDS)
-    fits = bestDistinct(fits, round.fits).map((fit) => refine(planes, fit, round.step));
-  return fits[0];
+  const best = roughFits(planes)
+    .map((fit) => refine(planes, fit, STEPS.close))
+    .sort(bestFirst)
+    .at(0);
+  return best && refine(planes, best, STEPS.last);
 }

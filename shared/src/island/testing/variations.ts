@@ -1,70 +1,21 @@
-import sharp, { type Sharp } from "sharp";
+import type { Sharp } from "sharp";
 import type { Point } from "../../board/geometry";
-import { THUMBNAIL_SIZE, type Picture } from "./photos";
+import { pickOne, type Random } from "../../random";
+import { busyTable, onTable, withoutBorders, withRoads, withSeaTiles, WOOD } from "./boards";
+import { photograph, surfaceOf, type Camera, type Surface } from "./camera";
+import { imageOf, pictureOf, type Picture } from "./pictures";
 
-type Variation = (picture: Picture) => Promise<Picture>;
+export type Variation = (picture: Picture, random: Random) => Picture | Promise<Picture>;
 
-async function edited(picture: Picture, edit: (image: Sharp) => Sharp, move = (point: Point) => point) {
-  const raw = { width: picture.width, height: picture.height, channels: 4 } as const;
-  const { data, info } = await edit(sharp(picture.rgba, { raw })).raw().toBuffer({ resolveWithObject: true });
-  return {
-    rgba: new Uint8Array(data),
-    width: info.width,
-    height: info.height,
-    corners: picture.corners.map(move),
-  };
-}
+const between = (min: number, max: number, random: Random) => min + (max - min) * random();
 
-function resized(picture: Picture, size: number) {
-  return edited(picture, (image) => image.resize(size, size, { fit: "inside" }));
+function edited(picture: Picture, edit: (image: Sharp) => Sharp, move = (point: Point) => point) {
+  return pictureOf(edit(imageOf(picture)), picture.corners.map(move));
 }
 
 function tinted(gains: number[], haze = 0): Variation {
-  return async (picture) => ({
-    ...picture,
-    rgba: picture.rgba.map((level, at) =>
-      at % 4 === 3 ? level : Math.min(255, level * gains[at % 4] + haze),
-    ),
-  });
+  return (picture) => edited(picture, (image) => image.linear([...gains, 1], [haze, haze, haze, 0]));
 }
-
-function rotated(degrees: number): Variation {
-  const [sin, cos] = [Math.sin, Math.cos].map((ratio) => ratio((degrees * Math.PI) / 180));
-  return async (picture) => {
-    const turned = await edited(picture, (image) => image.rotate(degrees, { background: "#765" }));
-    const corners = picture.corners.map((corner) => {
-      const x = (corner.x - 0.5) * picture.width;
-      const y = (corner.y - 0.5) * picture.height;
-      return { x: 0.5 + (x * cos - y * sin) / turned.width, y: 0.5 + (x * sin + y * cos) / turned.height };
-    });
-    return resized({ ...turned, corners }, THUMBNAIL_SIZE);
-  };
-}
-
-/** Half as wide and high again, with the photo in the bottom right. */
-function padded(background: string): Variation {
-  return async (picture) => {
-    const [left, top] = [picture.width >> 1, picture.height >> 1];
-    const larger = await edited(
-      picture,
-      (image) => image.extend({ left, top, background }),
-      ({ x, y }) => ({ x: (1 + 2 * x) / 3, y: (1 + 2 * y) / 3 }),
-    );
-    return resized(larger, THUMBNAIL_SIZE);
-  };
-}
-
-const mirrored: Variation = async (picture) => {
-  const flipped = await edited(
-    picture,
-    (image) => image.flop(),
-    ({ x, y }) => ({ x: 1 - x, y }),
-  );
-  return { ...flipped, corners: flipped.corners.reverse() };
-};
-
-const squashed: Variation = (picture) =>
-  edited(picture, (image) => image.resize(picture.width, Math.round(0.7 * picture.height), { fit: "fill" }));
 
 /** Cuts a tenth of the island off, with all that lies to its left. */
 const cut: Variation = (picture) => {
@@ -78,22 +29,50 @@ const cut: Variation = (picture) => {
   );
 };
 
-/** Changes that another camera, lamp or table would make, each with the true handles moved to match. */
+/** Photographs the picture's board again from any side, after a change to it. */
+function retaken(
+  change: (board: Surface, random: Random) => Surface,
+  camera: (random: Random) => Camera = () => ({}),
+): Variation {
+  return (picture, random) =>
+    photograph(change(surfaceOf(picture), random), {
+      angle: between(0, 360, random),
+      lean: between(0, 45, random),
+      fill: between(0.45, 0.7, random),
+      ...camera(random),
+    });
+}
+
+const onWood = (board: Surface) => onTable(board, () => WOOD);
+const onBusyTable = (board: Surface, random: Random) => onTable(board, busyTable(random));
+
+/** What another camera, lamp, table or edition would make of a picture, with the true handles moved to match. */
 export const VARIATIONS: Record<string, Variation> = {
-  "as taken": async (picture) => picture,
-  mirrored,
-  "turned 90°": rotated(90),
-  "turned 25°": rotated(25),
-  "squashed to 70%": squashed,
+  "as taken": (picture) => picture,
   "a tenth cut off": cut,
-  "warm cast": tinted([1.2, 0.95, 0.55]),
-  "cold cast": tinted([0.65, 0.95, 1.3]),
-  dark: tinted([0.3, 0.3, 0.3]),
-  overexposed: tinted([1.5, 1.5, 1.5]),
-  hazy: tinted([0.5, 0.5, 0.5], 110),
-  blurred: (picture) => edited(picture, (image) => image.blur(1.5)),
-  "padded with white": padded("#fff"),
-  "padded with blue": padded("#27b"),
-  "240 px": (picture) => resized(picture, 240),
-  "160 px": (picture) => resized(picture, 160),
+  "warm cast": tinted([1.2, 0.9, 0.45]),
+  "cold cast": tinted([0.6, 0.95, 1.4]),
+  dark: tinted([0.15, 0.15, 0.15]),
+  overexposed: tinted([1.6, 1.6, 1.6]),
+  hazy: tinted([0.4, 0.4, 0.4], 130),
+  blurred: (picture) => edited(picture, (image) => image.blur(3)),
+  "steep close-up": retaken(onWood, (random) => ({
+    lean: between(45, 60, random),
+    range: between(8, 13, random),
+    fill: between(0.85, 1.2, random),
+    centre: { x: between(0.42, 0.58, random), y: between(0.35, 0.45, random) },
+  })),
+  "low camera": retaken(onWood, (random) => ({ lean: between(55, 68, random) })),
+  "small, on a busy table": retaken(onBusyTable, (random) => ({
+    range: 40,
+    fill: between(0.14, 0.3, random),
+    centre: { x: between(0.25, 0.75, random), y: between(0.3, 0.7, random) },
+    width: 960,
+  })),
+  "busy table": retaken(onBusyTable),
+  "blue table": retaken((board) => onTable(board, () => [35, 105, 190])),
+  "roads built": retaken((board, random) => onWood(withRoads(board, random))),
+  "sea tiles, no borders": retaken((board, random) =>
+    withSeaTiles(withoutBorders(board), pickOne([WOOD, [190, 190, 200]], random)),
+  ),
 };
