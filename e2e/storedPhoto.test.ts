@@ -20,7 +20,7 @@ const glimpse = (image: ReturnType<typeof sharp>) =>
   image.resize(32, 32, { fit: "fill", fastShrinkOnLoad: false }).raw().toBuffer();
 
 const SAVED_AS = [
-  { how: "sideways", orientation: 6, turn: 270, mirrored: false, width: 3000, storedWidth: 2400 },
+  { how: "sideways", orientation: 6, turn: 270, mirrored: false, width: 3000, storedWidth: 2000 },
   { how: "sideways the other way", orientation: 8, turn: 90, mirrored: false, width: 900, storedWidth: 900 },
   { how: "mirrored", orientation: 2, turn: 0, mirrored: true, width: 900, storedWidth: 900 },
 ];

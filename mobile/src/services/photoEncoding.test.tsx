@@ -13,8 +13,8 @@ const PICKED = { uri: "picked.heic", width: 3000, height: 4000 };
 
 function manipulator() {
   const image = {
-    width: 1800,
-    height: 2400,
+    width: 1500,
+    height: 2000,
     saveAsync: async ({ compress }) => ({ uri: `saved-${compress}` }),
     release: jest.fn(),
   };
@@ -32,8 +32,8 @@ beforeEach(() => jest.clearAllMocks());
 
 test("a picked photo is kept smaller, and neither its original nor its bitmaps stay behind", async () => {
   const { image, context } = manipulator();
-  expect(await storePhoto("a.jpg", PICKED)).toEqual({ name: "a.jpg", width: 1800, height: 2400 });
-  expect(context.resize).toHaveBeenCalledWith({ width: 1800 });
+  expect(await storePhoto("a.jpg", PICKED)).toEqual({ photo: { name: "a.jpg", width: 1500, height: 2000 } });
+  expect(context.resize).toHaveBeenCalledWith({ width: 1500 });
   expect(keepPhoto).toHaveBeenCalledWith("a.jpg", "saved-0.92");
   expect(discardTemporary.mock.calls).toEqual([[PICKED.uri]]);
   expect(context.release).toHaveBeenCalledTimes(1);
@@ -54,6 +54,6 @@ test("an upload takes the best quality that fits, and discards the others", asyn
   photoUri.mockResolvedValue("a.jpg");
   byteSize.mockImplementation(async (uri) => UPLOAD_LIMIT.bytes + (uri === "saved-0.65" ? 0 : 1));
   const handles = HANDLE_POINTS.map(({ x, y }) => ({ x: 0.5 + x / 12, y: 0.5 + y / 16 }));
-  await prepareUpload({ name: "a.jpg", width: 1800, height: 2400 }, handles);
+  await prepareUpload({ name: "a.jpg", width: 1500, height: 2000 }, handles);
   expect(discardTemporary.mock.calls).toEqual([["saved-0.88"], ["saved-0.78"]]);
 });

@@ -1,4 +1,5 @@
 import { type Point, planUpload, shrunkTo, type Size, UPLOAD_LIMIT } from "@island/shared";
+import type { SkImage } from "@shopify/react-native-skia";
 import type { DraftPhoto } from "@/lib/scan/draft";
 import type { ScanUpload } from "./islandApi";
 import { asFormFile, byteSize, discardTemporary, keepPhoto, photoUri } from "./photoFiles";
@@ -6,7 +7,7 @@ import type { PickedPhoto } from "./photoPicker";
 import { type RenderedPhoto, renderPhoto } from "./photoRendering";
 
 /** Leaves a sharp crop where the island fills half of the photo, and fits any phone's texture limit. */
-const STORED_SIDE = 2400;
+const STORED_SIDE = 2000;
 const STORED_QUALITY = 0.92;
 const UPLOAD_QUALITIES = [0.88, 0.78, 0.65, 0.5, 0.35];
 
@@ -15,11 +16,20 @@ function widthIfSmaller(size: Size, original: Size): number | undefined {
 }
 
 /** Keeps an upright copy without metadata, and discards the picker's own, which says where it was taken. */
-export async function storePhoto(name: string, picked: PickedPhoto): Promise<DraftPhoto> {
+export async function storePhoto(
+  name: string,
+  picked: PickedPhoto,
+): Promise<{ photo: DraftPhoto; decoded?: SkImage | null }> {
   const width = widthIfSmaller(shrunkTo(picked, STORED_SIDE), picked);
   const image = await renderPhoto(picked.uri, { width }).finally(() => discardTemporary(picked.uri));
-  await keepPhoto(name, await image.save(STORED_QUALITY).finally(image.release));
-  return { name, width: image.width, height: image.height };
+  try {
+    const kept = image.save(STORED_QUALITY).then((uri) => keepPhoto(name, uri));
+    const decoded = image.toSkia?.();
+    await kept;
+    return { photo: { name, width: image.width, height: image.height }, decoded };
+  } finally {
+    image.release();
+  }
 }
 
 export async function storedUri({ name }: DraftPhoto): Promise<string> {

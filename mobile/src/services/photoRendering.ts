@@ -1,4 +1,5 @@
 import type { Box } from "@island/shared";
+import type { SkImage } from "@shopify/react-native-skia";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 export interface PhotoEdits {
@@ -14,6 +15,8 @@ export interface RenderedPhoto {
   height: number;
   /** Gives the address of a temporary JPEG. */
   save: (quality: number) => Promise<string>;
+  /** Where the pixels can be handed over as they are, which saves decoding that JPEG. */
+  toSkia?: () => SkImage | null;
   /** A bitmap is too large to leave to the garbage collector. */
   release: () => void;
 }

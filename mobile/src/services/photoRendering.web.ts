@@ -1,3 +1,4 @@
+import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
 import type { PhotoEdits, RenderedPhoto } from "./photoRendering";
 
 /** On a canvas, since expo-image-manipulator's web build resamples in JavaScript and then encodes a needless PNG. */
@@ -14,9 +15,14 @@ export async function renderPhoto(uri: string, { crop, width }: PhotoEdits): Pro
   context.scale(canvas.width / part.width, canvas.height / part.height);
   context.drawImage(bitmap, -part.x, -part.y);
   bitmap.close();
+  const size = { width: canvas.width, height: canvas.height };
   return {
-    width: canvas.width,
-    height: canvas.height,
+    ...size,
+    toSkia() {
+      const { buffer } = context.getImageData(0, 0, size.width, size.height).data;
+      const format = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+      return Skia.Image.MakeImage(format, Skia.Data.fromBytes(new Uint8Array(buffer)), 4 * size.width);
+    },
     async save(quality) {
       const jpeg = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, "image/jpeg", quality));
       if (!jpeg) throw new Error("The browser cannot encode the photo.");

@@ -23,8 +23,11 @@ export function decodedPhotoQuery(
 /** The earlier draft goes only once the new photo is safely stored. */
 export async function startDraft(picked: PickedPhoto): Promise<void> {
   const id = newId();
-  const photo = await storePhoto(`${id}.jpg`, picked);
-  const image = await queryClient.fetchQuery(decodedPhotoQuery(photo));
+  const { photo, decoded } = await storePhoto(`${id}.jpg`, picked);
+  const image = await queryClient.fetchQuery({
+    ...decodedPhotoQuery(photo),
+    initialData: decoded ?? undefined,
+  });
   replaceDraft(newDraft(id, photo, locateIsland(image)));
 }
 
