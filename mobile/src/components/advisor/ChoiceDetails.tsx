@@ -1,4 +1,4 @@
-import { pipCount, RESOURCES, roadHeading, startingCardsText, type Choice } from "@island/shared";
+import { pipCount, RESOURCES, roadHeading, startingCardsText, totalPips, type Choice } from "@island/shared";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
@@ -54,7 +54,7 @@ export function ChoiceDetails({ advisor, choice }: { advisor: Advisor; choice: C
             </Txt>
           </View>
         ))}
-        <Txt kind="caption">on both</Txt>
+        <Txt kind="label">= {totalPips([advisor.sites[vertexId], advisor.sites[partner]])}</Txt>
       </Fact>
       <Fact name="Cards">
         <Txt kind="caption" tone={color.ink}>

@@ -1,8 +1,9 @@
 import { VERTICES, type Board, type Point } from "@island/shared";
 import { memo, useMemo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import type { Scene } from "@/lib/advisor/marks";
+import { color, corner } from "@/theme";
 import { BoardView } from "../board/BoardView";
 import { PhotoLayer } from "../scan/edit/PhotoLayer";
 import { BoardMarks } from "./BoardMarks";
@@ -18,15 +19,18 @@ interface MarkedBoardProps {
 function Marked({ board, photo, scene, onTap }: MarkedBoardProps): ReactElement {
   const backdrop = useMemo(() => photo && <PhotoLayer photo={photo} />, [photo]);
   return (
-    <BoardView
-      tiles={board.tiles}
-      harbors={board.harbors}
-      backdrop={backdrop}
-      overlay={<BoardMarks marks={scene.marks} />}
-      reveal={scene.reveal.map((vertexId) => VERTICES[vertexId])}
-      onTap={onTap}
-      style={styles.board}
-    />
+    <>
+      <BoardView
+        tiles={board.tiles}
+        harbors={board.harbors}
+        backdrop={backdrop}
+        overlay={<BoardMarks marks={scene.marks} />}
+        reveal={scene.reveal.map((vertexId) => VERTICES[vertexId])}
+        onTap={onTap}
+        style={styles.board}
+      />
+      {photo && <View style={styles.behindSheetCorners} />}
+    </>
   );
 }
 
@@ -40,4 +44,13 @@ export const MarkedBoard = memo(
     JSON.stringify(a.scene) === JSON.stringify(b.scene),
 );
 
-const styles = StyleSheet.create({ board: { borderRadius: 0 } });
+const styles = StyleSheet.create({
+  board: { borderRadius: 0 },
+  behindSheetCorners: {
+    position: "absolute",
+    top: "100%",
+    width: "100%",
+    height: corner.lg,
+    backgroundColor: color.ink,
+  },
+});

@@ -1,4 +1,4 @@
-import { pipCount, productionOf, RESOURCES } from "@island/shared";
+import { pipCount, productionOf, RESOURCES, totalPips } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Advisor } from "@/hooks/useAdvisor";
@@ -31,8 +31,8 @@ export function Production({
         </Txt>
       </View>
       {seatsOf(players).map((seat) => {
-        const pips = productionOf(heldBy(seat, placements).map((vertexId) => sites[vertexId]));
-        const total = RESOURCES.reduce((sum, resource) => sum + pips[resource], 0);
+        const held = heldBy(seat, placements).map((vertexId) => sites[vertexId]);
+        const [pips, total] = [productionOf(held), totalPips(held)];
         const shares = RESOURCES.map((resource) => `${resource} ${pips[resource]}`).join(", ");
         return (
           <View

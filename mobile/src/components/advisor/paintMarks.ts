@@ -64,12 +64,18 @@ function paintHouse(
   });
 }
 
+function isOnArtwork(at: Point): boolean {
+  return TILES.some(
+    (tile) => distance(tile, at) < 0.62 || distance({ x: tile.x, y: tile.y - 0.57 }, at) < 0.32,
+  );
+}
+
 /** A dotted line, which passes under the tiles' numbers and icons. */
 function paintTrail(canvas: SkCanvas, from: Point, to: Point): void {
   const dots = Math.round(distance(from, to) / DOT_GAP);
   for (let dot = 0; dot < dots; dot++) {
     const at = between(from, to, dot / dots);
-    if (TILES.some((tile) => distance(tile, at) < 0.62)) continue;
+    if (isOnArtwork(at)) continue;
     canvas.drawCircle(at.x, at.y, 0.085, paintOf(color.card));
     canvas.drawCircle(at.x, at.y, 0.055, paintOf(color.accent));
   }
