@@ -169,7 +169,9 @@ test("offline, placements survive a restart and go on, and Retry sends them", as
   await page.getByText("Needs a connection").waitFor();
   await button(page, "List every free corner").tap();
   assert.equal(new Set(await namesIn(page.getByTestId("spot-choice"))).size, 50);
-  await button(page, `Settle on ${(await rulesAdvise(page)).name(2)}`).tap();
+  await button(page, /^Settle on/)
+    .getByLabel((await rulesAdvise(page)).name(2), { exact: true })
+    .tap();
   await turnShows(page, "Tap an edge");
 
   await page.reload();

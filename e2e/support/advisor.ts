@@ -129,12 +129,14 @@ export function assertPinned(page: Page, vertexIds: number[]) {
 export async function assertInView(page: Page, rows: Locator) {
   await rows.first().waitFor();
   await until(async () => {
-    const overhangs = await rows.evaluateAll((elements) =>
-      elements.map((row) => {
-        const list = row.closest("[data-testid=advice-list]")!.getBoundingClientRect();
-        const { top, bottom } = row.getBoundingClientRect();
-        return Math.max(list.top - top, bottom - list.bottom);
-      }),
+    const window = await page.getByTestId("advice-list").evaluate((list) => list.getBoundingClientRect());
+    const overhangs = await rows.evaluateAll(
+      (elements, list) =>
+        elements.map((row) => {
+          const { top, bottom } = row.getBoundingClientRect();
+          return Math.max(list.top - top, bottom - list.bottom);
+        }),
+      window,
     );
     assert.ok(Math.max(...overhangs) <= 1, `Rows overhang the list by ${overhangs} pixels`);
   });

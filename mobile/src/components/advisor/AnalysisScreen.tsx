@@ -18,6 +18,7 @@ import { SetupPanel } from "./SetupPanel";
 import { SpotsPanel } from "./SpotsPanel";
 import { Waiting } from "./Waiting";
 
+const Tabs = memo(Segmented<AdvisorTab>);
 const PANELS = { spots: SpotsPanel, pairs: PairsPanel, seat: SeatPanel, setup: SetupPanel };
 
 interface AnalysisProps {
@@ -37,10 +38,10 @@ const Analysis = memo(function Analysis({ advisor, startsOnSetup }: AnalysisProp
   // What the player looks at lasts until the next placement, or the next tab.
   const focus = looking?.at === placements ? looking.focus : {};
   const lookAt = (at: Focus): void => setLooking({ focus: at, at: placements });
-  const turnTo = (next: AdvisorTab): void => {
+  const turnTo = useCallback((next: AdvisorTab) => {
     setTab(next);
     setLooking(null);
-  };
+  }, []);
 
   const placing = tab === "setup";
   const place = useCallback((tap: Point) => act((setup) => placeAt(setup, tap)), [act]);
@@ -60,16 +61,12 @@ const Analysis = memo(function Analysis({ advisor, startsOnSetup }: AnalysisProp
         scene={sceneOf(tab, advisor, focus)}
         onTap={placing ? place : inspect}
       />
-      <MapControls
-        advisor={advisor}
-        showsPhoto={showsPhoto}
-        onSwitchPhoto={photo ? () => setShowsPhoto(!showsPhoto) : undefined}
-      />
+      <MapControls showsPhoto={showsPhoto} onShowPhoto={photo ? setShowsPhoto : undefined} />
     </>
   );
   return (
     <AdvisorLayout map={map} island={islandFrame(board.harbors)} refusal={placing ? advisor.refusal : null}>
-      <Segmented<AdvisorTab> label="View" choices={ADVISOR_TABS} value={tab} onChange={turnTo} />
+      <Tabs label="View" choices={ADVISOR_TABS} value={tab} onChange={turnTo} />
       <Panel advisor={advisor} focus={focus} onFocus={lookAt} />
     </AdvisorLayout>
   );

@@ -1,20 +1,21 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { Advisor } from "@/hooks/useAdvisor";
 import { goBack } from "@/services/navigation";
 import { space } from "@/theme";
 import { IconButton } from "../ui/IconButton";
 import { TableSheet } from "./TableSheet";
 
 interface MapControlsProps {
-  advisor: Advisor;
   showsPhoto: boolean;
   /** Absent for a board that has no photo. */
-  onSwitchPhoto?: () => void;
+  onShowPhoto?: (shown: boolean) => void;
 }
 
 /** What floats in the corners of the sea. */
-export function MapControls({ advisor, showsPhoto, onSwitchPhoto }: MapControlsProps): ReactElement {
+export const MapControls = memo(function MapControls({
+  showsPhoto,
+  onShowPhoto,
+}: MapControlsProps): ReactElement {
   const [tableOpen, setTableOpen] = useState(false);
   return (
     <>
@@ -25,18 +26,18 @@ export function MapControls({ advisor, showsPhoto, onSwitchPhoto }: MapControlsP
         onPress={() => setTableOpen(true)}
         style={styles.table}
       />
-      {onSwitchPhoto && (
+      {onShowPhoto && (
         <IconButton
           label={showsPhoto ? "Show the drawn board" : "Show your photo"}
           icon={showsPhoto ? "map-outline" : "image-outline"}
-          onPress={onSwitchPhoto}
+          onPress={() => onShowPhoto(!showsPhoto)}
           style={styles.photo}
         />
       )}
-      {tableOpen && <TableSheet advisor={advisor} onClose={() => setTableOpen(false)} />}
+      {tableOpen && <TableSheet onClose={() => setTableOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   back: { position: "absolute", top: space.sm, left: space.sm },

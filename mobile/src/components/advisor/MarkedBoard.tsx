@@ -3,6 +3,7 @@ import { memo, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { StraightPhoto } from "@/hooks/useStraightPhoto";
 import type { Scene } from "@/lib/advisor/marks";
+import { spokenParts } from "@/lib/board/spoken";
 import { color, corner } from "@/theme";
 import { BoardView } from "../board/BoardView";
 import { PhotoLayer } from "../scan/edit/PhotoLayer";
@@ -17,6 +18,7 @@ interface MarkedBoardProps {
 }
 
 function Marked({ board, photo, scene, onTap }: MarkedBoardProps): ReactElement {
+  const spoken = useMemo(() => spokenParts(board.tiles, board.harbors), [board]);
   const backdrop = useMemo(() => photo && <PhotoLayer photo={photo} />, [photo]);
   return (
     <>
@@ -24,6 +26,7 @@ function Marked({ board, photo, scene, onTap }: MarkedBoardProps): ReactElement 
         tiles={board.tiles}
         harbors={board.harbors}
         backdrop={backdrop}
+        spoken={spoken}
         overlay={<BoardMarks marks={scene.marks} />}
         reveal={scene.reveal.map((vertexId) => VERTICES[vertexId])}
         onTap={onTap}

@@ -1,20 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Advisor } from "@/hooks/useAdvisor";
-import { seatsOf } from "@/lib/advisor/seats";
+import { seatingFor, seatsOf } from "@/lib/advisor/seats";
+import { useBoardStore } from "@/store/useBoardStore";
+import { useSeatStore } from "@/store/useSeatStore";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import { Txt } from "../ui/Txt";
 import { Line } from "./Row";
 import { ColourPicker, PlayersPicker, SeatPicker } from "./TablePickers";
 
-interface TableSheetProps {
-  advisor: Advisor;
-  onClose: () => void;
-}
-
 /** How many play, which seat is the player's, and each seat's colour. */
-export function TableSheet({ advisor: { players, seating }, onClose }: TableSheetProps): ReactElement {
+export function TableSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const players = useBoardStore((state) => state.players);
+  const seating = seatingFor(players, useSeatStore());
   return (
     <Sheet title="Your table" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <PlayersPicker players={players} />

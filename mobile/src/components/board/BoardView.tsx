@@ -63,6 +63,10 @@ function SizedBoard({
     ),
     [view, transform, backdrop, tiles, harbors, children],
   );
+  const labels = useMemo(
+    () => <SpokenBoard parts={spoken} fit={fit} viewport={viewport} onTap={onTap} />,
+    [spoken, fit, viewport, onTap],
+  );
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -73,7 +77,7 @@ function SizedBoard({
               <Group transform={transform}>{overlay}</Group>
             </Drawing>
           )}
-          <SpokenBoard parts={spoken} fit={fit} viewport={viewport} onTap={onTap} />
+          {labels}
         </View>
       </GestureDetector>
       {isZoomed && (

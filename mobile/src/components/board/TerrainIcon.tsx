@@ -1,6 +1,6 @@
 import type { Terrain } from "@island/shared";
 import type { ReactElement } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { terrainColor } from "@/theme";
 import desert from "../../../assets/icons/desert.png";
 import field from "../../../assets/icons/field.png";
@@ -8,6 +8,7 @@ import forest from "../../../assets/icons/forest.png";
 import hill from "../../../assets/icons/hill.png";
 import mountain from "../../../assets/icons/mountain.png";
 import pasture from "../../../assets/icons/pasture.png";
+import { Bitmap } from "../ui/Bitmap";
 
 const PICTURES = { forest, pasture, field, hill, mountain, desert };
 
@@ -21,7 +22,7 @@ export function TerrainIcon({ terrain, size = 24 }: { terrain: Terrain; size?: n
   };
   return (
     <View aria-hidden style={[styles.centre, disc]}>
-      <Image source={PICTURES[terrain]} style={{ width: size * 0.62, height: size * 0.62 }} />
+      <Bitmap asset={PICTURES[terrain]} size={Math.round(size * 0.64)} />
     </View>
   );
 }
