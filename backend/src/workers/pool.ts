@@ -8,7 +8,6 @@ import type { RecognitionTask, TaskOutcome } from "./task";
 
 export const MAX_WAITING_SCANS = 24;
 const PHOTO_TIMEOUT_MS = 20_000;
-const SPARE_WORKER_IDLE_MS = 10 * 60_000;
 
 export interface PoolOptions {
   threads: number;
@@ -38,10 +37,10 @@ export async function startRecognitionPool(
 ): Promise<RecognitionPool> {
   const workers = new Piscina<RecognitionTask | null, TaskOutcome>({
     filename,
-    // Each holds its own nets, so the others run only while scans overlap.
+    // Each holds its own nets, so the others start once scans overlap. Ending one would give no memory back.
     minThreads: 1,
     maxThreads: threads,
-    idleTimeout: SPARE_WORKER_IDLE_MS,
+    idleTimeout: Infinity,
     execArgv: [],
     recordTiming: false,
     // By default a worker lets short-lived buffers pile up, which costs some 50 MB.
