@@ -22,6 +22,7 @@ export function bestSlide(
   let slide = { x: 0, y: 0 };
   let likeness = score(slide);
   let sum = likeness;
+  let tries = 1;
   function attempt(x: number, y: number): number {
     const tried = { x: step * x, y: step * y };
     const scored = score(tried);
@@ -30,6 +31,7 @@ export function bestSlide(
       likeness = scored;
     }
     sum += scored;
+    tries++;
     return scored;
   }
   const firstSteps = HEX_CORNERS.map(({ x, y }) => attempt(x, y));
@@ -39,7 +41,7 @@ export function bestSlide(
     const onward = HEX_CORNERS[(way + turn) % 6];
     attempt(HEX_CORNERS[way].x + onward.x, HEX_CORNERS[way].y + onward.y);
   }
-  return { slide, likeness, lead: likeness - sum / 10 };
+  return { slide, likeness, lead: likeness - sum / tries };
 }
 
 /** Bends a map to follow the pulls that agree. One that misses by a step counts a third. */

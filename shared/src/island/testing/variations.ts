@@ -49,6 +49,12 @@ const onBusyTable = (board: Surface, random: Random) => onTable(board, busyTable
 /** What another camera, lamp, table or edition would make of a picture, with the true handles moved to match. */
 export const VARIATIONS: Record<string, Variation> = {
   "as taken": (picture) => picture,
+  "on its side": (picture) =>
+    edited(
+      picture,
+      (image) => image.rotate(90),
+      ({ x, y }) => ({ x: 1 - y, y: x }),
+    ),
   "a tenth cut off": cut,
   "warm cast": tinted([1.2, 0.9, 0.45]),
   "cold cast": tinted([0.6, 0.95, 1.4]),
