@@ -23,11 +23,12 @@ import { setUpApp } from "./support/app";
 import { assertNothingClipped } from "./support/clipping";
 import { confirmedBoard, goOn, reviewReading } from "./support/editor";
 import { assertAccessible, button, goOffline, radio, stored } from "./support/phone";
+import { TABLE_COLOUR } from "./support/scan";
 import { onScreen, tapBoard } from "./support/touch";
 
 const app = setUpApp();
 /** All that the photo of `reviewReading` shows. */
-const TABLE_BROWN = [0x8a, 0x6a, 0x48];
+const TABLE = Buffer.from(TABLE_COLOUR.slice(1), "hex");
 
 async function isOnMap(page: Page, vertexId: number) {
   const map = await page.getByTestId("board").boundingBox();
@@ -144,7 +145,7 @@ test("a scanned board's advice is drawn on its photo, which is sent nowhere", as
   await page.getByTestId("spot-row").first().waitFor();
   const showsPhoto = async () =>
     (await boardPixels(page))({ x: 0, y: 0 }).every(
-      (level, channel) => Math.abs(level - TABLE_BROWN[channel]) < 16,
+      (level, channel) => Math.abs(level - TABLE[channel]) < 16,
     );
 
   await button(page, "Show your photo").tap();
