@@ -5,7 +5,7 @@ import { sameHandles, type ScanDraft } from "@/lib/scan/draft";
 import { answeredCorners, fittedHandles, uploadToRepeat } from "@/lib/scan/upload";
 import { haptics } from "@/services/haptics";
 import { newId } from "@/services/newId";
-import { prepareUpload } from "@/services/photoEncoding";
+import { withUpload } from "@/services/photoEncoding";
 import { api, queryClient } from "@/store/api";
 import { beginReview, updateDraft } from "@/store/useScanDraftStore";
 import { QUOTA_KEY, quotaQuery } from "./useQuota";
@@ -36,13 +36,13 @@ async function readPhoto(
   const repeated = uploadToRepeat(draft);
   // A repeat may be the very upload that used the last scan, and the server answers it for free.
   if (!repeated) await checkAllowance();
-  const prepared = await prepareUpload(draft.photo, draft.corners);
-  if (signal.aborted) throw new Error("The upload was cancelled.");
-
   const attempt = repeated ?? { key: newId(), triedCorners: [draft.corners] };
-  updateDraft({ unanswered: attempt });
-  onProgress(0);
-  const job = await api.uploadScan({ ...prepared, idempotencyKey: attempt.key, onProgress, signal });
+  const job = await withUpload(draft.photo, draft.corners, (prepared) => {
+    if (signal.aborted) throw new Error("The upload was cancelled.");
+    updateDraft({ unanswered: attempt });
+    onProgress(0);
+    return api.uploadScan({ ...prepared, idempotencyKey: attempt.key, onProgress, signal });
+  });
   const answered = answeredCorners(draft.photo, attempt.triedCorners, job);
   // That failure may be the answer to the earlier handles, so the present ones get a try of their own.
   if (job.status === "failed" && !sameHandles(answered, draft.corners)) {

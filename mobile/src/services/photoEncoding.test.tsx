@@ -1,6 +1,6 @@
 import { HANDLE_POINTS, UPLOAD_LIMIT } from "@island/shared";
 import { ImageManipulator } from "expo-image-manipulator";
-import { prepareUpload, storePhoto } from "./photoEncoding";
+import { storePhoto, withUpload } from "./photoEncoding";
 import { byteSize, discardTemporary, keepPhoto, photoUri } from "./photoFiles";
 
 jest.mock("./photoFiles");
@@ -49,11 +49,15 @@ test("an unreadable photo is refused, and nothing of it stays behind", async () 
   expect(context.release).toHaveBeenCalledTimes(1);
 });
 
-test("an upload takes the best quality that fits, and discards the others", async () => {
+test("an upload takes the best quality that fits, and leaves no file behind even when it fails", async () => {
   manipulator();
   photoUri.mockResolvedValue("a.jpg");
   byteSize.mockImplementation(async (uri) => UPLOAD_LIMIT.bytes + (uri === "saved-0.65" ? 0 : 1));
   const handles = HANDLE_POINTS.map(({ x, y }) => ({ x: 0.5 + x / 12, y: 0.5 + y / 16 }));
-  await prepareUpload({ name: "a.jpg", width: 1500, height: 2000 }, handles);
-  expect(discardTemporary.mock.calls).toEqual([["saved-0.88"], ["saved-0.78"]]);
+  const upload = withUpload({ name: "a.jpg", width: 1500, height: 2000 }, handles, async () => {
+    expect(discardTemporary.mock.calls).toEqual([["saved-0.88"], ["saved-0.78"]]);
+    throw new Error("No connection");
+  });
+  await expect(upload).rejects.toThrow("No connection");
+  expect(discardTemporary).toHaveBeenLastCalledWith("saved-0.65");
 });

@@ -46,13 +46,18 @@ async function saveSmall(image: RenderedPhoto, [quality, ...lower]: number[]): P
   return saveSmall(image, lower);
 }
 
-/** The island and its harbors as a small JPEG, with the handles as fractions of it. */
-export async function prepareUpload(
+/** Lends `send` a small JPEG of the island and its harbors, with the handles as fractions of it. */
+export async function withUpload<Reply>(
   photo: DraftPhoto,
   handles: Point[],
-): Promise<Pick<ScanUpload, "image" | "corners">> {
+  send: (upload: Pick<ScanUpload, "image" | "corners">) => Promise<Reply>,
+): Promise<Reply> {
   const { crop, size, corners } = planUpload(photo, handles);
   const image = await renderPhoto(await storedUri(photo), { crop, width: widthIfSmaller(size, crop) });
   const uri = await saveSmall(image, UPLOAD_QUALITIES).finally(image.release);
-  return { image: await asFormFile(uri), corners };
+  try {
+    return await send({ image: await asFormFile(uri), corners });
+  } finally {
+    discardTemporary(uri);
+  }
 }

@@ -1,5 +1,5 @@
 import type { SkImage } from "@shopify/react-native-skia";
-import type { FetchQueryOptions } from "@tanstack/react-query";
+import type { QueryExecuteOptions } from "@tanstack/react-query";
 import { type DraftPhoto, newDraft } from "@/lib/scan/draft";
 import { newId } from "@/services/newId";
 import { storePhoto } from "@/services/photoEncoding";
@@ -11,7 +11,7 @@ import { replaceDraft } from "./useScanDraftStore";
 /** Every step draws the same decoded image. */
 export function decodedPhotoQuery(
   photo: DraftPhoto,
-): FetchQueryOptions<SkImage> & { queryKey: string[]; staleTime: number } {
+): QueryExecuteOptions<SkImage> & { queryKey: string[]; staleTime: number } {
   return {
     queryKey: ["scan-photo", photo.name],
     queryFn: () => decodePhoto(photo),
@@ -24,7 +24,7 @@ export function decodedPhotoQuery(
 export async function startDraft(picked: PickedPhoto): Promise<void> {
   const id = newId();
   const { photo, decoded } = await storePhoto(`${id}.jpg`, picked);
-  const image = await queryClient.fetchQuery({
+  const image = await queryClient.query({
     ...decodedPhotoQuery(photo),
     initialData: decoded ?? undefined,
   });
