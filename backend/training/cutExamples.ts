@@ -27,7 +27,7 @@ import { realSpecimens } from "./specimens";
 import { surveyExample } from "./surveyExample";
 
 /** The fewest copies of a photo, and of a source's photos together. One in six is left unspoiled. */
-const COPIES = { photo: 6, source: 24 };
+const COPIES = { photo: 6, source: 42 };
 
 function examplesOf(
   island: LitView,

@@ -148,7 +148,7 @@ RECIPES = {
     "survey": Recipe(survey_net, ISLAND_SIZE, vary_island, heat_loss, 16, 7000, Adaptation(400)),
     "token": Recipe(token_net, TOKEN_SIZE, vary_token, class_loss, 64, 12000, Adaptation(700)),
     "sign": Recipe(
-        sign_net, SIGN_SIZE, vary_sign, class_loss, 64, 9000, Adaptation(1200, 3e-3, 1, SIGN_EMPHASIS)
+        sign_net, SIGN_SIZE, vary_sign, class_loss, 64, 9000, Adaptation(1800, 3e-3, 1, SIGN_EMPHASIS)
     ),
     "terrain": Recipe(terrain_net, TILE_SIZE, vary_tile, class_loss, 64, 5000, Adaptation(800)),
 }

@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
+import { labelledPhotos, NEEDS_PHOTOS } from "@island/shared/testing";
 import { CONDITIONS } from "../../training/conditions";
 import { drawBoardPhoto, drawHardPhoto } from "../../training/drawBoard";
+import { listFolds, loadNetsWithout } from "../../training/leaveOut";
 import { scoreTrials } from "../../training/score";
-import { drawnSpecimens } from "../../training/specimens";
+import { drawnSpecimens, realSpecimens } from "../../training/specimens";
 import { runTrials } from "../../training/trials";
 import { loadNets } from "./nets";
 
@@ -39,3 +42,40 @@ test("careless drawn photos are mostly right, and hardly ever surely wrong", asy
     { surelyWrongTiles: 1 / 570, surelyWrongHarbors: 1 / 270 },
   );
 });
+
+test("every source that the shipped weights learnt from is left out of one fold", () => {
+  const folders = ["photos", "photos-hard"].map((folder) =>
+    fileURLToPath(new URL(`../../training/labels/${folder}`, import.meta.url)),
+  );
+  const sources = labelledPhotos(folders).flatMap(({ source, truth }) => (truth ? source : []));
+  assert.deepEqual(
+    listFolds()
+      .flatMap(({ leftOut }) => leftOut)
+      .sort(),
+    [...new Set(sources)].sort(),
+  );
+});
+
+test(
+  "real photos meet the targets, each judged by weights that never saw its source",
+  NEEDS_PHOTOS,
+  async () => {
+    const trials = await runTrials(await loadNetsWithout(), realSpecimens(), CONDITIONS.cropped, 1);
+    assertShares(
+      trials,
+      { exactBoards: 0.95, exactMixedBoards: 0.75, wellFittedHandles: 0.95 },
+      { surelyWrongTiles: 0, surelyWrongHarbors: 0, failedBoards: 0, acceptedNonBoards: 0 },
+    );
+    assertShares(
+      trials.filter(({ folder }) => folder === "photos"),
+      {
+        exactBoards: 0.97,
+        rightTiles: 0.997,
+        rightHarborPlaces: 0.95,
+        exactHarbors: 0.93,
+        noHarborAsked: 0.85,
+      },
+      { askedTiles: 0.05 },
+    );
+  },
+);

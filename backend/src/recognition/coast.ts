@@ -25,10 +25,10 @@ const WATER_WINDOW: Window = { size: 8, reach: 0.25 };
 const WATER_REACH = 0.62;
 
 /** Log odds: of a full-strength mark of each kind, and of the coast's least blue water. */
-const SCORES = { marked: 6, signed: 2, unlikeSea: 2 };
+const SCORES = { marked: 4, signed: 1.5, unlikeSea: 1 };
 /** Any one way to lay sea tiles is rarer than a frame. Any other arrangement is rarer still, and free to fit noise. */
-const HANDICAPS = { frame: 0, seaTiles: 3, free: 7 };
-const MIN_TOTAL_SCORE = 12;
+const HANDICAPS = { frame: 0, seaTiles: 2, free: 4.5 };
+const MIN_TOTAL_SCORE = 8;
 const MARK_TOLERANCE = 0.25;
 
 function warmth(view: View, coast: number): number {

@@ -20,7 +20,7 @@ const NEGLIGIBLE = 1e-6;
 /** A choice with less support in the piece's own looks was inferred. */
 const MIN_SUPPORT = 0.45;
 /** Low enough that the app asks. */
-const ASKING_CONFIDENCE = 0.6;
+export const ASKING_CONFIDENCE = 0.6;
 
 /**
  * The likeliest deals, best first, by a beam search. `looks` are by place, then by kind, and `stock` is the box's
@@ -30,18 +30,18 @@ export function likelyDeals(looks: readonly number[][], stock: readonly number[]
   const clarity = looks.map((row) => Math.max(...row) / sum(row));
   let deals = [{ kinds: looks.map(() => 0), weight: 1, left: stock }];
   for (const place of [...looks.keys()].sort((a, b) => clarity[b] - clarity[a])) {
-    const steps = deals.flatMap((deal) => {
+    const steps = [];
+    let least = 0;
+    for (const deal of deals) {
       const surplusOdds = Math.min(...deal.left) < 0 ? SURPLUS_ODDS.further : SURPLUS_ODDS.first;
-      return looks[place].map((chance, kind) => ({
-        deal,
-        kind,
-        weight: deal.weight * (chance + LEAST_CHANCE) * (deal.left[kind] > 0 ? 1 : surplusOdds),
-      }));
-    });
-    const weights = new Float64Array(steps.map(({ weight }) => weight)).sort().reverse();
-    const least = Math.max(weights.at(KEPT_DEALS) ?? 0, NEGLIGIBLE * weights[0]);
+      for (let kind = 0; kind < stock.length; kind++) {
+        const odds = deal.left[kind] > 0 ? 1 : surplusOdds;
+        const weight = deal.weight * (looks[place][kind] + LEAST_CHANCE) * odds;
+        least = Math.max(least, NEGLIGIBLE * weight);
+        if (weight > least) steps.push({ deal, kind, weight });
+      }
+    }
     deals = steps
-      .filter(({ weight }) => weight >= least)
       .sort((a, b) => b.weight - a.weight)
       .slice(0, KEPT_DEALS)
       .map(({ deal: { kinds, left }, kind, weight }) => ({

@@ -1,12 +1,13 @@
 import type { HarborSuggestion, Point, TileSuggestion } from "@island/shared";
 import { alignIsland } from "./align";
-import { readHarbors, settleHarbors, type HarborReading } from "./harbors";
+import { readHarbors, type HarborReading } from "./harbors";
 import type { Nets } from "./nets";
 import { handlesOf, viewThrough } from "./patches";
 import type { Photo } from "./photo";
 import type { Reading } from "./reading";
 import { refusalOf, REFUSALS, tokensBeyond } from "./refusal";
-import { settleBoard } from "./settle";
+import { settleHarbors } from "./settleHarbors";
+import { settleTiles } from "./settleTiles";
 import { examineTerrain, terrainChances, type TerrainVotes } from "./terrain";
 import { readPlaces, readTokens } from "./tokens";
 
@@ -55,5 +56,5 @@ export function suggestBoard({ tokens, terrain, harbors, fittedCorners }: Observ
     token: chances,
     terrain: terrainChances(terrain[tile]),
   }));
-  return { suggestions: settleBoard(tiles), harborSuggestions: settleHarbors(harbors), fittedCorners };
+  return { suggestions: settleTiles(tiles), harborSuggestions: settleHarbors(harbors), fittedCorners };
 }

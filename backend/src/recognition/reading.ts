@@ -8,7 +8,6 @@ export interface Reading {
   chances: number[];
 }
 
-const CLEAR_AT_A_GLANCE = 0.98;
 /** A net is surer of an unfamiliar edition than it should be. */
 const TRUST = 0.9;
 const EXTRA_TURNS = [1, 2, 3].map((step) => step * 1.7);
@@ -17,13 +16,14 @@ const EXTRA_TURNS = [1, 2, 3].map((step) => step * 1.7);
 export async function readPieces(
   net: Net,
   places: readonly Point[],
+  clearAtAGlance: number,
   patchAt: (at: Point, turn: number) => Float32Array,
 ): Promise<Reading[]> {
   const glances = await net(places.map((at) => patchAt(at, 0)));
   const readings: Reading[] = [];
   for (const [index, at] of places.entries()) {
     const looks = [glances[index]];
-    if (Math.max(...softmax([...looks[0]])) < CLEAR_AT_A_GLANCE)
+    if (Math.max(...softmax([...looks[0]])) < clearAtAGlance)
       looks.push(...(await net(EXTRA_TURNS.map((turn) => patchAt(at, turn)))));
     readings.push({
       at,

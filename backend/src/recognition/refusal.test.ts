@@ -36,6 +36,12 @@ test("only tokens on outer tiles count as beyond the island", () => {
   assert.deepEqual(tokensBeyond({ ...ISLAND, tokens: larger }), []);
 });
 
+test("round signs on a ring of sea tiles do not make the island larger", () => {
+  const seaTiles = RING.map((mark) => ({ ...mark, strength: 0.55 }));
+  const centres = [...ISLAND.centres, ...seaTiles];
+  assert.deepEqual(tokensBeyond({ ...ISLAND, centres, tokens: [...ISLAND.tokens, ...RING] }), []);
+});
+
 test("each fault gets its own reason", () => {
   assert.equal(refusalOf(ISLAND, LEGIBLE, LEGIBLE.slice(0, 10)), REFUSALS.tooLarge);
   assert.equal(refusalOf({ ...ISLAND, centres: ISLAND.centres.slice(5) }, LEGIBLE, []), REFUSALS.noIsland);

@@ -2,7 +2,7 @@ import { distance, nearestIndex, TILES } from "@island/shared";
 
 import type { Mark, Survey } from "./marks";
 import type { Reading } from "./reading";
-import { mean } from "./statistics";
+import { mean, median } from "./statistics";
 import { countLegible, countSeen } from "./tokens";
 
 export const REFUSALS = {
@@ -19,6 +19,8 @@ const DIM_LEVEL = 25;
 const DARK_LEVEL = 8;
 const CLEAR_MARK = 0.3;
 const MIN_TILES = 15;
+/** A sea tile may be marked as a tile too, but more faintly than this share of the usual strength. */
+const LAND_SHARE = 0.8;
 /** The sign of a harbor can pass for a number. The smallest larger island has ten more tokens. */
 const MAX_NUMBERS_BEYOND = 4;
 const MIN_TOKENS = 11;
@@ -30,7 +32,8 @@ function gapToLattice(mark: Mark): number {
 
 /** The tokens that seem to lie on tiles outside the 19, when there are enough of them to be worth reading. */
 export function tokensBeyond({ centres, tokens }: Survey): Mark[] {
-  const outer = centres.filter((centre) => centre.strength > CLEAR_MARK && gapToLattice(centre) > 1.3);
+  const land = LAND_SHARE * median(centres.slice(0, TILES.length).map(({ strength }) => strength));
+  const outer = centres.filter((centre) => centre.strength > land && gapToLattice(centre) > 1.3);
   const found = tokens.filter(
     (token) => token.strength > CLEAR_MARK && outer.some((centre) => distance(token, centre) < 0.6),
   );

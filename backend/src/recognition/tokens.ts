@@ -9,6 +9,7 @@ import { sum } from "./statistics";
 export const NO_TOKEN = TOKEN_NUMBERS.length;
 
 const FURTHEST_TOKEN = 0.95;
+const CLEAR_AT_A_GLANCE = 0.98;
 
 /** Each tile's places that may hold its token, likeliest first. A tile without any offers its centre. */
 export function tokenPlaces(marks: readonly Mark[]): Point[][] {
@@ -22,7 +23,7 @@ export function tokenPlaces(marks: readonly Mark[]): Point[][] {
 }
 
 export function readPlaces(net: Net, view: View, places: readonly Point[]): Promise<Reading[]> {
-  return readPieces(net, places, (at, turn) => tokenPatch(view, at, turn));
+  return readPieces(net, places, CLEAR_AT_A_GLANCE, (at, turn) => tokenPatch(view, at, turn));
 }
 
 /** Reads every tile's token. Where the likeliest place holds none, as under a pale robber, the next is tried. */

@@ -45,7 +45,7 @@ function settle(looks: readonly number[][], stock: readonly number[]): Verdict[]
 }
 
 /** The tiles as they lie. The box's set settles doubtful pieces, and never overrules a clear one. */
-export function settleBoard(tiles: readonly TileChances[]): TileSuggestion[] {
+export function settleTiles(tiles: readonly TileChances[]): TileSuggestion[] {
   const terrains = settle(tiles.map(terrainLooks), TERRAIN_STOCK);
   const producing = [...tiles.keys()].filter((index) => terrains[index].kind !== DESERT);
   const numbers = settle(

@@ -8,7 +8,7 @@ import {
   TOKEN_NUMBERS,
   type Terrain,
 } from "@island/shared";
-import { settleBoard } from "./settle";
+import { settleTiles } from "./settleTiles";
 
 type Face = { terrain: Terrain; number: number | null };
 
@@ -26,14 +26,14 @@ function clearly({ terrain, number }: Face) {
 }
 
 function settleWith(index: number, change: Partial<Face>) {
-  return settleBoard(tiles.map((tile) => clearly(tile.index === index ? { ...tile, ...change } : tile)));
+  return settleTiles(tiles.map((tile) => clearly(tile.index === index ? { ...tile, ...change } : tile)));
 }
 
-const outlined = (board: ReturnType<typeof settleBoard>) =>
+const outlined = (board: ReturnType<typeof settleTiles>) =>
   board.filter(({ confidence }) => confidence < SURE_CONFIDENCE).map(({ index }) => index);
 
 test("a clear board is sure throughout", () => {
-  const board = settleBoard(tiles.map(clearly));
+  const board = settleTiles(tiles.map(clearly));
   assert.deepEqual([facesOf(board), outlined(board)], [facesOf(tiles), []]);
 });
 
@@ -45,7 +45,7 @@ test("a token under the robber is filled in and outlined, and its tile is not th
 test("the set settles a doubt between two numbers", () => {
   const chances = tiles.map(clearly);
   chances[tileWith(3)].token = [0, 0.45, 0, 0.55, 0, 0, 0, 0, 0, 0, 0];
-  assert.deepEqual(facesOf(settleBoard(chances)), facesOf(tiles));
+  assert.deepEqual(facesOf(settleTiles(chances)), facesOf(tiles));
 });
 
 test("pieces from another box are shown as they lie, and one of each surplus is asked about", () => {
@@ -74,5 +74,5 @@ test("four strange tokens on one board change no other tile", () => {
     [tileWith(11), 12],
   ]);
   const faces = facesOf(tiles.map((tile) => ({ ...tile, number: strangers.get(tile.index) ?? tile.number })));
-  assert.deepEqual(facesOf(settleBoard(faces.map(clearly))), faces);
+  assert.deepEqual(facesOf(settleTiles(faces.map(clearly))), faces);
 });

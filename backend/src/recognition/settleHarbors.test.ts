@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HARBOR_TYPES, SLOT_COASTS, SURE_CONFIDENCE } from "@island/shared";
-import { settleHarbors } from "./harbors";
+import { settleHarbors } from "./settleHarbors";
 
 const PRINTED = ["generic3", "wheat", "ore", "generic3", "sheep", "generic3", "generic3", "brick", "wood"];
 const LOOSE = ["ore", "generic3", "sheep", "wood", "generic3", "brick", "generic3", "generic3", "wheat"];
@@ -10,10 +10,11 @@ const looking = (chances: Record<string, number>) =>
   [...HARBOR_TYPES, "none"].map((type) => chances[type] ?? 1e-4);
 
 /** Each harbor's type, with "?" where the app would ask. */
-function settle(types: string[], changes = {}) {
+function settle(types: string[], changes = {}, reach = 0.55) {
   const harbors = types.map((type, rank) => ({
     coast: SLOT_COASTS[rank],
     chance: 1,
+    reach,
     sign: looking({ [type]: 0.999 }),
     ...changes[rank],
   }));
@@ -29,7 +30,15 @@ test("clear signs are read as they lie, printed or on loose tokens that cover th
 
 test("one loose token over the print makes a surplus, which is shown and asked about", () => {
   const sign = looking({ ore: 0.998 });
-  assert.deepEqual(settle(PRINTED, { 0: { sign } }), PRINTED.with(0, "ore?"));
+  assert.deepEqual(settle(PRINTED, { 0: { sign } }), PRINTED.with(0, "ore?").with(2, "ore?"));
+});
+
+test("a strange picture that passes for 3:1 puts every 3:1 in doubt", () => {
+  const read = settle(LOOSE, { 8: { sign: looking({ generic3: 0.9995 }) } });
+  assert.deepEqual(
+    read.filter((type) => !type.endsWith("?")),
+    ["ore", "sheep", "wood", "brick"],
+  );
 });
 
 test("a hidden sign is filled in from the set, and asked about", () => {
@@ -44,12 +53,13 @@ test("a hidden sign that could be any of several gets no type", () => {
   );
 });
 
-test("the frame's print settles two alike signs, but not among loose tokens", () => {
+test("the frame's print settles two alike signs, but not among loose tokens or on sea tiles", () => {
   const [sheep, ore] = [
     { sign: looking({ sheep: 0.6, ore: 0.4 }) },
     { sign: looking({ sheep: 0.4, ore: 0.6 }) },
   ];
   assert.deepEqual(settle(PRINTED, { 4: sheep, 2: ore }), PRINTED);
+  assert.deepEqual(settle(PRINTED, { 4: sheep, 2: ore }, 0.9), PRINTED.with(4, "sheep?").with(2, "ore?"));
   assert.deepEqual(settle(LOOSE, { 2: sheep, 0: ore }), LOOSE.with(2, "sheep?").with(0, "ore?"));
 });
 

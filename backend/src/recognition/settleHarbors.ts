@@ -1,0 +1,55 @@
+import { BOX_HARBORS, countOf, HARBOR_TYPES, type HarborSuggestion } from "@island/shared";
+import { ASKING_CONFIDENCE, judgeDeals, likelyDeals, roundConfidence, weighDeal, type Deal } from "./deal";
+import { printedOrders } from "./frames";
+import { NO_SIGN, type HarborReading } from "./harbors";
+import { mean, median, shares } from "./statistics";
+
+const STOCK = HARBOR_TYPES.map((type) => countOf(BOX_HARBORS, type));
+const HALF_TRUST_PUZZLEMENT = 0.2;
+/** Signs that lie further out are on sea tiles or a screen, which print no order. */
+const FRAME_REACH = 0.78;
+/** The odds of an order that the frame's pieces print, against any one order of loose harbors. */
+const PRINTED_ODDS = 300;
+/** A sign that looks less like the print than this is a loose token on top of it. */
+const RULED_OUT = 0.005;
+
+/**
+ * Each sign's chances by type. Where many of a board's signs puzzle the net, the edition is strange to it or the
+ * photo is poor, and it errs even where it is sure. So all of that board's readings are softened.
+ */
+function looksOf(harbors: readonly HarborReading[]): number[][] {
+  const seen = harbors.filter(({ sign }) => sign[NO_SIGN] < 0.5);
+  const puzzlement = mean(seen.map(({ sign }) => 1 - Math.max(...sign))) || 0;
+  const trust = 1 / (1 + (puzzlement / HALF_TRUST_PUZZLEMENT) ** 2);
+  return harbors.map(({ sign }) =>
+    shares(HARBOR_TYPES.map((_, kind) => (sign[kind] + sign[NO_SIGN] / HARBOR_TYPES.length) ** trust)),
+  );
+}
+
+/** The orders that a frame could be showing. */
+function printedDeals(harbors: readonly HarborReading[], looks: readonly number[][]): Deal[] {
+  if (median(harbors.map(({ reach }) => reach)) > FRAME_REACH) return [];
+  return printedOrders(harbors.map(({ coast }) => coast))
+    .map((types) => types.map((type) => HARBOR_TYPES.indexOf(type)))
+    .filter((kinds) => kinds.every((kind, rank) => looks[rank][kind] > RULED_OUT))
+    .map((kinds) => ({ kinds, weight: PRINTED_ODDS * weighDeal(looks, kinds) }));
+}
+
+/** The harbors as they lie. The box's set and the frame's print settle doubtful signs, and never overrule a clear one. */
+export function settleHarbors(harbors: readonly HarborReading[]): HarborSuggestion[] {
+  const looks = looksOf(harbors);
+  const printed = printedDeals(harbors, looks);
+  const verdicts = judgeDeals([...printed, ...likelyDeals(looks, STOCK)], looks, STOCK);
+  const asPrinted = printed.some(({ kinds }) => verdicts.every(({ kind }, rank) => kind === kinds[rank]));
+  return verdicts.map(({ kind, confidence }, rank) => {
+    const { coast, chance, sign } = harbors[rank];
+    // Where more signs look like one type than the box holds, any of them may be a picture that the net never met.
+    const crowded = !asPrinted && looks.filter((row) => row[kind] > 0.5).length > STOCK[kind];
+    return {
+      coast,
+      // With no sign to see, a type that is more likely wrong than right would only mislead.
+      type: sign[NO_SIGN] > 0.5 && confidence < 0.5 ? null : HARBOR_TYPES[kind],
+      confidence: roundConfidence(chance * Math.min(confidence, crowded ? ASKING_CONFIDENCE : 1)),
+    };
+  });
+}
