@@ -73,6 +73,15 @@ test("among signs that puzzle the net, one that it favours is not trusted", () =
   assert.equal(settle(LOOSE, { 0: puzzling, 3: puzzling, 5: puzzling, 2: favoured })[2], "sheep?");
 });
 
+test("on sea tiles, two pictures that the net only leans toward are not trusted, since they may be swapped", () => {
+  const leaning = {
+    3: { sign: looking({ wood: 0.7, wheat: 0.3 }) },
+    8: { sign: looking({ wheat: 0.72, wood: 0.28 }) },
+  };
+  assert.deepEqual(settle(LOOSE, leaning), LOOSE);
+  assert.deepEqual(settle(LOOSE, leaning, 0.9), LOOSE.with(3, "wood?").with(8, "wheat?"));
+});
+
 test("no harbors give no suggestions", () => {
   assert.deepEqual(settleHarbors([]), []);
 });

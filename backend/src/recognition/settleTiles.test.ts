@@ -42,6 +42,11 @@ test("a token under the robber is filled in and outlined, and its tile is not th
   assert.deepEqual([facesOf(board), outlined(board)], [facesOf(tiles), [4]]);
 });
 
+test("a tile that is hidden along with its token is filled in, whatever it looks like", () => {
+  const board = settleWith(4, { terrain: tiles[4].terrain === "hill" ? "field" : "hill", number: null });
+  assert.deepEqual([facesOf(board), outlined(board)], [facesOf(tiles), [4]]);
+});
+
 test("the set settles a doubt between two numbers", () => {
   const chances = tiles.map(clearly);
   chances[tileWith(3)].token = [0, 0.45, 0, 0.55, 0, 0, 0, 0, 0, 0, 0];
