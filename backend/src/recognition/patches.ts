@@ -42,8 +42,9 @@ export const ORIGIN: Point = { x: 0, y: 0 };
 /** Keeps the logarithm of a dark pixel from magnifying its noise. */
 const BLACK_LEVEL = 10;
 const MAX_INPUT = 5;
-/** Twice the logarithm of each level, in quarter steps. */
-const LOG_LEVELS = Float32Array.from({ length: 1024 }, (_, step) => 2 * Math.log(step / 4 + BLACK_LEVEL));
+const logLevel = (level: number): number => 2 * Math.log(level + BLACK_LEVEL);
+/** In quarter steps. */
+const LOG_LEVELS = Float32Array.from({ length: 1024 }, (_, step) => logLevel(step / 4));
 
 /** Null when the handles, in fractions of the photo, settle no map. */
 export function viewThrough(photo: Photo, corners: readonly Point[]): View | null {
@@ -111,7 +112,7 @@ export function relativeTo(light: readonly number[], planes: Float32Array): Floa
   const area = planes.length / 3;
   const relative = new Float32Array(planes.length);
   for (let channel = 0; channel < 3; channel++) {
-    const base = 2 * Math.log(light[channel] + BLACK_LEVEL);
+    const base = Math.fround(logLevel(light[channel]));
     for (let at = channel * area; at < (channel + 1) * area; at++)
       if (planes[at] >= 0) relative[at] = LOG_LEVELS[(4 * planes[at] + 0.5) | 0] - base;
   }

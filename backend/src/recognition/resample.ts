@@ -1,9 +1,7 @@
 import { distance, project, type Homography } from "@island/shared";
 import type { Photo } from "./photo";
 
-const MAX_TAPS = 3;
-
-/** How many samples along each axis keep an output pixel from aliasing. */
+/** How many samples keep an output pixel from aliasing. Five or ten make a square grid that is turned off the axes. */
 function tapsFor(map: Homography, width: number, height: number): number {
   const [x, y] = [width / 2, height / 2];
   const middle = project(map, { x, y });
@@ -11,7 +9,8 @@ function tapsFor(map: Homography, width: number, height: number): number {
     distance(middle, project(map, { x: x + 1, y })),
     distance(middle, project(map, { x, y: y + 1 })),
   );
-  return Math.min(MAX_TAPS, Math.max(1, Math.round(stretch / 1.6)));
+  if (stretch < 2.4) return 1;
+  return stretch < 4 ? 5 : 10;
 }
 
 /** Each output pixel is blended from the four pixels around its middle. */
@@ -39,31 +38,32 @@ function interpolate(photo: Photo, map: Homography, width: number, height: numbe
   return planes;
 }
 
-/** Each output pixel is the mean of `taps` by `taps` pixels spread over it. */
+/** Each output pixel is the mean of `taps` pixels spread over it, no two in one row or column. */
 function average(photo: Photo, map: Homography, width: number, height: number, taps: number): Float32Array {
   const { pixels, width: columns, height: rows } = photo;
   const [a, b, c, d, e, f, g, h, i] = Float64Array.from(map);
   const area = width * height;
   const planes = new Float32Array(3 * area);
-  const step = 1 / taps;
+  const across = Float64Array.from({ length: taps }, (_, tap) => (tap + 0.5) / taps);
+  const down = across.map((_, tap) => across[(3 * tap + 1) % taps]);
   for (let row = 0, at = 0; row < height; row++) {
     for (let column = 0; column < width; column++, at++) {
       let red = 0;
       let green = 0;
       let blue = 0;
       let count = 0;
-      for (let down = 0, y = row + step / 2; down < taps; down++, y += step) {
-        for (let across = 0, x = column + step / 2; across < taps; across++, x += step) {
-          const scale = 1 / (g * x + h * y + i);
-          const u = (a * x + b * y + c) * scale;
-          const v = (d * x + e * y + f) * scale;
-          if (!(u >= 0 && v >= 0 && u < columns && v < rows)) continue;
-          const pixel = 3 * ((v | 0) * columns + (u | 0));
-          red += pixels[pixel];
-          green += pixels[pixel + 1];
-          blue += pixels[pixel + 2];
-          count++;
-        }
+      for (let tap = 0; tap < taps; tap++) {
+        const x = column + across[tap];
+        const y = row + down[tap];
+        const scale = 1 / (g * x + h * y + i);
+        const u = (a * x + b * y + c) * scale;
+        const v = (d * x + e * y + f) * scale;
+        if (!(u >= 0 && v >= 0 && u < columns && v < rows)) continue;
+        const pixel = 3 * ((v | 0) * columns + (u | 0));
+        red += pixels[pixel];
+        green += pixels[pixel + 1];
+        blue += pixels[pixel + 2];
+        count++;
       }
       const share = 1 / count;
       planes[at] = red * share;

@@ -53,21 +53,18 @@ test("the set settles a doubt between two numbers", () => {
   assert.deepEqual(facesOf(settleTiles(chances)), facesOf(tiles));
 });
 
-test("pieces from another box are shown as they lie, and one of each surplus is asked about", () => {
-  const stranger = tiles[tileWith(2)].terrain === "hill" ? "field" : "hill";
-  for (const change of [
-    { number: 10 },
-    { terrain: stranger },
-    { terrain: "desert", number: null },
+test("a piece from another box is shown as it lies, and one surplus token or every such tile is asked about", () => {
+  const stranger = tiles[tileWith(2)].terrain === "hill" ? "mountain" : "hill";
+  for (const [change, questions] of [
+    [{ number: 10 }, 1],
+    [{ terrain: stranger }, 4],
+    [{ terrain: "desert", number: null }, 2],
   ] as const) {
     const board = settleWith(tileWith(2), change);
-    assert.deepEqual(
-      facesOf(board),
-      facesOf(tiles).with(tileWith(2), { ...facesOf(tiles)[tileWith(2)], ...change }),
-    );
-    assert.equal(outlined(board).length, 1);
-    const asked = board[outlined(board)[0]];
-    assert.deepEqual({ ...asked, ...change }, asked);
+    const faces = facesOf(tiles);
+    assert.deepEqual(facesOf(board), faces.with(tileWith(2), { ...faces[tileWith(2)], ...change }));
+    assert.equal(outlined(board).length, questions);
+    for (const index of outlined(board)) assert.deepEqual({ ...board[index], ...change }, board[index]);
   }
 });
 
