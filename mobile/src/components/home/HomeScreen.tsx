@@ -1,10 +1,10 @@
-import type { Board } from "@island/shared";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useScreenAwake } from "@/hooks/useScreenAwake";
 import { useTablesWhileInFront } from "@/hooks/useTablesWhileInFront";
 import { nextStep } from "@/lib/board/nextStep";
+import { originOf } from "@/lib/recent/origin";
 import { announce } from "@/services/announce";
 import { restorePreviousBoard, useBoardStore } from "@/store/useBoardStore";
 import { boardColor, corner, shadow, space } from "@/theme";
@@ -18,15 +18,9 @@ import { OptionsSheet } from "./OptionsSheet";
 import { ResourceTotals } from "./ResourceTotals";
 import { Toolbar } from "./Toolbar";
 
-const SOURCE_NAMES = { generated: "Generated board", code: "Shared board", scan: "Scanned board" };
-
-function kindOf({ source, options }: Board): string {
-  return source === "generated" && options.balanced ? "Balanced board" : SOURCE_NAMES[source];
-}
-
 function showPreviousBoard(): void {
   restorePreviousBoard();
-  announce(`${kindOf(useBoardStore.getState().board)} brought back`);
+  announce(`${originOf(useBoardStore.getState())} board brought back`);
 }
 
 export function HomeScreen(): ReactElement {
@@ -42,7 +36,7 @@ export function HomeScreen(): ReactElement {
     <Page
       fixed
       title="Island Setup"
-      overline={kindOf(board)}
+      overline={`${originOf(table)} board`}
       onBack={null}
       aside={
         <IconButton

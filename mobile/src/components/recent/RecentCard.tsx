@@ -2,6 +2,7 @@ import { counted } from "@island/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { dayAndTime } from "@/lib/dates";
+import { originOf } from "@/lib/recent/origin";
 import { isUsed, type Table } from "@/lib/recent/tables";
 import { announce } from "@/services/announce";
 import { goToBoard } from "@/services/navigation";
@@ -13,7 +14,6 @@ import { Touch } from "../ui/Touch";
 import { Txt } from "../ui/Txt";
 import { Thumbnail } from "./Thumbnail";
 
-const SOURCE_NAMES = { generated: "Generated", code: "Shared", scan: "Scanned" };
 const PADDING = corner.lg - corner.md;
 
 interface RecentCardProps {
@@ -27,7 +27,7 @@ export function RecentCard({ table, width, present }: RecentCardProps): ReactEle
   const { board, placements, photo } = table;
   const madeAt = dayAndTime(board.createdAt);
   const setup = placements.length > 0 ? counted(placements.length, "settlement") : "No setup";
-  const name = `${SOURCE_NAMES[board.source]}, ${madeAt}, ${present ? "Open now" : setup}`;
+  const name = `${originOf(table)}, ${madeAt}, ${present ? "Open now" : setup}`;
 
   function open(): void {
     if (!present) reopenRecent(table);
@@ -54,7 +54,7 @@ export function RecentCard({ table, width, present }: RecentCardProps): ReactEle
       <Touch label={`Board: ${name}`} onPress={open} style={styles.card}>
         <Thumbnail layout={board} placements={placements} width={width - 2 * PADDING} />
         <View style={styles.words}>
-          {isUsed(table) && <Txt kind="strong">{SOURCE_NAMES[board.source]}</Txt>}
+          {isUsed(table) && <Txt kind="strong">{originOf(table)}</Txt>}
           <Txt kind="caption">{madeAt}</Txt>
           {present ? (
             <Txt kind="label" tone={color.accent}>

@@ -20,7 +20,7 @@ jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(),
 }));
 jest.mock("expo-image-manipulator", () => {
-  const image = { release() {}, saveAsync: async () => mockSave() };
+  const image = { width: 400, height: 300, release() {}, saveAsync: async () => mockSave() };
   const context = { release() {}, resize() {}, crop() {}, renderAsync: async () => image };
   return { SaveFormat: { JPEG: "jpeg" }, ImageManipulator: { manipulate: () => context } };
 });
@@ -28,7 +28,7 @@ jest.mock("expo-image-manipulator", () => {
 function mockSave() {
   const file = new File(Paths.cache, "saved.jpg");
   file.write("jpeg");
-  return { uri: file.uri, width: 400, height: 300 };
+  return { uri: file.uri };
 }
 
 const picker = jest.mocked(Picker);
