@@ -20,7 +20,7 @@ const NEGLIGIBLE = 1e-6;
 /** A choice with less support in the piece's own looks was inferred. */
 const MIN_SUPPORT = 0.45;
 /** Low enough that the app asks. */
-export const ASKING_CONFIDENCE = 0.6;
+const ASKING_CONFIDENCE = 0.6;
 
 /**
  * The likeliest deals, best first, by a beam search. `looks` are by place, then by kind, and `stock` is the box's
@@ -75,6 +75,21 @@ export function judgeDeals(
     const surplus = alike.sort((a, b) => looks[b][kind] - looks[a][kind]).slice(stock[kind]);
     const suspect = looks[place][kind] < MIN_SUPPORT || surplus.includes(place);
     return { kind, confidence: Math.min(chance, suspect ? ASKING_CONFIDENCE : 1) };
+  });
+}
+
+/**
+ * Odd light or strange art can make one picture look clearly like another. So where more pieces look like one kind
+ * than the box holds, the player is asked about them all.
+ */
+export function doubtCrowds(
+  verdicts: readonly Verdict[],
+  looks: readonly number[][],
+  stock: readonly number[],
+): Verdict[] {
+  return verdicts.map(({ kind, confidence }) => {
+    const alike = verdicts.filter((other, place) => other.kind === kind || looks[place][kind] > 0.5);
+    return { kind, confidence: Math.min(confidence, alike.length > stock[kind] ? ASKING_CONFIDENCE : 1) };
   });
 }
 

@@ -1,5 +1,5 @@
 import { BOX_HARBORS, countOf, HARBOR_TYPES, RESOURCES, type HarborSuggestion } from "@island/shared";
-import { ASKING_CONFIDENCE, judgeDeals, likelyDeals, roundConfidence, weighDeal, type Deal } from "./deal";
+import { doubtCrowds, judgeDeals, likelyDeals, roundConfidence, weighDeal, type Deal } from "./deal";
 import { printedOrders } from "./frames";
 import { NO_SIGN, type HarborReading } from "./harbors";
 import { mean, shares } from "./statistics";
@@ -47,15 +47,13 @@ export function settleHarbors(harbors: readonly HarborReading[]): HarborSuggesti
   const printed = printedDeals(harbors, looks);
   const verdicts = judgeDeals([...printed, ...likelyDeals(looks, STOCK)], looks, STOCK);
   const asPrinted = printed.some(({ kinds }) => verdicts.every(({ kind }, rank) => kind === kinds[rank]));
-  return verdicts.map(({ kind, confidence }, rank) => {
+  return (asPrinted ? verdicts : doubtCrowds(verdicts, looks, STOCK)).map(({ kind, confidence }, rank) => {
     const { coast, chance, sign } = harbors[rank];
-    // Where more signs look like one type than the box holds, any of them may be a picture that the net never met.
-    const crowded = !asPrinted && looks.filter((row) => row[kind] > 0.5).length > STOCK[kind];
     return {
       coast,
       // With no sign to see, a type that is more likely wrong than right would only mislead.
       type: sign[NO_SIGN] > 0.5 && confidence < 0.5 ? null : HARBOR_TYPES[kind],
-      confidence: roundConfidence(chance * Math.min(confidence, crowded ? ASKING_CONFIDENCE : 1)),
+      confidence: roundConfidence(chance * confidence),
     };
   });
 }

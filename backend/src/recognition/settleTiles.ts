@@ -6,7 +6,7 @@ import {
   TOKEN_NUMBERS,
   type TileSuggestion,
 } from "@island/shared";
-import { ASKING_CONFIDENCE, judgeDeals, likelyDeals, roundConfidence, type Verdict } from "./deal";
+import { doubtCrowds, judgeDeals, likelyDeals, roundConfidence, type Verdict } from "./deal";
 import { shares } from "./statistics";
 import { NO_TOKEN } from "./tokens";
 
@@ -50,13 +50,7 @@ function settleTerrains(tiles: readonly TileChances[]): Verdict[] {
     kinds,
     weight: kinds.includes(DESERT) ? weight : NO_DESERT_ODDS * weight,
   }));
-  const verdicts = judgeDeals(deals, looks, TERRAIN_STOCK);
-  const kinds = verdicts.map(({ kind }) => kind);
-  // Odd light can make one terrain look clearly like another, so a surplus puts all of its kind in doubt.
-  return verdicts.map(({ kind, confidence }) => ({
-    kind,
-    confidence: Math.min(confidence, countOf(kinds, kind) > TERRAIN_STOCK[kind] ? ASKING_CONFIDENCE : 1),
-  }));
+  return doubtCrowds(judgeDeals(deals, looks, TERRAIN_STOCK), looks, TERRAIN_STOCK);
 }
 
 function settleNumbers(tiles: readonly TileChances[]): Verdict[] {
