@@ -67,7 +67,7 @@ export function parseTruth(label: Pick<Label, "tiles" | "harbors" | "standard">)
   };
 }
 
-/** The photos that each folder's labels.json lists, in the form that docs/recognition.md gives. */
+/** The photos that each folder's labels.json lists, in the form that docs/training.md gives. */
 export function labelledPhotos(folders: readonly string[] = PHOTO_FOLDERS): LabelledPhoto[] {
   return folders.flatMap((folder) => {
     const labels: Label[] = JSON.parse(readFileSync(join(folder, "labels.json"), "utf8"));
