@@ -1,15 +1,11 @@
-// eslint-disable-next-line @typescript-eslint/no-require-imports
+/* eslint-disable @typescript-eslint/no-require-imports */
+const { getConfig } = require("expo/config");
 const { getDefaultConfig } = require("expo/metro-config");
-
-/** What app.config.ts hands to the running app. */
-const SETTINGS = ["EXPO_PUBLIC_API_URL", "EXPO_PUBLIC_STAND_IN", "PORT"];
 
 const config = getDefaultConfig(__dirname);
 
-// The web build has the app's config inlined and cached, and would keep an earlier build's settings.
-config.cacheVersion += SETTINGS.filter((name) => process.env[name]).map(
-  (name) => `${name}=${process.env[name]}`,
-);
+// The web build has the app's config inlined and cached, and would keep an earlier build's version and settings.
+config.cacheVersion += JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
 /** A phone's release has no dev server to find the API beside, and both systems refuse it plain http. */
 function requireApiAddress() {
