@@ -75,7 +75,7 @@ function boardAtRest(page: Page) {
     [...document.querySelectorAll("[data-testid=board]")].some(
       (board) =>
         board.clientHeight > 0 &&
-        Math.abs(board.querySelector("canvas")?.clientHeight - board.clientHeight) <= 1,
+        Math.abs((board.querySelector("canvas")?.clientHeight ?? NaN) - board.clientHeight) <= 1,
     ),
   );
 }
