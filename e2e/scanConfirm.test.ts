@@ -13,6 +13,7 @@ import {
   see,
   tapCoast,
   tapTile,
+  tileSays,
 } from "./support/editor";
 import { assertAccessible, button, goOffline, stored } from "./support/phone";
 import { draftOf } from "./support/scan";
@@ -128,4 +129,32 @@ test("a generated board can be corrected too, and leaving asks before it drops a
   await button(page, "Discard").tap();
   await button(page, "Menu").waitFor();
   assert.deepEqual((await stored(page, "board")).board, board);
+});
+
+test("an unconfirmed correction outlasts a restart, until it is discarded or the board is replaced", async () => {
+  const page = await app.open("/");
+  await openFromMenu(page, "Correct this board");
+  const { board } = await stored(page, "board");
+  const { index, number } = board.tiles.find(({ terrain }) => terrain === "hill");
+  async function plantForest() {
+    await tapTile(page, index);
+    await key(page, "forest").tap();
+    await tileSays(page, index, `forest ${number}, one of too many`);
+  }
+
+  await plantForest();
+  await page.reload();
+  await tileSays(page, index, `forest ${number}, one of too many`);
+
+  await button(page, "Back").tap();
+  await button(page, "Discard").tap();
+  await openFromMenu(page, "Correct this board");
+  await tileSays(page, index, `hill ${number}`);
+
+  await plantForest();
+  await page.goBack();
+  await button(page, "Generate").tap();
+  await openFromMenu(page, "Correct this board");
+  for (const tile of (await stored(page, "board")).board.tiles)
+    if (tile.number) await tileSays(page, tile.index, `${tile.terrain} ${tile.number}`);
 });

@@ -2,7 +2,8 @@ import { DEFAULT_OPTIONS, type Board, type Layout } from "@island/shared";
 import type { ScanDraft } from "@/lib/scan/draft";
 import { newId } from "@/services/newId";
 import { reportConfirmedScan } from "./outbox";
-import { replaceBoard } from "./useBoardStore";
+import { correctBoard, replaceBoard } from "./useBoardStore";
+import { restartCorrection } from "./useCorrectionStore";
 import { clearHandEntry } from "./useHandEntryStore";
 import { finishDraft } from "./useScanDraftStore";
 
@@ -26,4 +27,9 @@ export function confirmScan({ photo, corners, job }: ScanDraft, layout: Layout):
 export function confirmHandEntry(layout: Layout): void {
   replaceBoard(boardOnTheTable(layout));
   clearHandEntry();
+}
+
+export function confirmCorrection(layout: Layout): void {
+  correctBoard(layout);
+  restartCorrection();
 }

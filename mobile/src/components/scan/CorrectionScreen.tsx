@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from "react";
-import { createStore } from "zustand";
+import { layoutKey } from "@island/shared";
+import { useEffect, type ReactElement } from "react";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import type { Question } from "@/lib/question";
-import { editsOfLayout, isEdited } from "@/lib/scan/edits";
-import type { EditStep } from "@/lib/scan/steps";
+import { isEdited } from "@/lib/scan/edits";
 import { goBack } from "@/services/navigation";
-import { correctBoard, useBoardStore } from "@/store/useBoardStore";
+import { confirmCorrection } from "@/store/confirmActions";
+import { useBoardStore } from "@/store/useBoardStore";
+import { restartCorrection, useCorrectionStore } from "@/store/useCorrectionStore";
 import { ask } from "@/store/useQuestionStore";
 import { BoardEditor } from "./BoardEditor";
-import type { Editor } from "./edit/EditPage";
 
 const DISCARD: Question = {
   title: "Discard your changes?",
@@ -17,33 +17,34 @@ const DISCARD: Question = {
   destructive: true,
 };
 
+async function leave(): Promise<void> {
+  if (isEdited(useCorrectionStore.getState()) && !(await ask(DISCARD))) return;
+  restartCorrection();
+  goBack();
+}
+
 /** Corrects the present board, which changes only at Confirm. */
 export function CorrectionScreen(): ReactElement | null {
   const board = useBoardStore((table) => table.board);
-  const { confirmed, confirm } = useConfirmation(correctBoard);
-  if (confirmed) return null;
-  // A shared link can put another board on the table meanwhile.
-  return <Correction key={board.id} onConfirm={confirm} />;
-}
-
-function Correction({ onConfirm }: Pick<Editor, "onConfirm">): ReactElement {
   const photo = useBoardStore((table) => table.photo);
-  const [store] = useState(() => createStore(() => editsOfLayout(useBoardStore.getState().board)));
-  const [step, setStep] = useState<EditStep>("review");
-
-  async function leave(): Promise<void> {
-    if (!isEdited(store.getState()) || (await ask(DISCARD))) goBack();
-  }
+  const step = useCorrectionStore((correction) => correction.step);
+  // The stored changes may be to an earlier board, and a shared link can put another on the table meanwhile.
+  const outdated = useCorrectionStore(({ original }) => original !== layoutKey(board));
+  const { confirmed, confirm } = useConfirmation(confirmCorrection);
+  useEffect(() => {
+    if (outdated) restartCorrection();
+  }, [outdated]);
+  if (confirmed || outdated) return null;
 
   return (
     <BoardEditor
-      store={store}
+      store={useCorrectionStore}
       photo={photo}
       verb="Correct"
       step={step}
-      onStep={setStep}
+      onStep={(next) => useCorrectionStore.setState({ step: next })}
       onLeave={() => void leave()}
-      onConfirm={onConfirm}
+      onConfirm={confirm}
     />
   );
 }
