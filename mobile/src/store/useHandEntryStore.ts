@@ -1,16 +1,10 @@
-import { z } from "zod";
-import { editsOfReading, editsSchema } from "@/lib/scan/edits";
-import { EDIT_STEPS } from "@/lib/scan/steps";
+import { atFirstStep, editsAtStepSchema, editsOfReading } from "@/lib/scan/edits";
 import { createPersistedStore } from "./persistedStore";
 
-const BLANK = { ...editsOfReading(null), step: EDIT_STEPS[0] };
+const BLANK = atFirstStep(editsOfReading(null));
 
 /** A board that is being entered without a photo. */
-export const useHandEntryStore = createPersistedStore(
-  "hand-entry",
-  editsSchema.extend({ step: z.enum(EDIT_STEPS) }),
-  BLANK,
-);
+export const useHandEntryStore = createPersistedStore("hand-entry", editsAtStepSchema, BLANK);
 
 export function clearHandEntry(): void {
   useHandEntryStore.setState(BLANK);

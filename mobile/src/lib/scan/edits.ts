@@ -11,6 +11,7 @@ import {
   type ScanJob,
 } from "@island/shared";
 import { z } from "zod";
+import { EDIT_STEPS } from "./steps";
 import { undoableSchema } from "./undoable";
 
 /** What the editor works on. Tiles and harbors are undone separately, each in its own step. */
@@ -21,6 +22,13 @@ export const editsSchema = z.object({
 
 export type Edits = z.output<typeof editsSchema>;
 export type Subject = keyof Edits;
+
+/** Edits that keep their own step. A scan's step is its draft's. */
+export const editsAtStepSchema = editsSchema.extend({ step: z.enum(EDIT_STEPS) });
+
+export function atFirstStep(edits: Edits): z.output<typeof editsAtStepSchema> {
+  return { ...edits, step: EDIT_STEPS[0] };
+}
 
 function startingWith(tiles: DraftTile[], harbors: HarborPlan): Edits {
   return { tiles: { now: tiles, past: [] }, harbors: { now: harbors, past: [] } };
